@@ -1,0 +1,8 @@
+import type { TemperatureUnit } from "./temperature";
+
+export interface Settings {
+  tempUnit: TemperatureUnit;
+  keepAwake: boolean;
+  appLock: boolean;
+  crashReports: boolean;
+}
