@@ -1,3 +1,5 @@
+import type { CameraTransport } from "@/lib/camera/CameraTransport";
+import type { SnapshotStorage } from "@/lib/camera/SnapshotStorage";
 import type { ControllerLinkFactory } from "@/lib/controller/ControllerLink";
 import type { TemperatureUnit } from "@/lib/domain/temperature";
 
@@ -7,8 +9,15 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
+export interface CameraServices extends CameraTransport {
+  snapshotStorage: SnapshotStorage;
+  setKeepAwake(isEnabled: boolean): Promise<void>;
+  /** The app is locked to portrait while `isEnabled` is false. */
+  setScreenRotation(isEnabled: boolean): Promise<void>;
+}
+
 /** Everything that the app needs from the platform. An entry point supplies it to `App`. */
-export interface Services {
+export interface Services extends CameraServices {
   // Controllers
   createControllerLink: ControllerLinkFactory;
 
