@@ -16,15 +16,43 @@ export interface CameraServices extends CameraTransport {
   setScreenRotation(isEnabled: boolean): Promise<void>;
 }
 
+export interface ListableStorage extends KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** "noScreenLock": the phone has no passcode, pattern or biometrics to ask for. */
+export type AuthenticationResult = "authenticated" | "cancelled" | "failed" | "noScreenLock";
+
+export interface DeviceAuthenticator {
+  /** Shows the system's prompt for biometrics or the device passcode. */
+  authenticate(promptMessage: string): Promise<AuthenticationResult>;
+}
+
+export interface ScreenPrivacy {
+  /** Hides the app's content in the app switcher. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
+
+export interface CrashReporter {
+  /** False in a build without a DSN, which never reports. */
+  readonly isConfigured: boolean;
+  setEnabled(isEnabled: boolean): Promise<void>;
+  reportError(error: unknown): void;
+}
+
 /** Everything that the app needs from the platform. An entry point supplies it to `App`. */
 export interface Services extends CameraServices {
   // Controllers
   createControllerLink: ControllerLinkFactory;
 
   // Stored data
-  keyValueStorage: KeyValueStorage;
+  keyValueStorage: ListableStorage;
   secureStorage: KeyValueStorage;
 
   // Device
+  authenticator: DeviceAuthenticator;
+  screenPrivacy: ScreenPrivacy;
+  crashReporter: CrashReporter;
+  appVersion: string;
   getLocaleTemperatureUnit(): TemperatureUnit;
 }

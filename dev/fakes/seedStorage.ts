@@ -22,5 +22,6 @@ export async function seedStorage(services: StorageServices, seed: StorageSeed):
     await repository.writeProfile(buildProfile(profile.id, { homeAddress: null, ...profile }));
   }
   for (const camera of seed.cameras ?? []) await repository.writeCamera(camera);
-  if (seed.settings !== undefined) await repository.writeSettings({ ...getDefaultSettings("F"), ...seed.settings });
+  if (seed.settings !== undefined)
+    await repository.writeSettings({ ...getDefaultSettings("F"), ...seed.settings });
 }

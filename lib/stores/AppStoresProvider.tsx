@@ -27,7 +27,9 @@ export function AppStoresProvider({ services, children }: AppStoresProviderProps
   useEffect(() => {
     const { setInForeground } = activity.getState();
     setInForeground(AppState.currentState !== "background");
-    const subscription = AppState.addEventListener("change", (status) => setInForeground(status !== "background"));
+    const subscription = AppState.addEventListener("change", (status) =>
+      setInForeground(status !== "background"),
+    );
     void storedData.getState().loadStoredData();
     return () => subscription.remove();
   }, [storedData, activity]);
@@ -37,7 +39,8 @@ export function AppStoresProvider({ services, children }: AppStoresProviderProps
 
 function useAppContext(): AppContextValue {
   const value = use(AppContext);
-  if (value === null) throw new Error("AppContext is null; expected an AppStoresProvider above this component");
+  if (value === null)
+    throw new Error("AppContext is null; expected an AppStoresProvider above this component");
   return value;
 }
 

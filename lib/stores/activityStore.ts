@@ -15,7 +15,8 @@ export function createActivityStore(): StoreApi<ActivityState> {
     isInForeground: true,
     isUnlocked: false,
     isActive: false,
-    setInForeground: (isInForeground) => set({ isInForeground, isActive: isInForeground && get().isUnlocked }),
+    setInForeground: (isInForeground) =>
+      set({ isInForeground, isActive: isInForeground && get().isUnlocked }),
     setUnlocked: (isUnlocked) => set({ isUnlocked, isActive: isUnlocked && get().isInForeground }),
   }));
 }

@@ -28,7 +28,9 @@ export function createAppStores(services: Services): AppStores {
   const activity = createActivityStore();
   const settings = createSettingsStore(repository, localeUnit);
   const profiles = createProfileStore(repository, (profileId) =>
-    cameras.setState((state) => ({ cameras: state.cameras.filter((camera) => camera.controllerId !== profileId) })),
+    cameras.setState((state) => ({
+      cameras: state.cameras.filter((camera) => camera.controllerId !== profileId),
+    })),
   );
   const cameras: StoreApi<CameraState> = createCameraStore(repository, profiles);
   const storedData = createStoredDataStore(repository, (data) => {

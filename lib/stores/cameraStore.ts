@@ -26,7 +26,10 @@ function removeCameraFavorite(profile: ControllerProfile, camera: Camera): Contr
   return { ...profile, favorites };
 }
 
-export function createCameraStore(repository: Repository, profileStore: StoreApi<ProfileState>): StoreApi<CameraState> {
+export function createCameraStore(
+  repository: Repository,
+  profileStore: StoreApi<ProfileState>,
+): StoreApi<CameraState> {
   return createStore<CameraState>((set, get) => ({
     cameras: [],
 

@@ -29,13 +29,17 @@ export function resolveSettings(
   return { settings: stored === "absent" ? defaults : stored, areSettingsKnown: true };
 }
 
-export function createSettingsStore(repository: Repository, localeUnit: TemperatureUnit): StoreApi<SettingsState> {
+export function createSettingsStore(
+  repository: Repository,
+  localeUnit: TemperatureUnit,
+): StoreApi<SettingsState> {
   return createStore<SettingsState>((set, get) => ({
     ...resolveSettings("unreadable", localeUnit),
 
     updateSettings: (changes) =>
       repository.runExclusive(async () => {
-        if (!get().areSettingsKnown) throw new Error("areSettingsKnown=false; the stored settings stay unchanged");
+        if (!get().areSettingsKnown)
+          throw new Error("areSettingsKnown=false; the stored settings stay unchanged");
         const settings = { ...get().settings, ...changes };
         await repository.writeSettings(settings);
         set({ settings });

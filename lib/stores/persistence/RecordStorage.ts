@@ -17,9 +17,7 @@ export interface StoredRecord<Data> {
 }
 
 export type ReadResult<Data> =
-  | { status: "read"; record: StoredRecord<Data> }
-  | { status: "absent" }
-  | { status: ReadFailure };
+  { status: "read"; record: StoredRecord<Data> } | { status: "absent" } | { status: ReadFailure };
 
 interface RecordMetadata {
   sortIndex: number;
@@ -65,13 +63,21 @@ export class RecordStorage {
   }
 
   /** Rejects, without writing, a `value` that `schema` could not read back. Omits the fields that `schema` lacks. */
-  async writeRecord<Data>(key: string, schema: ZodType<Data>, value: Data, secret: string | null): Promise<void> {
+  async writeRecord<Data>(
+    key: string,
+    schema: ZodType<Data>,
+    value: Data,
+    secret: string | null,
+  ): Promise<void> {
     const data = schema.parse(value);
     const previous = this.metadataByKey.get(key);
     const sortIndex = previous?.sortIndex ?? ++this.lastSortIndex;
     const secretKey = previous?.secret === secret ? previous.secretKey : await this.writeSecret(key, secret);
 
-    await this.keyValueStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, sortIndex, secretKey, data }));
+    await this.keyValueStorage.setItem(
+      key,
+      JSON.stringify({ version: FORMAT_VERSION, sortIndex, secretKey, data }),
+    );
     this.metadataByKey.set(key, { sortIndex, secretKey, secret });
   }
 

@@ -49,9 +49,13 @@ export class Repository {
     const [, allKeys] = await attemptAsync(() => this.services.keyValueStorage.getAllKeys());
     const deletedIds = findDeletedControllerIds(allKeys ?? []);
     const keys = (allKeys ?? []).filter((key) => !deletedIds.includes(getControllerId(key)));
-    const unreadableRecords: UnreadableRecord[] = allKeys === null ? [{ key: null, failure: "unavailable" }] : [];
+    const unreadableRecords: UnreadableRecord[] =
+      allKeys === null ? [{ key: null, failure: "unavailable" }] : [];
 
-    const readRecords = async <Data>(recordKeys: string[], schema: ZodType<Data>): Promise<StoredRecord<Data>[]> => {
+    const readRecords = async <Data>(
+      recordKeys: string[],
+      schema: ZodType<Data>,
+    ): Promise<StoredRecord<Data>[]> => {
       const records: StoredRecord<Data>[] = [];
       await Promise.all(
         recordKeys.map(async (key) => {
@@ -75,7 +79,8 @@ export class Repository {
         keyHex: secret,
         // Deleting a camera removes only its record, so a stored favorite can outlive it.
         favorites: data.favorites.filter(
-          (favorite) => favorite.objectType !== "camera" || keys.includes(getCameraKey(data.id, favorite.cameraId)),
+          (favorite) =>
+            favorite.objectType !== "camera" || keys.includes(getCameraKey(data.id, favorite.cameraId)),
         ),
       })),
       cameras: cameras.map(({ data, secret }) => ({ ...data, password: secret })),
@@ -85,7 +90,9 @@ export class Repository {
   }
 
   writeProfile(profile: ControllerProfile): Promise<void> {
-    return this.commit(this.records.writeRecord(getProfileKey(profile.id), profileSchema, profile, profile.keyHex));
+    return this.commit(
+      this.records.writeRecord(getProfileKey(profile.id), profileSchema, profile, profile.keyHex),
+    );
   }
 
   writeCamera(camera: Camera): Promise<void> {
