@@ -1,0 +1,8 @@
+export { USER_CODES } from "./fixtures/builders";
+export { MAXIMUM_FIXTURE } from "./fixtures/maximum";
+export { MEDIUM_FIXTURE } from "./fixtures/medium";
+export { SMALL_FIXTURE } from "./fixtures/small";
+export { Installation } from "./Installation";
+export type { InstallationFixture } from "./InstallationState";
+export { createFakeLinkFactory, type InstallationsByAddress } from "./json/FakeControllerLink";
+export { DEFAULT_KEY_HEX, type InstallationOptions } from "./options";

@@ -1,0 +1,199 @@
+import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
+import { ControllerError, hasErrorCode } from "@/lib/controller/ControllerError";
+import {
+  type AudioMetadataField,
+  CONNECT_TIMEOUT_MS,
+  type ControllerLink,
+  type ControllerLinkFactory,
+  type ControllerLinkOptions,
+  type EventCursor,
+} from "@/lib/controller/ControllerLink";
+import type { ObjectType, PropertiesByType, StatusObjectType } from "@/lib/domain/controllerObjects";
+import type { EventRecord } from "@/lib/domain/eventRecord";
+import type { ControllerTime, SystemInformation, Trouble } from "@/lib/domain/system";
+
+import type { Installation } from "../Installation";
+import type { ControllerRequest } from "../messages";
+import { type Model, MODEL_BY_NAME, type ModelName } from "../models";
+import type { JsonReply } from "./jsonFrontEnd";
+import { JsonSession } from "./JsonSession";
+
+type ReplyOfType<Type> = Extract<JsonReply, { type: Type }>;
+
+/** Keyed by "host:port". */
+export type InstallationsByAddress = Partial<Record<string, Installation>>;
+
+// The same limits as on the wire, so that request counts are comparable.
+const STATUS_RANGE_SIZES: Record<StatusObjectType, number> = {
+  area: 42,
+  zone: 63,
+  unit: 50,
+  thermostat: 18,
+  sensor: 42,
+  accessPoint: 50,
+  audioZone: 42,
+};
+
+/** `ControllerLink` over the JSON equivalents of the controller's messages. */
+class FakeControllerLink implements ControllerLink {
+  private readonly session: JsonSession;
+  private readonly rangeSizes = { ...STATUS_RANGE_SIZES };
+  private capacities: Partial<Model["capacities"]> = {};
+
+  constructor(
+    private readonly options: ControllerLinkOptions,
+    private readonly installations: InstallationsByAddress,
+  ) {
+    this.session = new JsonSession(options.listener);
+  }
+
+  async login(): Promise<SystemInformation> {
+    const { session, options } = this;
+    const timer = setTimeout(
+      () => session.fail(`No login within ${CONNECT_TIMEOUT_MS} ms`),
+      CONNECT_TIMEOUT_MS,
+    );
+    try {
+      session.connect(this.installations[`${options.host}:${options.port}`]);
+      if ((await session.send({ type: "openSession" })).type === "busy") {
+        throw new ControllerError("controllerBusy", "The controller has no free session");
+      }
+      if ((await session.send({ type: "login", keyHex: options.keyHex })).type !== "loggedIn") {
+        throw new ControllerError("keyRejected", "The controller rejected the key");
+      }
+      const { information } = await this.request<"systemInformation">({ type: "requestSystemInformation" });
+      const modelName = information.modelName as ModelName;
+      if (modelName !== "Model 99") this.capacities = { ...MODEL_BY_NAME[modelName].capacities };
+      session.isLoggedIn = true;
+      return information;
+    } catch (error) {
+      this.close();
+      throw error;
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  async enableNotifications(): Promise<void> {
+    await this.session.send({ type: "enableNotifications", isEnabled: true });
+  }
+
+  async getCapacity(objectType: ObjectType): Promise<number> {
+    this.capacities[objectType] ??= (
+      await this.request<"capacity">({ type: "requestCapacity", objectType })
+    ).capacity;
+    return this.capacities[objectType];
+  }
+
+  requestProperties<Type extends ObjectType>(
+    objectType: Type,
+    number: number,
+  ): Promise<PropertiesByType[Type] | null> {
+    return this.findProperties({
+      type: "requestProperties",
+      objectType,
+      number,
+      direction: 0,
+      nameFilter: "any",
+    });
+  }
+
+  requestNextNamedProperties<Type extends ObjectType>(
+    objectType: Type,
+    number: number,
+  ): Promise<PropertiesByType[Type] | null> {
+    return this.findProperties({
+      type: "requestProperties",
+      objectType,
+      number,
+      direction: 1,
+      nameFilter: "named",
+    });
+  }
+
+  getStatusRangeSize(objectType: StatusObjectType): number {
+    return this.rangeSizes[objectType];
+  }
+
+  async requestStatus(
+    objectType: StatusObjectType,
+    firstNumber: number,
+    lastNumber: number,
+  ): Promise<number> {
+    const objectCount = Math.min(lastNumber - firstNumber + 1, this.rangeSizes[objectType]);
+    try {
+      const { statuses } = await this.request<"status">({
+        type: "requestStatus",
+        objectType,
+        firstNumber,
+        lastNumber: firstNumber + objectCount - 1,
+        recordLimit: STATUS_RANGE_SIZES[objectType],
+      });
+      return firstNumber + statuses.length - 1;
+    } catch (error) {
+      if (objectCount <= 1 || !hasErrorCode(error, "requestRefused")) throw error;
+      this.rangeSizes[objectType] = Math.floor(objectCount / 2);
+      return firstNumber - 1;
+    }
+  }
+
+  async requestNotReadyZoneNumbers(): Promise<number[]> {
+    return (await this.request<"notReadyZones">({ type: "requestNotReadyZones" })).zoneNumbers;
+  }
+
+  async requestTroubles(): Promise<Trouble[]> {
+    return (await this.request<"troubles">({ type: "requestTroubles" })).troubles;
+  }
+
+  async requestClock(): Promise<ControllerTime | null> {
+    return (await this.request<"clock">({ type: "requestClock" })).time;
+  }
+
+  async requestEventRecord(cursor: EventCursor): Promise<EventRecord | null> {
+    const eventNumber = cursor.direction === "newest" ? 0 : cursor.eventNumber;
+    const direction = cursor.direction === "newer" ? 1 : -1;
+    const reply = await this.session.send({ type: "eventLogPage", eventNumber, direction });
+    return reply.type === "eventRecord" ? reply.record : null;
+  }
+
+  async requestAudioMetadata(sourceNumber: number, position: number): Promise<AudioMetadataField | null> {
+    for (const requestedPosition of [position, position + 1]) {
+      const request = { type: "requestAudioMetadata", sourceNumber, position: requestedPosition } as const;
+      const reply = await this.session.send(request);
+      if (reply.type !== "audioMetadata") return null;
+      if (reply.field.position > position) return reply.field;
+    }
+    return null;
+  }
+
+  async validateUserCode(areaNumber: number, userCode: string, signal: AbortSignal): Promise<number | null> {
+    if (!/^\d{4}$/.test(userCode)) throw new RangeError("userCode is not 4 digits");
+    const request = { type: "validateUserCode", areaNumber, userCode } as const;
+    return (await this.request<"codeValidation">(request, signal)).codeNumber;
+  }
+
+  async sendCommand(command: ControllerCommand, signal: AbortSignal): Promise<void> {
+    if (!Number.isInteger(command.number) || command.number < 1) {
+      throw new RangeError(`number=${command.number}; expected a positive integer`);
+    }
+    await this.session.send({ type: "command", command }, signal);
+  }
+
+  close(): void {
+    this.session.end(new ControllerError("connectionLost", "The link was closed"));
+  }
+
+  private request<Type>(request: ControllerRequest, signal?: AbortSignal): Promise<ReplyOfType<Type>> {
+    return this.session.send(request, signal) as Promise<ReplyOfType<Type>>;
+  }
+
+  private async findProperties<Properties>(request: ControllerRequest): Promise<Properties | null> {
+    const reply = await this.session.send(request);
+    return reply.type === "properties" ? (reply.properties as Properties) : null;
+  }
+}
+
+/** `installations` is read at each login. An address without an installation never answers. */
+export function createFakeLinkFactory(installations: InstallationsByAddress): ControllerLinkFactory {
+  return (options) => new FakeControllerLink(options, installations);
+}

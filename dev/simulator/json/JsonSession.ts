@@ -1,0 +1,103 @@
+import { ControllerError } from "@/lib/controller/ControllerError";
+import {
+  type ControllerLinkListener,
+  REPLY_TIMEOUT_MS,
+  type StatusUpdate,
+} from "@/lib/controller/ControllerLink";
+
+import type { Installation } from "../Installation";
+import type { ControllerRequest } from "../messages";
+import { connectJsonClient, type JsonNotification, type JsonReply, type JsonSocket } from "./jsonFrontEnd";
+
+interface PendingRequest {
+  request: ControllerRequest;
+  resolve(reply: JsonReply): void;
+  reject(error: ControllerError): void;
+}
+
+/** The client's side of a JSON connection: one request in flight, and the reply timeout. */
+export class JsonSession {
+  isLoggedIn = false;
+  private socket: JsonSocket | null = null;
+  private endError: ControllerError | null = null;
+  private queue: PendingRequest[] = [];
+  private inFlight: PendingRequest | null = null;
+  private replyTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly listener: ControllerLinkListener) {}
+
+  /** Without an installation, nothing ever answers. */
+  connect(installation: Installation | undefined): void {
+    if (installation === undefined || this.endError !== null) return;
+    const close = (): void => this.fail("The controller closed the connection");
+    this.socket = connectJsonClient(installation, { send: (text) => this.receive(text), close });
+    if (this.socket === null) close();
+  }
+
+  send(request: ControllerRequest, signal?: AbortSignal): Promise<JsonReply> {
+    return new Promise((resolve, reject) => {
+      if (this.endError !== null) return reject(this.endError);
+      const pending = { request, resolve, reject };
+      const abort = (): void => {
+        if (!this.queue.includes(pending)) return;
+        this.queue = this.queue.filter((other) => other !== pending);
+        reject(new ControllerError("requestAborted", `Request type=${request.type} aborted before writing`));
+      };
+      this.queue.push(pending);
+      if (signal?.aborted) return abort();
+      signal?.addEventListener("abort", abort, { once: true });
+      this.writeNextRequest();
+    });
+  }
+
+  /** Ends the session without calling the listener. */
+  end(error: ControllerError): void {
+    if (this.endError !== null) return;
+    this.endError = error;
+    clearTimeout(this.replyTimer);
+    this.socket?.close();
+    for (const pending of [this.inFlight, ...this.queue.splice(0)]) pending?.reject(error);
+  }
+
+  fail(message: string): void {
+    if (this.endError !== null) return;
+    const error = new ControllerError(this.isLoggedIn ? "connectionLost" : "unreachable", message);
+    this.end(error);
+    if (this.isLoggedIn) this.listener.onDisconnect(error);
+  }
+
+  private writeNextRequest(): void {
+    if (this.inFlight !== null) return;
+    this.inFlight = this.queue.shift() ?? null;
+    if (this.inFlight === null) return;
+    this.replyTimer = setTimeout(() => this.fail(`No reply within ${REPLY_TIMEOUT_MS} ms`), REPLY_TIMEOUT_MS);
+    this.socket?.send(JSON.stringify(this.inFlight.request));
+  }
+
+  private receive(text: string): void {
+    const message = JSON.parse(text) as JsonReply | JsonNotification;
+    if (message.type === "sceneRun") return;
+    if (message.type === "troubleChanged") return this.listener.onTroublesChanged();
+    if (message.type === "statusChanged") {
+      const { type, object, ...status } = message;
+      return this.listener.onStatus({
+        objectType: object,
+        statuses: [status],
+        isUnsolicited: true,
+      } as StatusUpdate);
+    }
+
+    if ("statuses" in message && message.statuses.length > 0) {
+      const { object, statuses } = message;
+      this.listener.onStatus({ objectType: object, statuses, isUnsolicited: false } as StatusUpdate);
+    }
+    clearTimeout(this.replyTimer);
+    if (message.type === "refused") {
+      this.inFlight?.reject(new ControllerError("requestRefused", "The controller refused the request"));
+    } else {
+      this.inFlight?.resolve(message);
+    }
+    this.inFlight = null;
+    this.writeNextRequest();
+  }
+}
