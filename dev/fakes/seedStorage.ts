@@ -1,3 +1,4 @@
+import { createMemorySnapshotStorage } from "@/dev/cameras/memorySnapshotStorage";
 import type { Camera } from "@/lib/domain/camera";
 import type { ControllerProfile } from "@/lib/domain/profile";
 import type { Settings } from "@/lib/domain/settings";
@@ -16,8 +17,11 @@ export interface StorageSeed {
 }
 
 /** Writes `seed` through the production persistence code. */
-export async function seedStorage(services: StorageServices, seed: StorageSeed): Promise<void> {
-  const repository = new Repository(services);
+export async function seedStorage(
+  services: Omit<StorageServices, "snapshotStorage">,
+  seed: StorageSeed,
+): Promise<void> {
+  const repository = new Repository({ snapshotStorage: createMemorySnapshotStorage(), ...services });
   for (const profile of seed.profiles ?? []) {
     await repository.writeProfile(buildProfile(profile.id, { homeAddress: null, ...profile }));
   }

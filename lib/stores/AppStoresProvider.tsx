@@ -21,18 +21,18 @@ interface AppStoresProviderProps {
 /** Creates the stores, and renders `children` once the stored data is loaded. */
 export function AppStoresProvider({ services, children }: AppStoresProviderProps): ReactElement {
   const [value] = useState(() => ({ services, stores: createAppStores(services) }));
-  const { storedData, activity } = value.stores;
+  const { storedData, appLock } = value.stores;
   const isLoaded = useStore(storedData, (state) => state.isLoaded);
 
   useEffect(() => {
-    const { setInForeground } = activity.getState();
+    const { setInForeground } = appLock.getState();
     setInForeground(AppState.currentState !== "background");
     const subscription = AppState.addEventListener("change", (status) =>
       setInForeground(status !== "background"),
     );
     void storedData.getState().loadStoredData();
     return () => subscription.remove();
-  }, [storedData, activity]);
+  }, [storedData, appLock]);
 
   return <AppContext value={value}>{isLoaded && children}</AppContext>;
 }

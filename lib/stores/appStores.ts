@@ -3,11 +3,13 @@ import type { StoreApi } from "zustand/vanilla";
 import type { Services } from "@/services/Services";
 
 import { type ActivityState, createActivityStore } from "./activityStore";
+import { type AppLockState, createAppLockStore } from "./appLockStore";
 import { type CameraState, createCameraStore } from "./cameraStore";
 import { Repository } from "./persistence/Repository";
 import { createProfileStore, type ProfileState } from "./profileStore";
 import { createSettingsStore, resolveSettings, type SettingsState } from "./settingsStore";
 import { createStoredDataStore, type StoredDataState } from "./storedDataStore";
+import { subscribeToPrivacySettings } from "./subscribeToPrivacySettings";
 import { createToastStore, type ToastState } from "./toastStore";
 
 export interface AppStores {
@@ -16,6 +18,7 @@ export interface AppStores {
   settings: StoreApi<SettingsState>;
   storedData: StoreApi<StoredDataState>;
   activity: StoreApi<ActivityState>;
+  appLock: StoreApi<AppLockState>;
   toast: StoreApi<ToastState>;
 }
 
@@ -33,12 +36,21 @@ export function createAppStores(services: Services): AppStores {
     })),
   );
   const cameras: StoreApi<CameraState> = createCameraStore(repository, profiles);
-  const storedData = createStoredDataStore(repository, (data) => {
+  const appLock = createAppLockStore({ authenticator: services.authenticator, activity, settings, toast });
+  const storedData = createStoredDataStore(repository, settings, (data) => {
     profiles.setState({ profiles: data.profiles });
     cameras.setState({ cameras: data.cameras });
     settings.setState(resolveSettings(data.settings, localeUnit));
-    activity.getState().setUnlocked(!settings.getState().settings.appLock);
+    appLock.getState().applyLoadedSettings();
   });
 
-  return { profiles, cameras, settings, storedData, activity, toast };
+  subscribeToPrivacySettings(settings, services);
+  // The iOS keychain refuses reads while the phone is locked, as when the system launches the app in advance.
+  activity.subscribe((state, previous) => {
+    const { unreadableRecords, loadStoredData } = storedData.getState();
+    const canRetry = unreadableRecords.some(({ failure }) => failure === "unavailable");
+    if (canRetry && state.isInForeground && !previous.isInForeground) void loadStoredData();
+  });
+
+  return { profiles, cameras, settings, storedData, activity, appLock, toast };
 }

@@ -5,6 +5,7 @@ import type { Camera } from "@/lib/domain/camera";
 import type { ControllerProfile } from "@/lib/domain/profile";
 
 import type { Repository } from "./persistence/Repository";
+import { getCameraKey } from "./persistence/storageKeys";
 import type { ProfileState } from "./profileStore";
 
 /** Each action rejects when its write fails, and changes the state only after the write. */
@@ -14,7 +15,7 @@ export interface CameraState {
   createCamera(details: Omit<Camera, "id">): Promise<Camera>;
   /** Does nothing for a deleted camera. */
   updateCamera(cameraId: string, changes: Partial<Omit<Camera, "id" | "controllerId">>): Promise<void>;
-  /** Also removes the camera from its controller's favorites. */
+  /** Also deletes the camera's password and snapshots, and removes it from its controller's favorites. */
   deleteCamera(cameraId: string): Promise<void>;
 }
 
@@ -57,7 +58,7 @@ export function createCameraStore(
       repository.runExclusive(async () => {
         const camera = get().cameras.find(({ id }) => id === cameraId);
         if (camera === undefined) return;
-        await repository.deleteCamera(camera);
+        await repository.deleteRecord(getCameraKey(camera.controllerId, cameraId));
         profileStore.setState(({ profiles }) => ({
           profiles: profiles.map((profile) => removeCameraFavorite(profile, camera)),
         }));

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ControllerProfile } from "@/lib/domain/profile";
 
 import type { Repository } from "./persistence/Repository";
+import { getProfileKey } from "./persistence/storageKeys";
 
 export type ProfileDetails = Pick<ControllerProfile, "name" | "host" | "port" | "keyHex" | "homeAddress">;
 export type ProfileChanges = Partial<Omit<ControllerProfile, "id">>;
@@ -64,7 +65,7 @@ export function createProfileStore(
 
     deleteProfile: (profileId) =>
       repository.runExclusive(async () => {
-        await repository.deleteProfile(profileId);
+        await repository.deleteRecord(getProfileKey(profileId));
         set({ profiles: get().profiles.filter(({ id }) => id !== profileId) });
         onProfileDeleted(profileId);
       }),

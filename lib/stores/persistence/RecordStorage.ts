@@ -5,7 +5,7 @@ import type { ZodType } from "zod";
 import type { KeyValueStorage, ListableStorage } from "@/services/Services";
 
 import { envelopeSchema, FORMAT_VERSION, versionSchema } from "./recordSchemas";
-import { getOwnerRecordKey, getSecretKey, SECRET_PREFIX } from "./storageKeys";
+import { getOwnerRecordKey, getSecretKey } from "./storageKeys";
 
 /** "unavailable": the storage refused the read, which a later attempt can resolve. */
 export type ReadFailure = "damaged" | "newerVersion" | "unavailable";
@@ -86,20 +86,22 @@ export class RecordStorage {
     this.metadataByKey.delete(key);
   }
 
-  /** Keeps every secret of a record that could not be read. */
-  async removeUnreferencedSecrets(): Promise<void> {
-    const keys = new Set(await this.keyValueStorage.getAllKeys());
-    for (const secretKey of keys) {
-      if (!secretKey.startsWith(SECRET_PREFIX)) continue;
-
+  /** Removes each secret that none of `recordKeys` refers to. Keeps every secret of an unreadable record. */
+  async removeUnreferencedSecrets(secretKeys: string[], recordKeys: ReadonlySet<string>): Promise<void> {
+    for (const secretKey of secretKeys) {
       const recordKey = getOwnerRecordKey(secretKey);
-      const metadata = this.metadataByKey.get(recordKey);
-      const isReferenced = metadata === undefined ? keys.has(recordKey) : metadata.secretKey === secretKey;
-      if (isReferenced) continue;
-
+      if (recordKeys.has(recordKey) && (await this.isSecretReferenced(recordKey, secretKey))) continue;
       await this.secureStorage.removeItem(secretKey);
       await this.keyValueStorage.removeItem(secretKey);
     }
+  }
+
+  private async isSecretReferenced(recordKey: string, secretKey: string): Promise<boolean> {
+    const metadata = this.metadataByKey.get(recordKey);
+    if (metadata === undefined || metadata.secretKey === secretKey) return true;
+    // A write that was rejected can still have reached the disk.
+    const text = await this.keyValueStorage.getItem(recordKey);
+    return text !== null && text.includes(secretKey);
   }
 
   private async writeSecret(recordKey: string, secret: string | null): Promise<string | null> {

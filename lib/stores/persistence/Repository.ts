@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit/array";
+import { partition, sortBy } from "es-toolkit/array";
 import { attemptAsync } from "es-toolkit/util";
 import pLimit from "p-limit";
 import type { ZodType } from "zod";
@@ -12,15 +12,18 @@ import { cameraSchema, profileSchema, settingsSchema } from "./recordSchemas";
 import { type ReadFailure, RecordStorage, type StoredRecord } from "./RecordStorage";
 import {
   CAMERA_PREFIX,
+  filterByPrefix,
   getCameraKey,
-  getControllerId,
   getProfileKey,
+  isRecordDeleted,
+  parseCameraKey,
   PROFILE_PREFIX,
+  SECRET_PREFIX,
   SETTINGS_KEY,
   TOMBSTONE_PREFIX,
 } from "./storageKeys";
 
-export type StorageServices = Pick<Services, "keyValueStorage" | "secureStorage">;
+export type StorageServices = Pick<Services, "keyValueStorage" | "secureStorage" | "snapshotStorage">;
 
 export interface UnreadableRecord {
   /** Null when the storage could not list its keys. */
@@ -46,11 +49,10 @@ export class Repository {
   }
 
   async readAll(): Promise<StoredData> {
-    const [, allKeys] = await attemptAsync(() => this.services.keyValueStorage.getAllKeys());
-    const deletedIds = findDeletedControllerIds(allKeys ?? []);
-    const keys = (allKeys ?? []).filter((key) => !deletedIds.includes(getControllerId(key)));
+    const [, listing] = await attemptAsync(() => this.listKeys());
+    const keys = listing?.liveKeys ?? [];
     const unreadableRecords: UnreadableRecord[] =
-      allKeys === null ? [{ key: null, failure: "unavailable" }] : [];
+      listing === null ? [{ key: null, failure: "unavailable" }] : [];
 
     const readRecords = async <Data>(
       recordKeys: string[],
@@ -77,7 +79,7 @@ export class Repository {
       profiles: profiles.map(({ data, secret }) => ({
         ...data,
         keyHex: secret,
-        // Deleting a camera removes only its record, so a stored favorite can outlive it.
+        // Deleting a camera does not rewrite its profile, so a stored favorite can outlive the camera.
         favorites: data.favorites.filter(
           (favorite) =>
             favorite.objectType !== "camera" || keys.includes(getCameraKey(data.id, favorite.cameraId)),
@@ -104,39 +106,39 @@ export class Repository {
     return this.records.writeRecord(SETTINGS_KEY, settingsSchema, settings, null);
   }
 
-  /** The tombstone's single write deletes the controller together with its cameras. */
-  deleteProfile(profileId: string): Promise<void> {
-    return this.commit(this.services.keyValueStorage.setItem(TOMBSTONE_PREFIX + profileId, ""));
-  }
-
-  deleteCamera(camera: Camera): Promise<void> {
-    return this.commit(this.records.removeRecord(getCameraKey(camera.controllerId, camera.id)));
+  /** Deletes a profile or camera, and all that belongs to it, with the single write of a tombstone. */
+  deleteRecord(recordKey: string): Promise<void> {
+    return this.commit(this.services.keyValueStorage.setItem(TOMBSTONE_PREFIX + recordKey, ""));
   }
 
   /** Never rejects: the tombstones and markers of whatever remains make the next call remove it. */
   async collectGarbage(): Promise<void> {
-    await attemptAsync(() => this.removeDeletedControllers());
-    await attemptAsync(() => this.records.removeUnreferencedSecrets());
+    const [, listing] = await attemptAsync(() => this.listKeys());
+    if (listing === null) return;
+    const { liveKeys, deletedKeys } = listing;
+    await attemptAsync(() =>
+      this.records.removeUnreferencedSecrets(filterByPrefix(liveKeys, SECRET_PREFIX), new Set(liveKeys)),
+    );
+    await attemptAsync(() =>
+      this.removeDeletedRecords(deletedKeys, filterByPrefix(liveKeys, TOMBSTONE_PREFIX)),
+    );
   }
 
   private commit(write: Promise<void>): Promise<void> {
     return write.finally(() => this.collectGarbage());
   }
 
-  private async removeDeletedControllers(): Promise<void> {
+  private async listKeys(): Promise<{ liveKeys: string[]; deletedKeys: string[] }> {
     const keys = await this.services.keyValueStorage.getAllKeys();
-    for (const controllerId of findDeletedControllerIds(keys)) {
-      const cameraKeys = filterByPrefix(keys, getCameraKey(controllerId, ""));
-      for (const key of [getProfileKey(controllerId), ...cameraKeys]) await this.records.removeRecord(key);
-      await this.services.keyValueStorage.removeItem(TOMBSTONE_PREFIX + controllerId);
-    }
+    const keySet = new Set(keys);
+    const [deletedKeys, liveKeys] = partition(keys, (key) => isRecordDeleted(key, keySet));
+    return { liveKeys, deletedKeys };
   }
-}
 
-function filterByPrefix(keys: readonly string[], prefix: string): string[] {
-  return keys.filter((key) => key.startsWith(prefix));
-}
-
-function findDeletedControllerIds(keys: readonly string[]): string[] {
-  return filterByPrefix(keys, TOMBSTONE_PREFIX).map(getControllerId);
+  private async removeDeletedRecords(recordKeys: string[], tombstoneKeys: string[]): Promise<void> {
+    for (const key of filterByPrefix(recordKeys, CAMERA_PREFIX)) {
+      await this.services.snapshotStorage.deleteCameraSnapshots(parseCameraKey(key).cameraId);
+    }
+    for (const key of [...recordKeys, ...tombstoneKeys]) await this.records.removeRecord(key);
+  }
 }

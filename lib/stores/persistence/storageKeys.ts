@@ -7,7 +7,7 @@ export const CAMERA_PREFIX = "camera.";
 /** The secure store cannot list its entries, so each has an empty marker of the same key in the key-value storage. */
 export const SECRET_PREFIX = "secret.";
 
-/** Marks a controller as deleted until all of its data has been removed. */
+/** Followed by a profile or camera key. Marks that record as deleted until all of its data has been removed. */
 export const TOMBSTONE_PREFIX = "deleted.";
 
 export function getProfileKey(profileId: string): string {
@@ -18,9 +18,9 @@ export function getCameraKey(controllerId: string, cameraId: string): string {
   return `${CAMERA_PREFIX}${controllerId}.${cameraId}`;
 }
 
-/** Returns the controller's identifier in a profile, camera or tombstone key. */
-export function getControllerId(key: string): string {
-  return key.split(".")[1] ?? "";
+export function parseCameraKey(cameraKey: string): { controllerId: string; cameraId: string } {
+  const [controllerId = "", cameraId = ""] = cameraKey.slice(CAMERA_PREFIX.length).split(".");
+  return { controllerId, cameraId };
 }
 
 export function getSecretKey(recordKey: string, revision: string): string {
@@ -29,4 +29,15 @@ export function getSecretKey(recordKey: string, revision: string): string {
 
 export function getOwnerRecordKey(secretKey: string): string {
   return secretKey.slice(SECRET_PREFIX.length, secretKey.lastIndexOf("."));
+}
+
+export function filterByPrefix(keys: readonly string[], prefix: string): string[] {
+  return keys.filter((key) => key.startsWith(prefix));
+}
+
+/** A profile's tombstone also deletes its cameras. */
+export function isRecordDeleted(recordKey: string, allKeys: ReadonlySet<string>): boolean {
+  if (allKeys.has(TOMBSTONE_PREFIX + recordKey)) return true;
+  if (!recordKey.startsWith(CAMERA_PREFIX)) return false;
+  return allKeys.has(TOMBSTONE_PREFIX + getProfileKey(parseCameraKey(recordKey).controllerId));
 }
