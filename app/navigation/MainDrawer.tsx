@@ -1,0 +1,44 @@
+import { createDrawerNavigator, getDrawerStatusFromState } from "@react-navigation/drawer";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { ControllerListScreen } from "@/app/screens/ControllerListScreen";
+import { PropertyScreen } from "@/app/screens/PropertyScreen";
+import { DrawerContent } from "@/components/navigation/DrawerContent";
+import type { DrawerParamList } from "@/components/navigation/routes";
+import { SCREEN_PADDING, SHEET_RADIUS } from "@/components/ui/theme/metrics";
+import { useThemeColors } from "@/components/ui/theme/PaletteContext";
+
+const Drawer = createDrawerNavigator<DrawerParamList>();
+
+const DRAWER_WIDTH_FRACTION = 0.8;
+const MAX_DRAWER_WIDTH = 340;
+
+export function MainDrawer(): ReactNode {
+  const colors = useThemeColors();
+  const windowWidth = useWindowDimensions().width;
+  return (
+    <Drawer.Navigator
+      drawerContent={(props) => (
+        <View className="flex-1" aria-hidden={getDrawerStatusFromState(props.state) === "closed"}>
+          <DrawerContent {...props} />
+        </View>
+      )}
+      screenOptions={{
+        headerShown: false,
+        drawerType: "front",
+        // No control starts inside the screen padding, so the swipe never competes with a slider.
+        swipeEdgeWidth: SCREEN_PADDING,
+        overlayColor: colors.scrim,
+        overlayAccessibilityLabel: "Close menu",
+        drawerStyle: {
+          width: Math.min(windowWidth * DRAWER_WIDTH_FRACTION, MAX_DRAWER_WIDTH),
+          borderTopRightRadius: SHEET_RADIUS,
+          borderBottomRightRadius: SHEET_RADIUS,
+        },
+      }}
+    >
+      <Drawer.Screen name="ControllerList" component={ControllerListScreen} />
+      <Drawer.Screen name="Property" component={PropertyScreen} />
+    </Drawer.Navigator>
+  );
+}

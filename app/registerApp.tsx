@@ -1,0 +1,10 @@
+import "@/global.css";
+import { registerRootComponent } from "expo";
+import * as SplashScreen from "expo-splash-screen";
+import type { Services } from "@/services/Services";
+import { App } from "./App";
+
+export function registerApp(services: Services): void {
+  void SplashScreen.preventAutoHideAsync();
+  registerRootComponent(() => <App services={services} />);
+}

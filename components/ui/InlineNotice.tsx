@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { useThemeColors } from "./theme/PaletteContext";
+import { TONE_COLORS } from "./theme/tones";
+
+const ICON_BY_TONE = {
+  neutral: "help-circle-outline",
+  accent: "information-outline",
+  success: "check-circle-outline",
+  warning: "alert-outline",
+  error: "alert-circle-outline",
+} satisfies Record<string, IconName>;
+
+interface InlineNoticeProps {
+  tone?: keyof typeof ICON_BY_TONE;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  trailing?: ReactNode;
+}
+
+export function InlineNotice({
+  tone = "neutral",
+  icon = ICON_BY_TONE[tone],
+  title,
+  message,
+  trailing,
+}: InlineNoticeProps): ReactNode {
+  const colors = useThemeColors();
+  const { content, container } = TONE_COLORS[tone];
+  return (
+    <View
+      className="min-h-control flex-row items-center gap-3 rounded-2xl px-3.5 py-2.5"
+      style={{ backgroundColor: colors[container] }}
+    >
+      <Icon name={icon} color={tone === "neutral" ? "accent" : content} />
+      <View accessible role={tone === "error" ? "alert" : undefined} aria-live="polite" className="flex-1">
+        {title !== undefined && (
+          <AppText variant="caption" weight="semibold" color={content}>
+            {title}
+          </AppText>
+        )}
+        {message !== undefined && (
+          <AppText variant="caption" color={content}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,100 @@
+import { clsx } from "clsx";
+import type { PropsWithChildren, ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { IconBadge } from "./IconBadge";
+import { getPaletteVariables, PaletteContext, usePalette } from "./theme/PaletteContext";
+import type { PaletteName } from "./theme/palettes";
+import type { Tone } from "./theme/tones";
+
+export type GroupPosition = "only" | "first" | "middle" | "last";
+
+export function getGroupPosition(index: number, itemCount: number): GroupPosition {
+  if (itemCount === 1) return "only";
+  if (index === 0) return "first";
+  return index === itemCount - 1 ? "last" : "middle";
+}
+
+interface ListItemProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Adjacent items draw one rounded group with dividers. */
+  position?: GroupPosition;
+  palette?: PaletteName;
+  /** Outside the pressable area, so it can be a control of its own. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  onPress?(): void;
+  onLongPress?(): void;
+  isDisabled?: boolean;
+  accessibilityHint?: string;
+}
+
+/** `children` appears below the title row. */
+export function ListItem({
+  title,
+  subtitle,
+  icon,
+  tone,
+  position = "only",
+  palette: paletteName = "normal",
+  trailing,
+  hasChevron,
+  onPress,
+  onLongPress,
+  isDisabled,
+  accessibilityHint,
+  children,
+}: PropsWithChildren<ListItemProps>): ReactNode {
+  const palette = usePalette(paletteName);
+  const isFirst = position === "first" || position === "only";
+  const isLast = position === "last" || position === "only";
+  const summaryClassName = "min-h-[60px] flex-1 flex-row items-center gap-3 py-2.5";
+  const summary = (
+    <>
+      {icon && <IconBadge icon={icon} tone={tone} size="small" />}
+      <View className="flex-1">
+        <AppText>{title}</AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="muted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {hasChevron && <Icon name="chevron-right" />}
+    </>
+  );
+  return (
+    <PaletteContext value={palette}>
+      <View
+        className={clsx("px-4", isFirst && "rounded-t-tile pt-0.5", isLast && "rounded-b-tile pb-0.5")}
+        style={[getPaletteVariables(palette), { backgroundColor: palette.surface }]}
+      >
+        <View className="flex-row items-center gap-3">
+          {onPress ? (
+            <Pressable
+              role="button"
+              accessibilityHint={accessibilityHint}
+              disabled={isDisabled}
+              onPress={onPress}
+              onLongPress={onLongPress}
+              className={clsx(summaryClassName, "active:opacity-60")}
+            >
+              {summary}
+            </Pressable>
+          ) : (
+            <View accessible className={summaryClassName}>
+              {summary}
+            </View>
+          )}
+          {trailing}
+        </View>
+        {children}
+        {!isLast && <View className="h-px bg-divider" />}
+      </View>
+    </PaletteContext>
+  );
+}

@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "./AppText";
+import type { IconName } from "./Icon";
+import { IconBadge } from "./IconBadge";
+import type { Tone } from "./theme/tones";
+import { Tile } from "./Tile";
+
+interface MessageTileProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+}
+
+/** The empty or error state of a screen. `children` holds the buttons for the next step. */
+export function MessageTile({
+  icon,
+  tone,
+  title,
+  message,
+  children,
+}: PropsWithChildren<MessageTileProps>): ReactNode {
+  return (
+    <Tile padding="none" className="items-center gap-3 px-5 py-7">
+      <IconBadge icon={icon} tone={tone} size="large" />
+      <View className="gap-1 self-stretch">
+        <AppText role="heading" variant="sectionTitle" className="text-center">
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText variant="paragraph" color="muted" className="text-center">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {children ? <View className="gap-2.5 self-stretch pt-2">{children}</View> : null}
+    </Tile>
+  );
+}

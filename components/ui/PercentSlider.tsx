@@ -1,0 +1,96 @@
+import Slider from "@react-native-community/slider";
+import { clamp } from "es-toolkit/math";
+import { startTransition, useRef, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { Adjustable } from "./Adjustable";
+import { playHaptic } from "./haptics";
+import { useThemeColors } from "./theme/PaletteContext";
+import type { ColorToken } from "./theme/palettes";
+
+const SCREEN_READER_STEP = 10;
+
+interface PercentSliderProps {
+  /** Read by screen readers. */
+  label: string;
+  /** 0 to 100. The thumb is at this value whenever it is not being dragged. */
+  value: number;
+  /** Called on release with a value that differs from `value`. */
+  onCommit(value: number): void;
+  /** Called with the thumb's value during a drag, and with null on release. */
+  onDrag?(value: number | null): void;
+  color?: ColorToken;
+  isPending?: boolean;
+  isDisabled?: boolean;
+  className?: string;
+}
+
+export function PercentSlider({
+  value,
+  onCommit,
+  onDrag,
+  color = "fill",
+  ...adjustableProps
+}: PercentSliderProps): ReactNode {
+  const colors = useThemeColors();
+  const [dragValue, setDragValue] = useState<number | null>(null);
+  const isDraggingRef = useRef(false);
+  const thumbValue = dragValue ?? value;
+
+  function commitValue(newValue: number): void {
+    if (newValue === value) return;
+    playHaptic("impact");
+    onCommit(newValue);
+  }
+
+  function startDrag(startValue: number): void {
+    isDraggingRef.current = true;
+    trackDrag(startValue);
+  }
+
+  function trackDrag(newValue: number): void {
+    if (!isDraggingRef.current) return;
+    setDragValue(newValue);
+    onDrag?.(newValue);
+  }
+
+  // The native slider moves its thumb only when its `value` prop changes. Rendering `releasedValue`
+  // first makes the return to `value` a change, even when the owner ignores the commit.
+  function finishDrag(releasedValue: number): void {
+    isDraggingRef.current = false;
+    setDragValue(releasedValue);
+    startTransition(() => setDragValue(null));
+    onDrag?.(null);
+    commitValue(releasedValue);
+  }
+
+  return (
+    <Adjustable
+      {...adjustableProps}
+      value={thumbValue}
+      valueText={`${thumbValue}%`}
+      minimum={0}
+      maximum={100}
+      onAdjust={(direction) => commitValue(clamp(value + direction * SCREEN_READER_STEP, 0, 100))}
+    >
+      {/* A screen reader's adjustment of the native slider emits no onSlidingComplete. */}
+      <View aria-hidden>
+        <Slider
+          testID="native-slider"
+          value={thumbValue}
+          minimumValue={0}
+          maximumValue={100}
+          step={1}
+          tapToSeek
+          disabled={adjustableProps.isDisabled}
+          onSlidingStart={startDrag}
+          onValueChange={trackDrag}
+          onSlidingComplete={finishDrag}
+          minimumTrackTintColor={colors[color]}
+          maximumTrackTintColor={colors.divider}
+          thumbTintColor={thumbValue === 0 ? colors.outline : colors[color]}
+          style={{ height: 44 }}
+        />
+      </View>
+    </Adjustable>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { ThemedTextInput } from "./ThemedTextInput";
+
+interface SearchFieldProps {
+  /** The placeholder and the accessibility label. */
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps): ReactNode {
+  return (
+    <View className="min-h-11 flex-row items-center gap-2.5 rounded-full bg-surface pl-3.5">
+      <Icon name="magnify" />
+      <ThemedTextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChangeText}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        returnKeyType="search"
+      />
+      {value !== "" && (
+        <IconButton icon="close-circle" label="Clear search" onPress={() => onChangeText("")} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { ActivityIndicator, Pressable } from "react-native";
+import Animated from "react-native-reanimated";
+import { playHaptic } from "./haptics";
+import { useThemeColors } from "./theme/PaletteContext";
+import { useTransitionDuration } from "./theme/useTransitionDuration";
+
+const TRACK_WIDTH = 52;
+const TRACK_PADDING = 2;
+const THUMB_SIZE = 28;
+const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
+
+interface ToggleSwitchProps {
+  /** Read by screen readers. */
+  label: string;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+  /** `isOn` is a requested position that has not been confirmed. */
+  isPending?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ToggleSwitch({
+  label,
+  isOn,
+  onChange,
+  isPending = false,
+  isDisabled,
+}: ToggleSwitchProps): ReactNode {
+  const colors = useThemeColors();
+  const transitionDuration = useTransitionDuration();
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      aria-busy={isPending}
+      disabled={isDisabled}
+      onPress={() => {
+        playHaptic("impact");
+        onChange(!isOn);
+      }}
+      className={clsx("min-h-11 justify-center active:opacity-70", isDisabled && "opacity-50")}
+    >
+      <Animated.View
+        style={{
+          width: TRACK_WIDTH,
+          padding: TRACK_PADDING,
+          borderRadius: THUMB_SIZE,
+          backgroundColor: isOn ? colors.fill : colors.outline,
+          transitionProperty: "backgroundColor",
+          transitionDuration,
+        }}
+      >
+        <Animated.View
+          style={{
+            width: THUMB_SIZE,
+            height: THUMB_SIZE,
+            borderRadius: THUMB_SIZE / 2,
+            alignItems: "center",
+            justifyContent: "center",
+            backgroundColor: colors.onFill,
+            transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
+            transitionProperty: "transform",
+            transitionDuration,
+          }}
+        >
+          {isPending && <ActivityIndicator aria-hidden color={colors.fill} />}
+        </Animated.View>
+      </Animated.View>
+    </Pressable>
+  );
+}
