@@ -14,6 +14,9 @@ import { startEntryDelay, tripAlarm } from "./rules/security";
 
 const CARD_UNLOCK_SECONDS = 5;
 
+/** Keyed by "host:port". */
+export type InstallationsByAddress = Partial<Record<string, Installation>>;
+
 /** One simulated controller and its property. Every change reaches connected clients as a notification. */
 export class Installation implements ConnectionHost {
   readonly state: InstallationState;
@@ -28,6 +31,7 @@ export class Installation implements ConnectionHost {
     this.state = new InstallationState(fixture, options, (notification) =>
       this.connections.forEach((connection) => connection.notify(notification)),
     );
+    fixture.initialCommands?.forEach((command) => this.executeCommand(command));
   }
 
   get commands(): ControllerCommand[] {
@@ -121,10 +125,12 @@ export class Installation implements ConnectionHost {
     startEntryDelay(this.state, areaNumber);
   }
 
+  /** The protocol has no notification for a freeze or fuse trouble, so only a request reveals those. */
   setTrouble(trouble: Trouble, isActive: boolean): void {
     const { troubles } = this.state;
     if (troubles.includes(trouble) === isActive) return;
     this.state.troubles = isActive ? [...troubles, trouble] : troubles.filter((other) => other !== trouble);
+    if (trouble === "freeze" || trouble === "fuse" || trouble === "unknown") return;
     this.state.notify({ type: "troubleChanged", trouble, isActive });
   }
 

@@ -1,5 +1,6 @@
 import { isEqual } from "es-toolkit/predicate";
 
+import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
 import type { ObjectType } from "@/lib/domain/controllerObjects";
 import type { EventDetails, EventRecord } from "@/lib/domain/eventRecord";
 import type { ControllerTime, Trouble } from "@/lib/domain/system";
@@ -30,6 +31,9 @@ export interface InstallationFixture {
   events: FixtureEvent[];
   firstEventNumber?: number;
   duressCode: string;
+  troubles?: Trouble[];
+  /** Executed at creation, for a state that needs a running timer. */
+  initialCommands?: ControllerCommand[];
   options?: Partial<InstallationOptions>;
 }
 
@@ -46,7 +50,7 @@ export function convertToControllerTime(date: Date): ControllerTime {
 /** The objects, event log, troubles, clock and timers of one controller. */
 export class InstallationState {
   options: InstallationOptions;
-  troubles: Trouble[] = [];
+  troubles: Trouble[];
   /** Oldest first. */
   events: EventRecord[] = [];
   readonly duressCode: string;
@@ -61,6 +65,7 @@ export class InstallationState {
     readonly notify: (notification: ControllerNotification) => void,
   ) {
     this.options = { ...DEFAULT_OPTIONS, ...fixture.options, ...options };
+    this.troubles = fixture.troubles ?? [];
     this.duressCode = fixture.duressCode;
     this.nextEventNumber = fixture.firstEventNumber ?? 1;
     for (const objectType of Object.keys(fixture.objects) as ObjectType[]) {

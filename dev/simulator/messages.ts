@@ -38,10 +38,14 @@ export type ControllerRequest =
   | { type: "command"; command: ControllerCommand }
   | { type: "malformed"; description: string };
 
+export interface SessionReply {
+  type: "sessionOpened" | "loggedIn" | "busy" | "sessionTerminated";
+}
+
 /** A reply names its objects; the front end reads their values from the state in the same tick. */
 export type ControllerReply =
   | { type: "acknowledged" | "refused" | "endOfData" }
-  | { type: "sessionOpened" | "loggedIn" | "busy" | "sessionTerminated" }
+  | SessionReply
   | { type: "systemInformation" }
   | { type: "clock" }
   | { type: "features" | "formats" }
@@ -56,5 +60,5 @@ export type ControllerReply =
 
 export type ControllerNotification =
   | { type: "statusChanged"; objectType: StatusObjectType; number: number }
-  | { type: "troubleChanged"; trouble: Trouble; isActive: boolean }
+  | { type: "troubleChanged"; trouble: Exclude<Trouble, "freeze" | "fuse" | "unknown">; isActive: boolean }
   | { type: "sceneRun"; number: number };

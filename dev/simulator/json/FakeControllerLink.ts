@@ -12,16 +12,13 @@ import type { ObjectType, PropertiesByType, StatusObjectType } from "@/lib/domai
 import type { EventRecord } from "@/lib/domain/eventRecord";
 import type { ControllerTime, SystemInformation, Trouble } from "@/lib/domain/system";
 
-import type { Installation } from "../Installation";
+import type { InstallationsByAddress } from "../Installation";
 import type { ControllerRequest } from "../messages";
 import { type Model, MODEL_BY_NAME, type ModelName } from "../models";
 import type { JsonReply } from "./jsonFrontEnd";
 import { JsonSession } from "./JsonSession";
 
 type ReplyOfType<Type> = Extract<JsonReply, { type: Type }>;
-
-/** Keyed by "host:port". */
-export type InstallationsByAddress = Partial<Record<string, Installation>>;
 
 // The same limits as on the wire, so that request counts are comparable.
 const STATUS_RANGE_SIZES: Record<StatusObjectType, number> = {
