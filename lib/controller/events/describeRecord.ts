@@ -1,0 +1,37 @@
+import type { ObjectReference, ObjectType } from "@/lib/domain/controllerObjects";
+import { describeEvent, listNamedObjects, type EventDescription } from "@/lib/domain/describeEvent";
+import type { EventDetails } from "@/lib/domain/eventRecord";
+import { getObjectName } from "@/lib/domain/objectNames";
+
+import { hasErrorCode } from "../ControllerError";
+import type { LoadContext } from "../loading/LoadContext";
+import type { LoadTask } from "../loading/LoadScheduler";
+import { identifyObject } from "../loading/propertiesTasks";
+
+async function* identifyUnlessRefused(
+  context: LoadContext,
+  { objectType, number }: ObjectReference<ObjectType>,
+): LoadTask {
+  try {
+    yield* identifyObject(context, objectType, number);
+  } catch (error) {
+    if (!hasErrorCode(error, "requestRefused")) throw error;
+  }
+}
+
+/** Loads the names that a record needs, and words it. */
+export async function* describeRecord(
+  context: LoadContext,
+  details: EventDetails,
+): LoadTask<EventDescription> {
+  const { tables } = context.cache;
+  for (const reference of listNamedObjects(details)) yield* identifyUnlessRefused(context, reference);
+
+  const isDuressZone =
+    "zoneNumber" in details && tables.zone.getProperties(details.zoneNumber)?.category === "duress";
+  return describeEvent(isDuressZone ? { kind: "undisclosed" } : details, {
+    isLumina: context.store.getState().systemInformation?.family === "lumina",
+    getName: (objectType, number) =>
+      getObjectName(objectType, number, tables[objectType].getProperties(number)?.name),
+  });
+}

@@ -1,0 +1,169 @@
+import type { EntityType, ObjectReference, StatusObjectType } from "@/lib/domain/controllerObjects";
+
+import type { StatusUpdate } from "../ControllerLink";
+import { readClock } from "../events/readClock";
+import type { EventLogReader } from "../events/EventLogReader";
+import type { LoadContext } from "./LoadContext";
+import { LoadScheduler, runToCompletion, type LoadTask } from "./LoadScheduler";
+import { readNowPlaying } from "./nowPlayingTask";
+import { identifyObject, identifyReportedObjects } from "./propertiesTasks";
+import { RecheckQueue } from "./RecheckQueue";
+import { loadNames, refreshObjects } from "./refreshTasks";
+import { readAllStatuses } from "./statusTasks";
+import {
+  getTaskOrder,
+  NAME_TASKS,
+  REFRESH_TASKS,
+  type ObjectTaskName,
+  type TaskName,
+  type VisibleScreen,
+} from "./taskOrder";
+
+// Notifications can be lost. This leaves 15 s for the refresh itself within the 60 s limit.
+const REFRESH_INTERVAL_MS = 45_000;
+
+export interface LoaderOptions {
+  visibleScreen: VisibleScreen;
+  getFavorites(): readonly ObjectReference[];
+  eventLogReader: EventLogReader;
+  onUnexpectedError(error: unknown): void;
+}
+
+/** Loads the controller's objects over one connection, and keeps their statuses current. */
+export class Loader {
+  private readonly scheduler: LoadScheduler<TaskName>;
+  private readonly recheckQueue = new RecheckQueue(() => this.scheduler.add(["recheckObjects"]));
+  private readonly refusedTaskNames = new Set<TaskName>();
+  private readonly refreshTimer = setInterval(() => this.refreshAll(), REFRESH_INTERVAL_MS);
+  private readonly isReconnect: boolean;
+  private taskOrder: TaskName[] = [];
+  private visibleScreen: VisibleScreen;
+
+  constructor(
+    private readonly context: LoadContext,
+    private readonly options: LoaderOptions,
+  ) {
+    this.isReconnect = context.cache.tables.area.flags.isSummaryKnown;
+    this.visibleScreen = options.visibleScreen;
+    this.scheduler = new LoadScheduler<TaskName>({
+      createTask: (name) => this.createTask(name),
+      getTaskOrder: () => this.taskOrder,
+      onTaskRefused: (name) => this.handleRefusal(name),
+      onIdle: () => this.sendHeartbeat(),
+      onUnexpectedError: options.onUnexpectedError,
+    });
+  }
+
+  start(): void {
+    this.scheduler.add(["notifications", "recheckAreas", "favorites", ...REFRESH_TASKS, ...NAME_TASKS]);
+    this.setVisibleScreen(this.visibleScreen);
+  }
+
+  stop(): void {
+    this.scheduler.stop();
+    this.recheckQueue.clear();
+    clearInterval(this.refreshTimer);
+  }
+
+  setVisibleScreen(visibleScreen: VisibleScreen): void {
+    this.visibleScreen = visibleScreen;
+    this.taskOrder = getTaskOrder(visibleScreen, this.isReconnect);
+    if (visibleScreen === "audio") {
+      this.context.store.setState({ nowPlayingBySourceNumber: {} });
+      this.addTask("nowPlaying");
+    }
+    if (visibleScreen === "details") this.addTask("clock");
+    if (visibleScreen === "events") {
+      this.options.eventLogReader.requestNewRecords();
+      this.addTask("events");
+    }
+    this.scheduler.resume();
+  }
+
+  addTask(name: TaskName): void {
+    this.scheduler.add([name]);
+  }
+
+  refreshAll(): void {
+    this.scheduler.add([...REFRESH_TASKS, ...NAME_TASKS].filter((name) => !this.scheduler.has(name)));
+  }
+
+  /** Reads the zones ahead of all background requests. */
+  refreshZones(): Promise<void> {
+    return runToCompletion(refreshObjects(this.context, "zone")).finally(this.pause());
+  }
+
+  /** Starts no background request until the returned function is called. */
+  pause(): () => void {
+    return this.scheduler.pause();
+  }
+
+  scheduleRecheck(objectType: StatusObjectType, number: number, delayMs: number): void {
+    this.recheckQueue.schedule(objectType, number, delayMs);
+  }
+
+  /** Follows up on statuses that the cache has just stored. */
+  handleStatusUpdate({ objectType, statuses, isUnsolicited }: StatusUpdate): void {
+    const table = this.context.cache.tables[objectType];
+    for (const { number } of statuses) {
+      // The result of a countdown is read, never assumed.
+      const countdownEndsAt = table.getEntity(number) ? table.getCountdownEnd(number) : null;
+      if (countdownEndsAt !== null) this.scheduleRecheck(objectType, number, countdownEndsAt - Date.now());
+      if (isUnsolicited && table.needsIdentification(number)) this.addTask(`identify:${objectType}`);
+    }
+    if (isUnsolicited && objectType === "audioZone" && this.visibleScreen === "audio")
+      this.addTask("nowPlaying");
+  }
+
+  private sendHeartbeat(): void {
+    const retriedTaskNames = [...this.refusedTaskNames];
+    this.refusedTaskNames.clear();
+    this.scheduler.add(["recheckAreas", ...retriedTaskNames]);
+    if (this.visibleScreen === "audio") this.addTask("nowPlaying");
+  }
+
+  private handleRefusal(name: TaskName): void {
+    this.refusedTaskNames.add(name);
+    if (name === "troubles") this.context.store.setState({ troubles: null });
+    const [action, objectType] = name.split(":") as [string, StatusObjectType];
+    if (action !== "refresh") return;
+
+    const table = this.context.cache.tables[objectType];
+    table.setFlags({ isCurrent: !table.hasVisibleStatus });
+  }
+
+  private async *createTask(name: TaskName): LoadTask {
+    const { context } = this;
+    switch (name) {
+      case "notifications":
+        return await context.link.enableNotifications();
+      case "recheckAreas":
+        yield* readAllStatuses(context, "area");
+        return yield* identifyReportedObjects(context, "area");
+      case "recheckObjects":
+        return yield* this.recheckQueue.readDueStatuses(context.link);
+      case "troubles":
+        return context.store.setState({ troubles: await context.link.requestTroubles() });
+      case "favorites":
+        for (const { objectType, number } of this.options.getFavorites()) {
+          yield* identifyObject(context, objectType, number);
+        }
+        return;
+      case "clock":
+        return yield* readClock(context);
+      case "events":
+        return yield* this.options.eventLogReader.readRequestedRecords(context);
+      case "nowPlaying":
+        return yield* readNowPlaying(context);
+      default:
+        return yield* createObjectTask(context, name);
+    }
+  }
+}
+
+function createObjectTask(context: LoadContext, name: ObjectTaskName): LoadTask {
+  const [action, objectType] = name.split(":");
+  if (action === "names") return loadNames(context, objectType as EntityType);
+  if (action === "refresh") return refreshObjects(context, objectType as StatusObjectType);
+  return identifyReportedObjects(context, objectType as StatusObjectType);
+}
