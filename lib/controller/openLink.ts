@@ -27,18 +27,21 @@ export async function openLink(
   listener: ControllerLinkListener,
   signal: AbortSignal,
 ): Promise<OpenedLink> {
-  const addresses = homeAddress ? [address, homeAddress] : [address];
-  const links = addresses.map(({ host, port }) => createLink({ host, port, keyHex, listener }));
+  const links: ControllerLink[] = [];
   const closeLinks = (exceptLink?: ControllerLink): void =>
     links.filter((link) => link !== exceptLink).forEach((link) => link.close());
+  const loginAt = async ({ host, port }: ControllerAddress): Promise<OpenedLink> => {
+    const link = createLink({ host, port, keyHex, listener });
+    links.push(link);
+    return { link, systemInformation: await link.login() };
+  };
   signal.addEventListener("abort", () => closeLinks());
 
-  const logins = links.map(async (link) => ({ link, systemInformation: await link.login() }));
   // On another network the home address may be a stranger's device, so only the main address's error counts.
-  const opened = await Promise.any(logins).catch((error: AggregateError) => {
-    closeLinks();
-    throw error.errors[0];
-  });
+  const mainLogin = loginAt(address);
+  const opened = await (homeAddress
+    ? Promise.any([mainLogin, loginAt(homeAddress)]).catch(() => mainLogin)
+    : mainLogin);
 
   const { firmware } = opened.systemInformation;
   if (getFirmwareSupport(firmware) === "unsupported") {
