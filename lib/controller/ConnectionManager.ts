@@ -1,18 +1,16 @@
-import { ControllerError, type ControllerErrorCode } from "./ControllerError";
+import type { ConnectionTarget } from "./connectionTarget";
+import { ControllerError, isPermanentError, type ControllerErrorCode } from "./ControllerError";
 import type { ControllerLinkFactory, ControllerLinkListener } from "./ControllerLink";
-import { openLink, type ConnectionTarget, type OpenedLink } from "./openLink";
+import { openLink, type OpenedLink } from "./openLink";
 import type { Connection } from "./sessionState";
 
 const FIRST_RETRY_DELAYS_MS = [2_000, 4_000, 8_000];
 const LATER_RETRY_DELAY_MS = 30_000;
 
-// Only the user can correct these, so they are never retried automatically.
-const PERMANENT_ERROR_CODES: readonly ControllerErrorCode[] = ["keyRejected", "firmwareUnsupported"];
 
 export interface ConnectionOptions {
   createLink: ControllerLinkFactory;
-  /** Called for each attempt. */
-  getTarget(): ConnectionTarget;
+  target: ConnectionTarget;
   /** Receives errors that indicate a defect in the app. */
   reportError(error: unknown): void;
 }
@@ -44,9 +42,12 @@ export class ConnectionManager {
     void this.login(this.abortController.signal);
   }
 
+  /** A permanent failure stays in place, so that callers know not to connect automatically. */
   disconnect(): void {
     this.closeLink();
     this.failureCount = 0;
+    const { status, errorCode } = this.connection;
+    if (status === "failed" && isPermanentError(errorCode)) return;
     this.setConnection({ status: "closed", errorCode: null, nextRetryAt: null });
   }
 
@@ -63,7 +64,7 @@ export class ConnectionManager {
       onDisconnect: () => this.handleFailure("connectionLost"),
     };
     try {
-      const opened = await openLink(this.options.createLink, this.options.getTarget(), linkListener, signal);
+      const opened = await openLink(this.options.createLink, this.options.target, linkListener, signal);
       if (signal.aborted) return;
       this.failureCount = 0;
       signal.addEventListener("abort", () => this.listener.onClose());
@@ -78,7 +79,7 @@ export class ConnectionManager {
 
   private handleFailure(errorCode: ControllerErrorCode): void {
     this.closeLink();
-    if (PERMANENT_ERROR_CODES.includes(errorCode)) {
+    if (isPermanentError(errorCode)) {
       return this.setConnection({ status: "failed", errorCode, nextRetryAt: null });
     }
 

@@ -30,3 +30,8 @@ export class ControllerError extends Error {
 export function hasErrorCode(error: unknown, code: ControllerErrorCode): boolean {
   return error instanceof ControllerError && error.code === code;
 }
+
+/** Only the user can correct these failures, so they are never retried automatically. */
+export function isPermanentError(code: ControllerErrorCode | null): boolean {
+  return code === "keyRejected" || code === "firmwareUnsupported";
+}

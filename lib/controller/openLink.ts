@@ -2,15 +2,9 @@ import { getFirmwareSupport } from "@/lib/domain/firmware";
 import type { ControllerAddress } from "@/lib/domain/profile";
 import type { SystemInformation } from "@/lib/domain/system";
 
+import type { ConnectionTarget } from "./connectionTarget";
 import { ControllerError } from "./ControllerError";
 import type { ControllerLink, ControllerLinkFactory, ControllerLinkListener } from "./ControllerLink";
-
-export interface ConnectionTarget {
-  address: ControllerAddress;
-  /** Tried at the same time as `address`. */
-  homeAddress: ControllerAddress | null;
-  keyHex: string;
-}
 
 export interface OpenedLink {
   link: ControllerLink;

@@ -7,6 +7,7 @@ import { type AppLockState, createAppLockStore } from "./appLockStore";
 import { type CameraState, createCameraStore } from "./cameraStore";
 import { Repository } from "./persistence/Repository";
 import { createProfileStore, type ProfileState } from "./profileStore";
+import { SessionRegistry } from "./SessionRegistry";
 import { createSettingsStore, resolveSettings, type SettingsState } from "./settingsStore";
 import { createStoredDataStore, type StoredDataState } from "./storedDataStore";
 import { subscribeToPrivacySettings } from "./subscribeToPrivacySettings";
@@ -20,6 +21,7 @@ export interface AppStores {
   activity: StoreApi<ActivityState>;
   appLock: StoreApi<AppLockState>;
   toast: StoreApi<ToastState>;
+  sessions: SessionRegistry;
 }
 
 /** The stores stay empty and inactive until `storedData`'s `loadStoredData` has run. */
@@ -52,5 +54,7 @@ export function createAppStores(services: Services): AppStores {
     if (canRetry && state.isInForeground && !previous.isInForeground) void loadStoredData();
   });
 
-  return { profiles, cameras, settings, storedData, activity, appLock, toast };
+  const sessions = new SessionRegistry(services, profiles, activity);
+
+  return { sessions, profiles, cameras, settings, storedData, activity, appLock, toast };
 }
