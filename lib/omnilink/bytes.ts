@@ -22,3 +22,14 @@ export function readUint16(bytes: Uint8Array, offset: number): number {
 export function encodeUint16(value: number): [highByte: number, lowByte: number] {
   return [value >> 8, value & 0xff];
 }
+
+/** ASCII up to the first zero byte. Controllers leave arbitrary bytes after it. */
+export function decodeText(field: Uint8Array): string {
+  const terminatorOffset = field.indexOf(0);
+  return String.fromCharCode(...(terminatorOffset === -1 ? field : field.subarray(0, terminatorOffset)));
+}
+
+/** The values of `valuesByBit` whose bit is set in `byte`. Index 0 is the least significant bit. */
+export function decodeBitFlags<Value>(byte: number, valuesByBit: readonly (Value | null)[]): Value[] {
+  return valuesByBit.filter((value, bit): value is Value => value !== null && (byte & (1 << bit)) !== 0);
+}

@@ -1,6 +1,6 @@
 import type { ControllerAddress } from "@/lib/domain/profile";
 
-/** No method is called before the `SocketFactory` returns, after `onClose`, or after `TcpSocket.close`. */
+/** Methods are called asynchronously, and never after `onClose` or `TcpSocket.close`. */
 export interface SocketListener {
   onConnect(): void;
   onData(chunk: Uint8Array): void;
@@ -25,3 +25,8 @@ export interface BlockCipher {
 }
 
 export type CipherFactory = (key: Uint8Array) => BlockCipher;
+
+export interface Transport {
+  connectSocket: SocketFactory;
+  createCipher: CipherFactory;
+}
