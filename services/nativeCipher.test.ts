@@ -6,7 +6,7 @@ import { createNativeCipher } from "./nativeCipher";
 
 // The library wraps OpenSSL as node:crypto does, but converts the IV to an ArrayBuffer, which throws for null.
 jest.mock("react-native-quick-crypto", () => {
-  const crypto = require("node:crypto");
+  const crypto = jest.requireActual("node:crypto");
   const requireIv = (create) => (algorithm, key, iv) => {
     if (!ArrayBuffer.isView(iv)) throw new Error("input could not be converted to ArrayBuffer");
     return create(algorithm, key, iv);

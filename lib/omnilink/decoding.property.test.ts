@@ -1,5 +1,5 @@
 import { concatBytes } from "@noble/hashes/utils.js";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createNodeCipher } from "@/dev/node/nodeCipher";
 import { ControllerError } from "@/lib/controller/ControllerError";
