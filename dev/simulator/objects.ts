@@ -10,6 +10,18 @@ export const DURESS_CODE_NUMBER = 251;
 
 export type SimulatedAlarmType = AlarmType | "duress";
 
+/** The index is the alarm's bit number. */
+export const ALARM_TYPES: SimulatedAlarmType[] = [
+  "burglary",
+  "fire",
+  "gas",
+  "auxiliary",
+  "freeze",
+  "water",
+  "duress",
+  "temperature",
+];
+
 /** Every `…EndsAt` field is in epoch milliseconds, and null unless its countdown is running. */
 export interface SimulatedArea extends AreaProperties {
   mode: AreaMode | "unknown";

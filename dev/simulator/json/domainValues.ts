@@ -14,6 +14,7 @@ import type { UnitStatus } from "@/lib/domain/unit";
 
 import type { InstallationState } from "../InstallationState";
 import {
+  ALARM_TYPES,
   getRemainingSeconds,
   type SimulatedArea,
   type SimulatedObjectByType,
@@ -40,7 +41,9 @@ const ARM_STATE_BY_MODE: Partial<Record<SimulatedArea["mode"], ArmState>> = {
 
 function describeArea(area: SimulatedArea, { isLumina }: StatusContext): AreaStatus {
   const { number, mode } = area;
-  const alarms = area.alarms.filter((alarmType) => alarmType !== "duress");
+  const alarms = ALARM_TYPES.filter((alarmType) => alarmType !== "duress").filter((alarmType) =>
+    area.alarms.includes(alarmType),
+  );
   const remainingExitSeconds = getRemainingSeconds(area.exitDelayEndsAt);
   const remainingEntrySeconds = getRemainingSeconds(area.entryDelayEndsAt);
   let armState = ARM_STATE_BY_MODE[mode] ?? "unknown";

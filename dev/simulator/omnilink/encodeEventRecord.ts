@@ -2,9 +2,9 @@ import type { EventActor, EventDetails, EventRecord } from "@/lib/domain/eventRe
 import { encodeUint16 } from "@/lib/omnilink/bytes";
 
 import type { InstallationState } from "../InstallationState";
-import { DURESS_CODE_NUMBER } from "../objects";
+import { ALARM_TYPES, DURESS_CODE_NUMBER } from "../objects";
 import { encodeAreaMode } from "./encodeObjects";
-import { ALARM_TYPES, UNDEFINED_VALUE } from "./wireValues";
+import { UNDEFINED_VALUE } from "./wireValues";
 
 const EVENT_TYPES: Record<Exclude<EventDetails["kind"], "unknown">, number> = {
   zoneBypassed: 4,

@@ -8,11 +8,11 @@ import { type Message, MessageType } from "@/lib/omnilink/message";
 
 import { convertToControllerTime, type InstallationState } from "../InstallationState";
 import type { ControllerNotification, ControllerReply, SessionReply } from "../messages";
+import { ALARM_TYPES } from "../objects";
 import { parseFirmwareVersion } from "../options";
 import { encodeEventRecord } from "./encodeEventRecord";
 import { encodeName, encodeProperties, encodeStatusRecord } from "./encodeObjects";
 import {
-  ALARM_TYPES,
   encodeBits,
   encodeText,
   NAME_TYPE_NUMBERS,

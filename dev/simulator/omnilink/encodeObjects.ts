@@ -4,6 +4,7 @@ import { encodeUint16 } from "@/lib/omnilink/bytes";
 
 import type { InstallationState } from "../InstallationState";
 import {
+  ALARM_TYPES,
   getRemainingSeconds,
   type SimulatedArea,
   type SimulatedObjectByType,
@@ -14,7 +15,6 @@ import {
 import { getThermostatActivities } from "../rules/devices";
 import { MODES_BY_FAMILY } from "../rules/security";
 import {
-  ALARM_TYPES,
   encodeBits,
   encodeHumidity,
   encodeTemperature,

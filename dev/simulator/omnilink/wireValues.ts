@@ -1,8 +1,6 @@
 import type { ObjectType } from "@/lib/domain/controllerObjects";
 import type { FanMode, ThermostatMode } from "@/lib/domain/thermostat";
 
-import type { SimulatedAlarmType } from "../objects";
-
 // The simulator shares no record layout or value table with the client, so that each checks the other.
 
 export const OBJECT_TYPE_NUMBERS: Record<ObjectType, number> = {
@@ -42,18 +40,6 @@ export const OtherMessageType = {
   requestFormats: 0x28,
   formats: 0x29,
 } as const;
-
-/** The index is the alarm's bit number. */
-export const ALARM_TYPES: SimulatedAlarmType[] = [
-  "burglary",
-  "fire",
-  "gas",
-  "auxiliary",
-  "freeze",
-  "water",
-  "duress",
-  "temperature",
-];
 
 /** The index is the wire value. */
 export const THERMOSTAT_MODES: ThermostatMode[] = ["off", "heat", "cool", "auto"];

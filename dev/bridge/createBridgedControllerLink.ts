@@ -1,0 +1,34 @@
+import type { ControllerLinkFactory } from "@/lib/controller/ControllerLink";
+import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
+import type { SocketFactory } from "@/lib/omnilink/transport";
+
+import { createNobleCipher } from "./nobleCipher";
+
+function createWebSocketFactory(bridgeUrl: string): SocketFactory {
+  return ({ host, port }, listener) => {
+    const webSocket = new WebSocket(`${bridgeUrl}/?${new URLSearchParams({ host, port: String(port) })}`);
+    webSocket.binaryType = "arraybuffer";
+    webSocket.onmessage = ({ data }: MessageEvent<string | ArrayBuffer>) => {
+      if (typeof data === "string") listener.onConnect();
+      else listener.onData(new Uint8Array(data));
+    };
+    webSocket.onclose = ({ reason }) => listener.onClose(reason || null);
+
+    return {
+      write: (bytes) => webSocket.send(Uint8Array.from(bytes)),
+      close: () => {
+        webSocket.onmessage = null;
+        webSocket.onclose = null;
+        webSocket.close();
+      },
+    };
+  };
+}
+
+/** The production Omni-Link II client for a browser, whose TCP connections go through `startBridgeServer`. */
+export function createBridgedControllerLink(bridgeUrl: string): ControllerLinkFactory {
+  return createOmniLinkFactory({
+    connectSocket: createWebSocketFactory(bridgeUrl),
+    createCipher: createNobleCipher,
+  });
+}
