@@ -11,6 +11,9 @@ import {
 import type { ObjectType, PropertiesByType, StatusObjectType } from "@/lib/domain/controllerObjects";
 import type { EventRecord } from "@/lib/domain/eventRecord";
 import type { ControllerTime, SystemInformation, Trouble } from "@/lib/domain/system";
+import { createCommandQuery } from "@/lib/omnilink/command";
+import { getMaxRecordCount } from "@/lib/omnilink/status";
+import { createCodeValidationQuery } from "@/lib/omnilink/userCode";
 
 import type { InstallationsByAddress } from "../Installation";
 import type { ControllerRequest } from "../messages";
@@ -20,21 +23,14 @@ import { JsonSession } from "./JsonSession";
 
 type ReplyOfType<Type> = Extract<JsonReply, { type: Type }>;
 
-// The same limits as on the wire, so that request counts are comparable.
-const STATUS_RANGE_SIZES: Record<StatusObjectType, number> = {
-  area: 42,
-  zone: 63,
-  unit: 50,
-  thermostat: 18,
-  sensor: 42,
-  accessPoint: 50,
-  audioZone: 42,
-};
-
-/** `ControllerLink` over the JSON equivalents of the controller's messages. */
+/**
+ * `ControllerLink` over the JSON equivalents of the controller's messages. It takes its argument checks and
+ * range sizes from the production link, so that both reject the same calls and need as many requests.
+ */
 class FakeControllerLink implements ControllerLink {
   private readonly session: JsonSession;
-  private readonly rangeSizes = { ...STATUS_RANGE_SIZES };
+  private readonly reducedRangeSizes = new Map<StatusObjectType, number>();
+  private family: SystemInformation["family"] = "omni";
   private capacities: Partial<Model["capacities"]> = {};
 
   constructor(
@@ -61,6 +57,7 @@ class FakeControllerLink implements ControllerLink {
       const { information } = await this.request<"systemInformation">({ type: "requestSystemInformation" });
       const modelName = information.modelName as ModelName;
       if (modelName !== "Model 99") this.capacities = { ...MODEL_BY_NAME[modelName].capacities };
+      this.family = information.family;
       session.isLoggedIn = true;
       return information;
     } catch (error) {
@@ -109,7 +106,7 @@ class FakeControllerLink implements ControllerLink {
   }
 
   getStatusRangeSize(objectType: StatusObjectType): number {
-    return this.rangeSizes[objectType];
+    return this.reducedRangeSizes.get(objectType) ?? getMaxRecordCount(objectType);
   }
 
   async requestStatus(
@@ -117,19 +114,19 @@ class FakeControllerLink implements ControllerLink {
     firstNumber: number,
     lastNumber: number,
   ): Promise<number> {
-    const objectCount = Math.min(lastNumber - firstNumber + 1, this.rangeSizes[objectType]);
+    const objectCount = Math.min(lastNumber - firstNumber + 1, this.getStatusRangeSize(objectType));
     try {
       const { statuses } = await this.request<"status">({
         type: "requestStatus",
         objectType,
         firstNumber,
         lastNumber: firstNumber + objectCount - 1,
-        recordLimit: STATUS_RANGE_SIZES[objectType],
+        recordLimit: getMaxRecordCount(objectType),
       });
       return firstNumber + statuses.length - 1;
     } catch (error) {
       if (objectCount <= 1 || !hasErrorCode(error, "requestRefused")) throw error;
-      this.rangeSizes[objectType] = Math.floor(objectCount / 2);
+      this.reducedRangeSizes.set(objectType, Math.floor(objectCount / 2));
       return firstNumber - 1;
     }
   }
@@ -164,15 +161,13 @@ class FakeControllerLink implements ControllerLink {
   }
 
   async validateUserCode(areaNumber: number, userCode: string, signal: AbortSignal): Promise<number | null> {
-    if (!/^\d{4}$/.test(userCode)) throw new RangeError("userCode is not 4 digits");
+    createCodeValidationQuery(areaNumber, userCode);
     const request = { type: "validateUserCode", areaNumber, userCode } as const;
     return (await this.request<"codeValidation">(request, signal)).codeNumber;
   }
 
   async sendCommand(command: ControllerCommand, signal: AbortSignal): Promise<void> {
-    if (!Number.isInteger(command.number) || command.number < 1) {
-      throw new RangeError(`number=${command.number}; expected a positive integer`);
-    }
+    createCommandQuery(command, this.family);
     await this.session.send({ type: "command", command }, signal);
   }
 

@@ -13,11 +13,13 @@ interface PendingRequest {
   request: ControllerRequest;
   resolve(reply: JsonReply): void;
   reject(error: ControllerError): void;
+  ignoreAbort(): void;
 }
 
 /** The client's side of a JSON connection: one request in flight, and the reply timeout. */
 export class JsonSession {
   isLoggedIn = false;
+  private hasConnected = false;
   private socket: JsonSocket | null = null;
   private endError: ControllerError | null = null;
   private queue: PendingRequest[] = [];
@@ -28,6 +30,7 @@ export class JsonSession {
 
   /** Without an installation, nothing ever answers. */
   connect(installation: Installation | undefined): void {
+    this.hasConnected = true;
     if (installation === undefined || this.endError !== null) return;
     const close = (): void => this.fail("The controller closed the connection");
     this.socket = connectJsonClient(installation, { send: (text) => this.receive(text), close });
@@ -37,15 +40,21 @@ export class JsonSession {
   send(request: ControllerRequest, signal?: AbortSignal): Promise<JsonReply> {
     return new Promise((resolve, reject) => {
       if (this.endError !== null) return reject(this.endError);
-      const pending = { request, resolve, reject };
+      if (!this.hasConnected)
+        return reject(new ControllerError("connectionLost", "The link is not logged in"));
       const abort = (): void => {
-        if (!this.queue.includes(pending)) return;
         this.queue = this.queue.filter((other) => other !== pending);
         reject(new ControllerError("requestAborted", `Request type=${request.type} aborted before writing`));
       };
-      this.queue.push(pending);
+      const pending = {
+        request,
+        resolve,
+        reject,
+        ignoreAbort: () => signal?.removeEventListener("abort", abort),
+      };
       if (signal?.aborted) return abort();
-      signal?.addEventListener("abort", abort, { once: true });
+      signal?.addEventListener("abort", abort);
+      this.queue.push(pending);
       this.writeNextRequest();
     });
   }
@@ -70,6 +79,7 @@ export class JsonSession {
     if (this.inFlight !== null) return;
     this.inFlight = this.queue.shift() ?? null;
     if (this.inFlight === null) return;
+    this.inFlight.ignoreAbort();
     this.replyTimer = setTimeout(() => this.fail(`No reply within ${REPLY_TIMEOUT_MS} ms`), REPLY_TIMEOUT_MS);
     this.socket?.send(JSON.stringify(this.inFlight.request));
   }
