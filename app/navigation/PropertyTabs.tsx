@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useNavigationState } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { AudioScreen } from "@/app/screens/tabs/AudioScreen";
 import { CamerasScreen } from "@/app/screens/tabs/CamerasScreen";
@@ -9,14 +10,29 @@ import { LightsScreen } from "@/app/screens/tabs/LightsScreen";
 import { SecurityScreen } from "@/app/screens/tabs/SecurityScreen";
 import type { PropertyTabParamList } from "@/components/navigation/routes";
 import { TabBar } from "@/components/navigation/TabBar";
+import { IsTabVisibleContext } from "@/lib/stores/IsTabVisibleContext";
 
 const Tabs = createBottomTabNavigator<PropertyTabParamList>();
 
-export function PropertyTabs(): ReactNode {
+function TabVisibilityProvider({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
+  // Not the focus: a tab under another stack screen shows during the back gesture, and must be current then.
+  const isSelected = useNavigationState((state) => state.routes[state.index]?.key === routeKey);
+  return <IsTabVisibleContext value={isSelected}>{children}</IsTabVisibleContext>;
+}
+
+export function PropertyTabs({
+  initialRouteName,
+}: {
+  initialRouteName: keyof PropertyTabParamList;
+}): ReactNode {
   return (
     <Tabs.Navigator
+      initialRouteName={initialRouteName}
+      screenLayout={({ route, children }) => (
+        <TabVisibilityProvider routeKey={route.key}>{children}</TabVisibilityProvider>
+      )}
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Lights" component={LightsScreen} />

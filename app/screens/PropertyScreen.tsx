@@ -1,23 +1,41 @@
 import type { DrawerScreenProps } from "@react-navigation/drawer";
 import { useNavigationState } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useLayoutEffect, useState, type ReactNode } from "react";
 import { PropertyTabs } from "@/app/navigation/PropertyTabs";
-import { ProfileIdContext } from "@/components/navigation/ProfileIdContext";
 import type { DrawerParamList } from "@/components/navigation/routes";
+import { ConnectionProgress } from "@/components/property/ConnectionProgress";
+import { MissingKeyMessage } from "@/components/property/MissingKeyMessage";
+import { PropertyProvider } from "@/components/property/PropertyProvider";
 import { SheetHost } from "@/components/ui/SheetHost";
+import { useAppStores } from "@/lib/stores/hooks";
+import { useSessionState } from "@/lib/stores/sessionHooks";
 
-/** Per-property providers go around SheetHost, so that the sheets of the tabs receive them. */
 export function PropertyScreen({ route }: DrawerScreenProps<DrawerParamList, "Property">): ReactNode {
   const { profileId } = route.params;
+  const { sessions } = useAppStores();
   // The drawer keeps a visited route mounted, but a property that was left must release its resources.
   const isCurrentDrawerRoute = useNavigationState((state) => state.routes[state.index]?.key === route.key);
-  if (!isCurrentDrawerRoute) return null;
 
+  useLayoutEffect(() => {
+    if (!isCurrentDrawerRoute) return;
+    sessions.openProperty(profileId);
+    return () => sessions.closeProperty(profileId);
+  }, [sessions, profileId, isCurrentDrawerRoute]);
+
+  if (!isCurrentDrawerRoute) return null;
   return (
-    <ProfileIdContext key={profileId} value={profileId}>
+    <PropertyProvider profileId={profileId} fallback={<MissingKeyMessage profileId={profileId} />}>
       <SheetHost>
-        <PropertyTabs />
+        <PropertyContent />
       </SheetHost>
-    </ProfileIdContext>
+    </PropertyProvider>
   );
+}
+
+function PropertyContent(): ReactNode {
+  const hasLoggedIn = useSessionState((state) => state.systemInformation !== null);
+  const [isViewingCameras, setIsViewingCameras] = useState(false);
+  if (!hasLoggedIn && !isViewingCameras)
+    return <ConnectionProgress onViewCameras={() => setIsViewingCameras(true)} />;
+  return <PropertyTabs initialRouteName={isViewingCameras ? "Cameras" : "Home"} />;
 }

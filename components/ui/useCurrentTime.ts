@@ -1,11 +1,16 @@
-import { useEffect, useState } from "react";
+import { use, useEffect, useState } from "react";
+import { IsTabVisibleContext } from "@/lib/stores/IsTabVisibleContext";
 
-/** Returns the time in epoch milliseconds and renders the caller again every `intervalMs`. */
+/** Returns the time in epoch milliseconds and renders the caller again every `intervalMs` while its tab shows. */
 export function useCurrentTime(intervalMs: number): number {
+  const isTabVisible = use(IsTabVisibleContext);
   const [currentTimeMs, setCurrentTimeMs] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setCurrentTimeMs(Date.now()), intervalMs);
+    if (!isTabVisible) return;
+    const updateTime = (): void => setCurrentTimeMs(Date.now());
+    const timer = setInterval(updateTime, intervalMs);
+    updateTime();
     return () => clearInterval(timer);
-  }, [intervalMs]);
+  }, [intervalMs, isTabVisible]);
   return currentTimeMs;
 }

@@ -7,7 +7,6 @@ import type { Connection } from "./sessionState";
 const FIRST_RETRY_DELAYS_MS = [2_000, 4_000, 8_000];
 const LATER_RETRY_DELAY_MS = 30_000;
 
-
 export interface ConnectionOptions {
   createLink: ControllerLinkFactory;
   target: ConnectionTarget;

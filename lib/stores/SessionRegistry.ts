@@ -65,7 +65,9 @@ export class SessionRegistry {
   private handleProfilesChange(): void {
     const previousSession = this.openSession;
     const entries = Object.entries(this.store.getState().entriesByProfileId);
-    const validEntries = entries.filter(([profileId, entry]) => isEqual(entry?.target, this.getTarget(profileId)));
+    const validEntries = entries.filter(([profileId, entry]) =>
+      isEqual(entry?.target, this.getTarget(profileId)),
+    );
     if (validEntries.length < entries.length) {
       this.store.setState({ entriesByProfileId: Object.fromEntries(validEntries) });
     }
@@ -97,7 +99,8 @@ export class SessionRegistry {
     });
     session.store.subscribe(({ connection, systemInformation }, previous) => {
       if (previous.connection.status !== "connecting") return;
-      if (connection.status === "connected") recordConnectionResult(this.profiles, profileId, systemInformation);
+      if (connection.status === "connected")
+        recordConnectionResult(this.profiles, profileId, systemInformation);
       if (connection.status === "failed") recordConnectionResult(this.profiles, profileId, null);
     });
     return session;

@@ -15,7 +15,8 @@ const subscribeToNothing = (): (() => void) => noop;
 
 export function useSession(): ControllerSession {
   const session = use(SessionContext);
-  if (session === null) throw new Error("SessionContext is null; expected a PropertyProvider above this component");
+  if (session === null)
+    throw new Error("SessionContext is null; expected a PropertyProvider above this component");
   return session;
 }
 
@@ -31,7 +32,10 @@ export function useCollection<Type extends EntityType>(objectType: Type): Collec
   return useSessionState((state) => state.collections[objectType]);
 }
 
-export function useEntity<Type extends EntityType>(objectType: Type, number: number): EntityByType[Type] | undefined {
+export function useEntity<Type extends EntityType>(
+  objectType: Type,
+  number: number,
+): EntityByType[Type] | undefined {
   return useSessionState((state) => state.collections[objectType].byNumber[number]);
 }
 
@@ -47,6 +51,8 @@ export function usePendingCommand<Type extends ControllerCommand["type"]>(
 ): Extract<ControllerCommand, { type: Type }> | undefined {
   return useSessionState((state) => {
     const command = state.pendingCommands[getControlKey(commandType, number)];
-    return command?.type === commandType ? (command as Extract<ControllerCommand, { type: Type }>) : undefined;
+    return command?.type === commandType
+      ? (command as Extract<ControllerCommand, { type: Type }>)
+      : undefined;
   });
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
+import { PropertyFrame } from "@/components/property/PropertyFrame";
+import { useVisibleScreen } from "@/components/property/useVisibleScreen";
 
 export function ClimateScreen(): ReactNode {
-  return <ScreenFrame navigationButton="menu" title="Climate" />;
+  useVisibleScreen("climate");
+  return <PropertyFrame title="Climate" />;
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
+import { PropertyFrame } from "@/components/property/PropertyFrame";
+import { useVisibleScreen } from "@/components/property/useVisibleScreen";
 
 export function EventsScreen(): ReactNode {
-  return <ScreenFrame navigationButton="menu" title="Events" />;
+  useVisibleScreen("events");
+  return <PropertyFrame title="Events" />;
 }

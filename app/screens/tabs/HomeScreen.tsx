@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
+import { PropertyFrame } from "@/components/property/PropertyFrame";
+import { useVisibleScreen } from "@/components/property/useVisibleScreen";
 
 export function HomeScreen(): ReactNode {
-  return <ScreenFrame navigationButton="menu" title="Home" />;
+  useVisibleScreen("dashboard");
+  return <PropertyFrame />;
 }

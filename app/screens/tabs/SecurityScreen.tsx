@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
+import { PropertyFrame } from "@/components/property/PropertyFrame";
+import { useVisibleScreen } from "@/components/property/useVisibleScreen";
 
 export function SecurityScreen(): ReactNode {
-  return <ScreenFrame navigationButton="menu" title="Security" />;
+  useVisibleScreen("security");
+  return <PropertyFrame title="Security" />;
 }
