@@ -20,7 +20,8 @@ function findChromium(): string | undefined {
 
 const viewportName = process.env.VIEWPORT ?? "phone";
 const viewport = VIEWPORTS[viewportName];
-if (!viewport) throw new Error(`VIEWPORT=${viewportName}; expected one of ${Object.keys(VIEWPORTS).join(", ")}`);
+if (!viewport)
+  throw new Error(`VIEWPORT=${viewportName}; expected one of ${Object.keys(VIEWPORTS).join(", ")}`);
 
 export default defineConfig({
   globalSetup: "./tests/browser/support/servePreview.ts",

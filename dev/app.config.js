@@ -1,11 +1,10 @@
-const { name, slug, version, scheme, userInterfaceStyle } = require("../app.json").expo;
+const { name, slug, version, userInterfaceStyle } = require("../app.json").expo;
 
 // This project only serves JavaScript. Native builds are configured by the root app.json.
 module.exports = {
   name,
   slug,
   version,
-  scheme,
   userInterfaceStyle,
   platforms: ["ios", "android", "web"],
   web: { output: "single", favicon: "../assets/favicon.png" },

@@ -4,7 +4,9 @@ import { PercentSlider } from "./PercentSlider";
 
 function renderSlider(props = {}) {
   const onCommit = jest.fn();
-  const createSlider = (value) => <PercentSlider label="Kitchen" value={value} onCommit={onCommit} {...props} />;
+  const createSlider = (value) => (
+    <PercentSlider label="Kitchen" value={value} onCommit={onCommit} {...props} />
+  );
   const { rerender } = render(createSlider(80));
   return { onCommit, setValue: (value) => rerender(createSlider(value)) };
 }

@@ -5,7 +5,15 @@ import { Stepper } from "./Stepper";
 function renderStepper(value, step = 1) {
   const onChange = jest.fn();
   render(
-    <Stepper label="Heat to" value={value} valueText={`${value}°`} minimum={40} maximum={72} step={step} onChange={onChange} />,
+    <Stepper
+      label="Heat to"
+      value={value}
+      valueText={`${value}°`}
+      minimum={40}
+      maximum={72}
+      step={step}
+      onChange={onChange}
+    />,
   );
   return onChange;
 }

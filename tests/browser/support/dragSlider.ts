@@ -9,6 +9,8 @@ export async function dragSlider(page: Page, name: string | RegExp, value: numbe
   await slider.hover();
   const { x, y, width, height } = (await slider.boundingBox())!;
   await page.mouse.down();
-  await page.mouse.move(x + THUMB_RADIUS + ((width - 2 * THUMB_RADIUS) * value) / 100, y + height / 2, { steps: 5 });
+  await page.mouse.move(x + THUMB_RADIUS + ((width - 2 * THUMB_RADIUS) * value) / 100, y + height / 2, {
+    steps: 5,
+  });
   await page.mouse.up();
 }

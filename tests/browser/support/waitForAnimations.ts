@@ -13,7 +13,9 @@ export async function waitForAnimations(page: Page) {
       const isMoving = top !== previousTop || (top ?? 0) >= innerHeight;
       const isAnimating = document
         .getAnimations()
-        .some(({ playState, effect }) => playState === "running" && effect?.getTiming().iterations !== Infinity);
+        .some(
+          ({ playState, effect }) => playState === "running" && effect?.getTiming().iterations !== Infinity,
+        );
       stableFrameCount = isMoving || isAnimating ? 0 : stableFrameCount + 1;
       previousTop = top;
     }

@@ -17,7 +17,8 @@ async function scaleText(page: Page) {
     const elements = [...document.querySelectorAll<HTMLElement>("[dir=auto], input")];
     for (const element of elements) {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      if (!fontFamily.includes("Poppins") || element.dataset.scaled || element.closest("[role=tab]")) continue;
+      if (!fontFamily.includes("Poppins") || element.dataset.scaled || element.closest("[role=tab]"))
+        continue;
       element.dataset.scaled = "true";
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
@@ -38,7 +39,10 @@ export async function captureScreen(page: Page, name: string, { isForDocs = fals
     const image = await page.screenshot({ path: path.join("screenshots", variantName, fileName) });
     if (isForDocs && variantName === "phone") {
       await mkdir(DOCS_DIRECTORY, { recursive: true });
-      await sharp(image).resize(DOCS_IMAGE_WIDTH).png({ palette: true }).toFile(path.join(DOCS_DIRECTORY, fileName));
+      await sharp(image)
+        .resize(DOCS_IMAGE_WIDTH)
+        .png({ palette: true })
+        .toFile(path.join(DOCS_DIRECTORY, fileName));
     }
   }
 }

@@ -1,0 +1,43 @@
+import { kebabCase } from "es-toolkit/string";
+import type { ProfileSeed, StorageSeed } from "./fakes/seedStorage";
+import { createSampleInstallation, SAMPLE_PROPERTIES } from "./sampleProperties";
+import { Installation, SMALL_FIXTURE } from "./simulator";
+import { startSimulatorServer } from "./simulator/omnilink/tcpServer";
+
+export interface SampleServers {
+  /** The stored data that points the app at these servers. */
+  seed: StorageSeed & { profiles: ProfileSeed[] };
+  /** Keyed by property name. */
+  installations: Record<string, Installation>;
+  close(): Promise<void>;
+}
+
+/** Serves the sample properties on `host`. A `firstPort` of 0 selects free ports. */
+export async function startSampleServers(host: string, firstPort: number): Promise<SampleServers> {
+  const servers: { close(): Promise<void> }[] = [];
+  const installations: Record<string, Installation> = {};
+  const profiles: ProfileSeed[] = [];
+
+  for (const property of SAMPLE_PROPERTIES) {
+    const { name, keyHex, portOffset } = property;
+    const installation = createSampleInstallation(property);
+    const server = await startSimulatorServer(installation ?? new Installation(SMALL_FIXTURE), {
+      host,
+      port: firstPort === 0 ? 0 : firstPort + portOffset,
+    });
+    profiles.push({ id: kebabCase(name), name, host, port: server.port, keyHex });
+    if (installation === null) {
+      // The unreachable property keeps a port that is known to be free.
+      await server.close();
+    } else {
+      installations[name] = installation;
+      servers.push(server);
+    }
+  }
+
+  return {
+    seed: { profiles },
+    installations,
+    close: async () => void (await Promise.all(servers.map((server) => server.close()))),
+  };
+}
