@@ -50,7 +50,7 @@ export default defineConfig({
       name: "screenshots",
       testDir: "tests/screenshots",
       testMatch: "*.spec.ts",
-      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" } },
+      use: { deviceScaleFactor: 2 },
     },
   ],
 });

@@ -4,6 +4,8 @@ const { withNativeWind } = require("nativewind/metro");
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+// Writing test output must not trigger Fast Refresh in the page under test.
+config.resolver.blockList = [config.resolver.blockList, /[\\/](screenshots|test-results)[\\/]/].flat();
 
 // NativeWind resolves `input` against the working directory, which is the repository root.
 module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16 });

@@ -15,13 +15,21 @@ function getContrastRatio(firstColor, secondColor) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
+/** Draws `overlay` (#RRGGBBAA) over `background` (#RRGGBB). */
+function compositeColors(overlay, background) {
+  const readChannel = (color, offset) => parseInt(color.slice(offset, offset + 2), 16);
+  const alpha = readChannel(overlay, 7) / 255;
+  const channels = [1, 3, 5].map((offset) => Math.round(alpha * readChannel(overlay, offset) + (1 - alpha) * readChannel(background, offset)));
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, "0")).join("")}`;
+}
+
 const COMMON_PAIRS = [
   ...Object.values(TONE_COLORS).map(({ content, container }) => [content, container]),
   ...["foreground", "muted"].flatMap((text) => [
     [text, "surface"],
     [text, "surfaceVariant"],
   ]),
-  ...["gradientStart", "gradientEnd", "headerAction", "fillStart", "fill", "alarm"].map((background) => [
+  ...["gradientStart", "gradientEnd", "fillStart", "fill", "alarm"].map((background) => [
     "onFill",
     background,
   ]),
@@ -46,5 +54,13 @@ describe.each(["light", "dark"])("%s scheme", (scheme) => {
     );
 
     expect(failingPairs).toEqual([]);
+  });
+
+  test.each([["headerAction", "gradientStart"], ["headerAction", "gradientEnd"], ["videoOverlay", "onFill"]])("white text on %s over %s reaches 4.5:1", (overlay, background) => {
+    const palette = PALETTES[scheme].normal;
+
+    const compositeColor = compositeColors(palette[overlay], palette[background]);
+
+    expect(getContrastRatio(palette.onFill, compositeColor)).toBeGreaterThanOrEqual(4.5);
   });
 });
