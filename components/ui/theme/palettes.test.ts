@@ -19,7 +19,9 @@ function getContrastRatio(firstColor, secondColor) {
 function compositeColors(overlay, background) {
   const readChannel = (color, offset) => parseInt(color.slice(offset, offset + 2), 16);
   const alpha = readChannel(overlay, 7) / 255;
-  const channels = [1, 3, 5].map((offset) => Math.round(alpha * readChannel(overlay, offset) + (1 - alpha) * readChannel(background, offset)));
+  const channels = [1, 3, 5].map((offset) =>
+    Math.round(alpha * readChannel(overlay, offset) + (1 - alpha) * readChannel(background, offset)),
+  );
   return `#${channels.map((channel) => channel.toString(16).padStart(2, "0")).join("")}`;
 }
 
@@ -56,7 +58,11 @@ describe.each(["light", "dark"])("%s scheme", (scheme) => {
     expect(failingPairs).toEqual([]);
   });
 
-  test.each([["headerAction", "gradientStart"], ["headerAction", "gradientEnd"], ["videoOverlay", "onFill"]])("white text on %s over %s reaches 4.5:1", (overlay, background) => {
+  test.each([
+    ["headerAction", "gradientStart"],
+    ["headerAction", "gradientEnd"],
+    ["videoOverlay", "onFill"],
+  ])("white text on %s over %s reaches 4.5:1", (overlay, background) => {
     const palette = PALETTES[scheme].normal;
 
     const compositeColor = compositeColors(palette[overlay], palette[background]);
