@@ -12,7 +12,8 @@ const VIEWPORTS: Partial<Record<string, { width: number; height: number }>> = {
 
 /** Undefined selects the browser that `playwright install chromium` downloads. */
 function findChromium(): string | undefined {
-  return (process.env.PATH ?? "")
+  const searchPath: string = process.env.PATH ?? "";
+  return searchPath
     .split(path.delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));
