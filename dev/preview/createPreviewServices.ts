@@ -1,20 +1,15 @@
-import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
 import type { Services } from "@/services/Services";
-import { createNobleCipher } from "../bridge/nobleCipher";
+import { createBridgedControllerLink } from "../bridge/createBridgedControllerLink";
 import { createFakeCameraServices } from "../cameras/fakeCameraServices";
 import type { DevConfig } from "../DevConfig";
 import { createFakeDeviceServices } from "../fakes/createFakeDeviceServices";
 import { BrowserStorage } from "./BrowserStorage";
-import { createBridgeSocketFactory } from "./createBridgeSocketFactory";
 
 export function createPreviewServices({ bridgeUrl, storageId }: DevConfig): Services {
   return {
     ...createFakeDeviceServices(),
     ...createFakeCameraServices(),
-    createControllerLink: createOmniLinkFactory({
-      connectSocket: createBridgeSocketFactory(bridgeUrl),
-      createCipher: createNobleCipher,
-    }),
+    createControllerLink: createBridgedControllerLink(bridgeUrl),
     keyValueStorage: new BrowserStorage(`${storageId}/data/`),
     secureStorage: new BrowserStorage(`${storageId}/secrets/`),
   };

@@ -5,6 +5,8 @@ import { PreviewApp } from "./PreviewApp";
 const IGNORED_MESSAGES = [
   // Chromium logs each refused request, which tests of unreachable cameras cause on purpose.
   /^Failed to load resource/,
+  // Chromium logs a bridge socket that is closed while connecting or written to while closing.
+  /WebSocket is (closed before the connection is established|already in CLOSING or CLOSED state)/,
   // react-native-web's development build, about props that React Navigation passes.
   /^props\.pointerEvents is deprecated/,
 ];
