@@ -1,0 +1,30 @@
+import { useEffect, type ReactNode } from "react";
+import { BackHandler, Keyboard, Platform } from "react-native";
+import { useStore } from "zustand";
+import { BrandScreen } from "@/components/ui/BrandScreen";
+import { Button } from "@/components/ui/Button";
+import { InlineNotice } from "@/components/ui/InlineNotice";
+import { useAppStores } from "@/lib/stores/hooks";
+
+export function LockScreen(): ReactNode {
+  const { isAuthenticating, hasAuthenticationFailed, unlockApp } = useStore(useAppStores().appLock);
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // The newest handler runs first, so the back button cannot reach the screens below.
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <BrandScreen title="Porchlight is locked" message="Use your face, fingerprint or device PIN to open it.">
+      {hasAuthenticationFailed && <InlineNotice tone="error" message="Couldn't confirm it's you. Try again." />}
+      <Button label="Unlock" icon="lock-open-variant-outline" isBusy={isAuthenticating} onPress={unlockApp} />
+    </BrandScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { Tile } from "@/components/ui/Tile";
+import { useAppStores, useShowToast } from "@/lib/stores/hooks";
+import { describeUnreadableRecords } from "./describeUnreadableRecords";
+
+/** Renders nothing when all stored data was read. */
+export function UnreadableDataNotice(): ReactNode {
+  const { storedData } = useAppStores();
+  const { unreadableRecords, loadStoredData, discardDamagedRecords } = useStore(storedData);
+  const showToast = useShowToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (unreadableRecords.length === 0) return null;
+
+  const unavailable = describeUnreadableRecords(unreadableRecords, "unavailable");
+  const newer = describeUnreadableRecords(unreadableRecords, "newerVersion");
+  const damaged = describeUnreadableRecords(unreadableRecords, "damaged");
+  const messages = [
+    unavailable && `This phone didn't let Porchlight read ${unavailable}. Nothing was deleted.`,
+    newer && `Update Porchlight to open ${newer}, saved by a newer version.`,
+    damaged && `The saved data of ${damaged} is damaged.`,
+  ];
+
+  async function retryLoad(): Promise<void> {
+    await loadStoredData();
+    if (storedData.getState().unreadableRecords.some(({ failure }) => failure === "unavailable")) {
+      showToast("error", "Still can't read it. Restart your phone and try again.");
+    }
+  }
+
+  return (
+    <Tile className="gap-3">
+      <View accessible role="alert" className="flex-row gap-3">
+        <IconBadge icon="database-alert-outline" tone="warning" />
+        <View className="flex-1 gap-0.5">
+          <AppText weight="semibold">{"Some saved data didn't open"}</AppText>
+          <AppText variant="caption" color="muted">
+            {messages.filter(Boolean).join(" ")}
+          </AppText>
+        </View>
+      </View>
+      {unavailable !== "" && <Button label="Try again" variant="tonal" isCompact onPress={retryLoad} />}
+      {damaged !== "" && (
+        <Button label="Remove damaged data" variant="tonal" isCompact onPress={() => setIsConfirming(true)} />
+      )}
+      <ConfirmationSheet
+        isOpen={isConfirming}
+        title="Remove damaged data?"
+        message={`This removes ${damaged}, with any cameras, keys and snapshots that belong there. You can set everything up again afterwards.`}
+        confirmLabel="Remove"
+        isDestructive
+        onConfirm={() => discardDamagedRecords().catch(() => showToast("error", "Couldn't remove it. Try again."))}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Tile>
+  );
+}

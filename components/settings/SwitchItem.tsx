@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import type { IconName } from "@/components/ui/Icon";
+import { ListItem, type GroupPosition } from "@/components/ui/ListItem";
+import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
+
+interface SwitchItemProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  position: GroupPosition;
+  isOn: boolean;
+  isDisabled: boolean;
+  onChange(isOn: boolean): void;
+}
+
+export function SwitchItem({ isOn, isDisabled, onChange, ...itemProps }: SwitchItemProps): ReactNode {
+  return (
+    <ListItem
+      {...itemProps}
+      trailing={<ToggleSwitch label={itemProps.title} isOn={isOn} isDisabled={isDisabled} onChange={onChange} />}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+import { registerApp } from "@/app/registerApp";
+import { nativeServices } from "@/services/nativeServices";
+
+registerApp(nativeServices);
