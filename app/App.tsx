@@ -9,10 +9,11 @@ import { useEffect, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { AppLockGate } from "@/components/lock/AppLockGate";
+import { ErrorBoundary } from "@/components/recovery/ErrorBoundary";
 import { ThemeProvider } from "@/components/ui/theme/ThemeProvider";
 import { FONT_FAMILIES } from "@/components/ui/theme/typography";
-import { ToastHost } from "@/components/ui/ToastHost";
-import { AppStoresProvider } from "@/lib/stores/AppStoresProvider";
+import { AppStoresProvider, useServices } from "@/lib/stores/AppStoresProvider";
 import type { Services } from "@/services/Services";
 import { RootNavigator } from "./navigation/RootNavigator";
 
@@ -43,11 +44,13 @@ export function App({ services }: { services: Services }): ReactNode {
 
 /** Mounts once the fonts and the stored data are loaded. */
 function AppContent(): ReactNode {
+  const { crashReporter } = useServices();
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <>
-      <RootNavigator />
-      <ToastHost />
-    </>
+    <AppLockGate>
+      <ErrorBoundary onError={(error) => crashReporter.reportError(error)}>
+        <RootNavigator />
+      </ErrorBoundary>
+    </AppLockGate>
   );
 }

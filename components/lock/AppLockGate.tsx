@@ -30,7 +30,9 @@ export function AppLockGate({ children }: PropsWithChildren): ReactNode {
         {/* A mounted host would announce its toast to screen readers. */}
         {isUnlocked && <ToastHost />}
       </View>
-      {isCovered && <View style={StyleSheet.absoluteFill}>{isUnlocked ? <PrivacyCover /> : <LockScreen />}</View>}
+      {isCovered && (
+        <View style={StyleSheet.absoluteFill}>{isUnlocked ? <PrivacyCover /> : <LockScreen />}</View>
+      )}
     </>
   );
 }

@@ -23,7 +23,9 @@ export function LockScreen(): ReactNode {
 
   return (
     <BrandScreen title="Porchlight is locked" message="Use your face, fingerprint or device PIN to open it.">
-      {hasAuthenticationFailed && <InlineNotice tone="error" message="Couldn't confirm it's you. Try again." />}
+      {hasAuthenticationFailed && (
+        <InlineNotice tone="error" message="Couldn't confirm it's you. Try again." />
+      )}
       <Button label="Unlock" icon="lock-open-variant-outline" isBusy={isAuthenticating} onPress={unlockApp} />
     </BrandScreen>
   );

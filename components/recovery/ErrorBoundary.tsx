@@ -27,7 +27,11 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
         title="Something went wrong"
         message="Your saved controllers and cameras are safe. If you were arming or locking something, check it after you restart."
       >
-        <Button label="Restart Porchlight" icon="restart" onPress={() => this.setState({ hasError: false })} />
+        <Button
+          label="Restart Porchlight"
+          icon="restart"
+          onPress={() => this.setState({ hasError: false })}
+        />
       </BrandScreen>
     );
   }

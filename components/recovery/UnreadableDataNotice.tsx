@@ -54,7 +54,9 @@ export function UnreadableDataNotice(): ReactNode {
         message={`This removes ${damaged}, with any cameras, keys and snapshots that belong there. You can set everything up again afterwards.`}
         confirmLabel="Remove"
         isDestructive
-        onConfirm={() => discardDamagedRecords().catch(() => showToast("error", "Couldn't remove it. Try again."))}
+        onConfirm={() =>
+          discardDamagedRecords().catch(() => showToast("error", "Couldn't remove it. Try again."))
+        }
         onClose={() => setIsConfirming(false)}
       />
     </Tile>

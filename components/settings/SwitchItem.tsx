@@ -17,7 +17,9 @@ export function SwitchItem({ isOn, isDisabled, onChange, ...itemProps }: SwitchI
   return (
     <ListItem
       {...itemProps}
-      trailing={<ToggleSwitch label={itemProps.title} isOn={isOn} isDisabled={isDisabled} onChange={onChange} />}
+      trailing={
+        <ToggleSwitch label={itemProps.title} isOn={isOn} isDisabled={isDisabled} onChange={onChange} />
+      }
     />
   );
 }
