@@ -4,8 +4,6 @@ import { LAKE_CABIN_FIXTURE } from "./simulator/samples/lakeCabin";
 import { MAPLE_STREET_FIXTURE } from "./simulator/samples/mapleStreet";
 import { PINE_STUDIO_FIXTURE } from "./simulator/samples/pineStudio";
 
-export { USER_CODES } from "./simulator";
-
 export interface SampleProperty {
   name: string;
   /** Added to the first simulator port. */

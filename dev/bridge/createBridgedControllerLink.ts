@@ -14,12 +14,16 @@ function createWebSocketFactory(bridgeUrl: string): SocketFactory {
     };
     webSocket.onclose = ({ reason }) => listener.onClose(reason || null);
 
+    // Chromium logs a message for a write to a closing socket and for closing a connecting one.
     return {
-      write: (bytes) => webSocket.send(Uint8Array.from(bytes)),
+      write: (bytes) => {
+        if (webSocket.readyState === WebSocket.OPEN) webSocket.send(new Uint8Array(bytes));
+      },
       close: () => {
         webSocket.onmessage = null;
         webSocket.onclose = null;
-        webSocket.close();
+        if (webSocket.readyState === WebSocket.CONNECTING) webSocket.onopen = () => webSocket.close();
+        else webSocket.close();
       },
     };
   };
