@@ -1,13 +1,16 @@
 import { once } from "node:events";
-import { type AddressInfo, isIPv4 } from "node:net";
+import type { AddressInfo } from "node:net";
 
 import { type VerifyClientCallbackSync, type WebSocket, WebSocketServer } from "ws";
 
+import { relayCameraRequest } from "@/dev/cameras/cameraRelay";
+import { CAMERA_RELAY_PATH } from "@/dev/cameras/relayFetch";
 import { connectNodeSocket } from "@/dev/node/nodeSocket";
 import type { ControllerAddress } from "@/lib/domain/profile";
 import type { SocketFactory } from "@/lib/omnilink/transport";
 
-const LOOPBACK_HOST = "127.0.0.1";
+import { getLoopbackHost, LOOPBACK_HOST } from "./loopbackHost";
+
 const CLOSE_CODE_NORMAL = 1000;
 const CLOSE_CODE_POLICY_VIOLATION = 1008;
 
@@ -24,13 +27,12 @@ export interface BridgeServer {
   close(): Promise<void>;
 }
 
-/** Null unless the query names a loopback address and a valid port. No name is ever resolved. */
+/** Null unless the query names a loopback address and a valid port. */
 function parseLoopbackTarget(requestPath: string): ControllerAddress | null {
   const query = new URLSearchParams(requestPath.split("?")[1]);
-  const host = query.get("host") === "localhost" ? LOOPBACK_HOST : (query.get("host") ?? "");
+  const host = getLoopbackHost(query.get("host") ?? "");
   const port = Number(query.get("port"));
-  const isLoopback = isIPv4(host) && host.startsWith("127.");
-  return isLoopback && Number.isInteger(port) && port >= 1 && port <= 65535 ? { host, port } : null;
+  return host !== null && Number.isInteger(port) && port >= 1 && port <= 65535 ? { host, port } : null;
 }
 
 function relayConnection(
@@ -54,7 +56,8 @@ function relayConnection(
 
 /**
  * Gives a browser page TCP connections to loopback addresses. The page opens `?host=…&port=…`; one text
- * message reports that the connection is established, and binary messages carry its bytes.
+ * message reports that the connection is established, and binary messages carry its bytes. CAMERA_RELAY_PATH
+ * relays an HTTP request instead.
  */
 export async function startBridgeServer(options: BridgeOptions): Promise<BridgeServer> {
   const { port, allowedOrigins, connectSocket = connectNodeSocket } = options;
@@ -62,6 +65,7 @@ export async function startBridgeServer(options: BridgeOptions): Promise<BridgeS
   const server = new WebSocketServer({ host: LOOPBACK_HOST, port, verifyClient });
   server.on("connection", (webSocket, request) => {
     webSocket.on("error", () => webSocket.terminate());
+    if (request.url === CAMERA_RELAY_PATH) return relayCameraRequest(webSocket);
     const target = parseLoopbackTarget(request.url ?? "");
     if (target === null) webSocket.close(CLOSE_CODE_POLICY_VIOLATION, "The target is not a loopback address");
     else relayConnection(webSocket, target, connectSocket);

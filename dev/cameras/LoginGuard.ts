@@ -40,7 +40,9 @@ export class LoginGuard {
     if (scheme === "query") {
       const { searchParams: query } = url;
       const isUsernameValid = (query.get("user") ?? query.get("usr")) === username;
-      return isUsernameValid && (query.get("password") ?? query.get("pwd")) === password ? "accepted" : "rejected";
+      return isUsernameValid && (query.get("password") ?? query.get("pwd")) === password
+        ? "accepted"
+        : "rejected";
     }
     if (scheme === "basic") {
       const expected = `Basic ${Buffer.from(`${username}:${password}`).toString("base64")}`;
@@ -51,14 +53,27 @@ export class LoginGuard {
 
   private verifyDigest(uri: string, authorization: string): "accepted" | "stale" | "rejected" {
     const { scheme, username, password, maxNonceUseCount = Infinity } = this.options;
-    const getField = (name: string): string => new RegExp(`\\b${name}="?([^",]*)`).exec(authorization)?.[1] ?? "";
+    const getField = (name: string): string =>
+      new RegExp(`\\b${name}="?([^",]*)`).exec(authorization)?.[1] ?? "";
     const hashFields = (...fields: string[]): string =>
-      createHash(scheme === "digestMd5" ? "md5" : "sha256").update(fields.join(":")).digest("hex");
+      createHash(scheme === "digestMd5" ? "md5" : "sha256")
+        .update(fields.join(":"))
+        .digest("hex");
 
     const nonce = getField("nonce");
     const ha1 = hashFields(username, REALM, password);
-    const expected = hashFields(ha1, nonce, getField("nc"), getField("cnonce"), "auth", hashFields("GET", uri));
-    if (getField("response") !== expected) return "rejected";
+    const expected = hashFields(
+      ha1,
+      nonce,
+      getField("nc"),
+      getField("cnonce"),
+      "auth",
+      hashFields("GET", uri),
+    );
+    const extendedUsername = /username\*=UTF-8''([^,]*)/.exec(authorization)?.[1];
+    const sentUsername = extendedUsername ? decodeURIComponent(extendedUsername) : getField("username");
+    if (sentUsername !== username || getField("uri") !== uri || getField("response") !== expected)
+      return "rejected";
 
     const useCount = this.useCountByNonce.get(nonce);
     if (useCount === undefined || useCount >= maxNonceUseCount) return "stale";

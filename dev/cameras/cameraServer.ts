@@ -17,7 +17,11 @@ export interface CameraServer {
   close(): Promise<void>;
 }
 
-async function serveRequest(handleRequest: RequestHandler, request: IncomingMessage, response: ServerResponse): Promise<void> {
+async function serveRequest(
+  handleRequest: RequestHandler,
+  request: IncomingMessage,
+  response: ServerResponse,
+): Promise<void> {
   const controller = new AbortController();
   response.on("close", () => controller.abort());
   const { status, headers, chunks } = await handleRequest({

@@ -16,7 +16,10 @@ const USAGE = "Usage: probe:camera -- --url URL [--frame-count N] --output-direc
 const PRINTED_CODES = ["loginFailed", "unreachable", "certificateRejected", "frameTooLarge"];
 
 /** Resolves with `frameCount` frames once the mode is known, or with fewer at the first error. */
-function collectFrames(feed: CameraFeed, frameCount: number): Promise<{ frames: Uint8Array[]; error: CameraError | null }> {
+function collectFrames(
+  feed: CameraFeed,
+  frameCount: number,
+): Promise<{ frames: Uint8Array[]; error: CameraError | null }> {
   return new Promise((resolve) => {
     const frames: Uint8Array[] = [];
     const unsubscribe = feed.store.subscribe(({ frame, mode, error }, previous) => {
@@ -33,7 +36,11 @@ function collectFrames(feed: CameraFeed, frameCount: number): Promise<{ frames: 
 
 async function probeCamera(): Promise<object> {
   const { values } = parseArgs({
-    options: { url: { type: "string" }, "frame-count": { type: "string", default: "1" }, "output-directory": { type: "string" } },
+    options: {
+      url: { type: "string" },
+      "frame-count": { type: "string", default: "1" },
+      "output-directory": { type: "string" },
+    },
   });
   const { url, "output-directory": outputDirectory } = values;
   const frameCount = Number(values["frame-count"]);
@@ -52,7 +59,8 @@ async function probeCamera(): Promise<object> {
   await mkdir(outputDirectory, { recursive: true });
   const feed = new CameraFeedRegistry(nodeCameraTransport).getFeed(source);
   const { frames, error } = await collectFrames(feed, frameCount);
-  for (const [index, jpeg] of frames.entries()) await writeFile(path.join(outputDirectory, `${index + 1}.jpg`), jpeg);
+  for (const [index, jpeg] of frames.entries())
+    await writeFile(path.join(outputDirectory, `${index + 1}.jpg`), jpeg);
   if (error === null) return { mode: feed.store.getState().mode, frameCount };
 
   const errorCode = PRINTED_CODES.includes(error.code) ? error.code : "noVideo";

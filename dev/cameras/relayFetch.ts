@@ -26,7 +26,9 @@ export function createRelayFetch(bridgeUrl: string): CameraTransport["fetchCamer
       webSocket.binaryType = "arraybuffer";
       // Closing a WebSocket that is still connecting logs a warning.
       webSocket.onopen = () =>
-        signal.aborted ? webSocket.close() : webSocket.send(JSON.stringify({ url, headers } satisfies RelayRequest));
+        signal.aborted
+          ? webSocket.close()
+          : webSocket.send(JSON.stringify({ url, headers } satisfies RelayRequest));
 
       const body = new ReadableStream<Uint8Array>({
         start(controller) {

@@ -9,10 +9,17 @@ import { drivewayScene } from "./scenes/drivewayScene";
 import { poolScene } from "./scenes/poolScene";
 import { porchScene } from "./scenes/porchScene";
 import {
-  CAMERA_FAULTS, createTextResponse, type RequestHandler, SimulatedCamera, type SimulatedCameraOptions,
+  CAMERA_FAULTS,
+  createTextResponse,
+  type RequestHandler,
+  SimulatedCamera,
+  type SimulatedCameraOptions,
 } from "./SimulatedCamera";
 
-const RENDERERS_BY_SCENE = mapValues({ driveway: drivewayScene, porch: porchScene, pool: poolScene }, createSceneRenderer);
+const RENDERERS_BY_SCENE = mapValues(
+  { driveway: drivewayScene, porch: porchScene, pool: poolScene },
+  createSceneRenderer,
+);
 const SCENE_PATH_PATTERN = /^\/(driveway|porch|pool)\/(video\.mjpg|snapshot\.jpg)$/;
 
 function findSceneOptions({ pathname, searchParams }: URL): SimulatedCameraOptions | undefined {
@@ -34,7 +41,8 @@ function findBrandOptions(requestPath: string): SimulatedCameraOptions | undefin
       (name) => paths[name]?.replace("{channel}", "1").replace("{channelIndex}", "0") === requestPath,
     );
     const scheme = loginParameterNames === undefined ? "digestMd5" : "query";
-    if (mode !== undefined) return { mode, renderFrame: RENDERERS_BY_SCENE.porch, login: { scheme, ...CAMERA_LOGIN } };
+    if (mode !== undefined)
+      return { mode, renderFrame: RENDERERS_BY_SCENE.porch, login: { scheme, ...CAMERA_LOGIN } };
   }
   return undefined;
 }

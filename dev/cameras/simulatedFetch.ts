@@ -9,7 +9,9 @@ export function createSimulatedFetch(handleRequest: RequestHandler): CameraTrans
     const iterator = (async function* () {
       yield* response.chunks;
     })();
-    const read = async (): Promise<{ value?: Uint8Array }> => ({ value: (await iterator.next()).value ?? undefined });
+    const read = async (): Promise<{ value?: Uint8Array }> => ({
+      value: (await iterator.next()).value ?? undefined,
+    });
     return {
       status: response.status,
       headers: { get: (name) => response.headers[name] ?? null },

@@ -13,14 +13,20 @@ interface SyntheticJpegOptions {
 }
 
 /** Bytes with a JPEG's structure and a random scan. They differ by `seed`, and do not decode. */
-export function createSyntheticJpeg({ seed, scanByteCount = 200, thumbnail }: SyntheticJpegOptions): Uint8Array {
+export function createSyntheticJpeg({
+  seed,
+  scanByteCount = 200,
+  thumbnail,
+}: SyntheticJpegOptions): Uint8Array {
   const random = createRandom(seed);
   const scan: number[] = [];
   while (scan.length < scanByteCount) {
     const byte = Math.floor(random() * 256);
     scan.push(...(byte === 0xff ? [0xff, 0x00] : [byte]));
   }
-  const exifSegments = thumbnail ? [createSegment(0xe1, Buffer.concat([Buffer.from("Exif\0\0"), thumbnail]))] : [];
+  const exifSegments = thumbnail
+    ? [createSegment(0xe1, Buffer.concat([Buffer.from("Exif\0\0"), thumbnail]))]
+    : [];
   return new Uint8Array(
     Buffer.concat([
       Buffer.from([0xff, 0xd8]),

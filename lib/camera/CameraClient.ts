@@ -48,7 +48,8 @@ export class CameraClient {
       const targetUrl = getRedirectUrl(opened.response, url);
       if (login !== null && !canForwardLogin(url, targetUrl)) {
         // The camera may have copied the query, in any encoding, into the target.
-        if (this.source.loginParameterNames !== null) throw createRedirectError("could expose the query login");
+        if (this.source.loginParameterNames !== null)
+          throw createRedirectError("could expose the query login");
         login = null;
         isLoginWithheld = true;
       }

@@ -39,7 +39,12 @@ export interface CameraFeedState {
  * `retry`, because cameras lock an account after a few failed logins.
  */
 export class CameraFeed {
-  readonly store = createStore<CameraFeedState>(() => ({ frame: null, mode: null, error: null, isOpen: false }));
+  readonly store = createStore<CameraFeedState>(() => ({
+    frame: null,
+    mode: null,
+    error: null,
+    isOpen: false,
+  }));
   /** Settles when no closed connection of this feed can still occupy the camera. */
   closing: Promise<void> = Promise.resolve();
 
@@ -136,7 +141,9 @@ export class CameraFeed {
       return clamp(startedAt + intervalMs - Date.now(), 0, intervalMs);
     } catch (cause) {
       const error =
-        cause instanceof CameraError ? cause : new CameraError("requestRefused", "request could not be built");
+        cause instanceof CameraError
+          ? cause
+          : new CameraError("requestRefused", "request could not be built");
       const isLoginUnanswered = error.code === "unreachable" && this.client.hasUnconfirmedLogin;
       const isCausedByAbort = signal.aborted && error.isTransient && !isLoginUnanswered;
       return isCausedByAbort ? 0 : this.recordFailure(error);

@@ -41,7 +41,10 @@ export async function sendCameraRequest(
 
   try {
     const response = await transport.fetchCamera(url.href, {
-      headers: { "Cache-Control": "no-cache, no-store", ...(authorization && { Authorization: authorization }) },
+      headers: {
+        "Cache-Control": "no-cache, no-store",
+        ...(authorization && { Authorization: authorization }),
+      },
       signal: controller.signal,
       redirect: "manual",
       credentials: "omit",

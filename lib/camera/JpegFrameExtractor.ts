@@ -12,6 +12,12 @@ const LAST_RESTART_CODE = 0xd7;
 const START_OF_IMAGE = 0xd8;
 const END_OF_IMAGE = 0xd9;
 const START_OF_SCAN = 0xda;
+const EXIF_SEGMENT_CODE = 0xe1;
+
+/** The two bytes after a segment's marker hold its length, which includes them. */
+function getSegmentEndIndex(bytes: Uint8Array, markerIndex: number): number {
+  return markerIndex + 2 + (bytes[markerIndex + 2] ?? 0) * 256 + (bytes[markerIndex + 3] ?? 0);
+}
 
 function isRestartCode(code: number): boolean {
   return code >= FIRST_RESTART_CODE && code <= LAST_RESTART_CODE;
@@ -31,7 +37,7 @@ export class JpegFrameExtractor {
   private readIndex = 0;
   private frameIndex = 0;
   private segmentIndex = 0;
-  /** The declared end of the last truncated segment. An image that ends before it is a thumbnail. */
+  /** The declared end of the last truncated EXIF segment. An image that ends before it is a thumbnail. */
   private truncatedSegmentEndIndex = 0;
 
   /** The number of bytes received of an incomplete frame. */
@@ -108,23 +114,39 @@ export class JpegFrameExtractor {
 
   private readMarker(bytes: Uint8Array): boolean {
     if (this.readIndex + 4 > bytes.length) return false;
-    const [prefix = 0, code = 0, lengthHigh = 0, lengthLow = 0] = bytes.subarray(
-      this.readIndex,
-      this.readIndex + 4,
-    );
+    const prefix = bytes[this.readIndex];
+    const code = bytes[this.readIndex + 1] ?? 0;
     const isPadding = prefix === STUFFED_ZERO || (prefix === MARKER_PREFIX && code === MARKER_PREFIX);
-    const isSegmentCode = code >= FIRST_SEGMENT_CODE && code !== END_OF_IMAGE && !isRestartCode(code);
+    const isSegmentCode = code >= FIRST_SEGMENT_CODE && (code < FIRST_RESTART_CODE || code > END_OF_IMAGE);
 
     if (isPadding) {
       this.readIndex += 1;
-    } else if (prefix !== MARKER_PREFIX || !isSegmentCode || code === START_OF_IMAGE) {
+    } else if (prefix !== MARKER_PREFIX || !isSegmentCode || this.isAtMarkerOfNextFrame(bytes)) {
       this.discardFrame();
+    } else if (code === START_OF_SCAN) {
+      this.section = "scan";
+      this.readIndex += 2;
     } else {
       this.segmentIndex = this.readIndex;
-      this.readIndex += 2 + lengthHigh * 256 + lengthLow;
-      if (code === START_OF_SCAN) this.section = "scan";
+      this.readIndex = getSegmentEndIndex(bytes, this.readIndex);
     }
     return true;
+  }
+
+  /** Whether skipping a truncated segment led, by chance, exactly to a marker of the following frame. */
+  private isAtMarkerOfNextFrame(bytes: Uint8Array): boolean {
+    const segment = bytes.subarray(this.segmentIndex, this.readIndex);
+    let offset = segment.lastIndexOf(START_OF_IMAGE);
+    while (offset > 0 && segment[offset - 1] !== MARKER_PREFIX) {
+      offset = segment.lastIndexOf(START_OF_IMAGE, offset - 1);
+    }
+    if (offset <= 0) return false;
+
+    offset += 1;
+    while (segment[offset] === MARKER_PREFIX && segment[offset + 1] !== START_OF_SCAN) {
+      offset = getSegmentEndIndex(segment, offset);
+    }
+    return offset === segment.length;
   }
 
   /** Advances `readIndex` to the next marker prefix and returns the byte after it. */
@@ -144,13 +166,17 @@ export class JpegFrameExtractor {
   /** The next frame can begin inside the declared length of the last segment, so that is searched again. */
   private discardFrame(): void {
     this.section = "betweenFrames";
-    this.truncatedSegmentEndIndex = Math.max(this.truncatedSegmentEndIndex, this.readIndex);
+    if (this.buffer[this.segmentIndex + 1] === EXIF_SEGMENT_CODE)
+      this.truncatedSegmentEndIndex = this.readIndex;
     this.readIndex = this.segmentIndex;
   }
 }
 
 function assertFrameSize(byteCount: number): void {
   if (byteCount > MAX_FRAME_BYTE_COUNT) {
-    throw new CameraError("frameTooLarge", `byteCount=${byteCount}; expected at most ${MAX_FRAME_BYTE_COUNT}`);
+    throw new CameraError(
+      "frameTooLarge",
+      `byteCount=${byteCount}; expected at most ${MAX_FRAME_BYTE_COUNT}`,
+    );
   }
 }

@@ -27,27 +27,50 @@ const DAHUA_PRESET: Omit<CameraBrand, "name"> = {
 
 export const CAMERA_BRANDS: CameraBrand[] = [
   { name: "Amcrest", ...DAHUA_PRESET },
-  { name: "Axis", paths: { mjpeg: "/axis-cgi/mjpg/video.cgi", snapshot: "/axis-cgi/jpg/image.cgi" }, defaultMode: "mjpeg" },
-  { name: "Blue Iris", paths: { mjpeg: "/mjpg/{channel}/video.mjpeg" }, defaultMode: "mjpeg", channelKind: "shortName" },
+  {
+    name: "Axis",
+    paths: { mjpeg: "/axis-cgi/mjpg/video.cgi", snapshot: "/axis-cgi/jpg/image.cgi" },
+    defaultMode: "mjpeg",
+  },
+  {
+    name: "Blue Iris",
+    paths: { mjpeg: "/mjpg/{channel}/video.mjpeg" },
+    defaultMode: "mjpeg",
+    channelKind: "shortName",
+  },
   { name: "D-Link", paths: { mjpeg: "/video/mjpg.cgi", snapshot: "/image.jpg" }, defaultMode: "mjpeg" },
   { name: "Dahua", ...DAHUA_PRESET },
-  { name: "DoorBird", paths: { mjpeg: "/bha-api/video.cgi", snapshot: "/bha-api/image.cgi" }, defaultMode: "mjpeg" },
+  {
+    name: "DoorBird",
+    paths: { mjpeg: "/bha-api/video.cgi", snapshot: "/bha-api/image.cgi" },
+    defaultMode: "mjpeg",
+  },
   { name: "ESP32 (Arduino)", paths: { mjpeg: "/stream" }, defaultMode: "mjpeg", defaultPort: 81 },
   {
     name: "ESPHome",
     paths: { mjpeg: "/", snapshot: "/" },
     defaultMode: "mjpeg",
-    hints: { mjpeg: "Add the stream port to the address.", snapshot: "Add the snapshot port to the address." },
+    hints: {
+      mjpeg: "Add the stream port to the address.",
+      snapshot: "Add the snapshot port to the address.",
+    },
   },
   {
     name: "Foscam HD",
-    paths: { mjpeg: "/cgi-bin/CGIStream.cgi?cmd=GetMJStream", snapshot: "/cgi-bin/CGIProxy.fcgi?cmd=snapPicture2" },
+    paths: {
+      mjpeg: "/cgi-bin/CGIStream.cgi?cmd=GetMJStream",
+      snapshot: "/cgi-bin/CGIProxy.fcgi?cmd=snapPicture2",
+    },
     defaultMode: "snapshot",
     defaultPort: 88,
     loginParameterNames: { username: "usr", password: "pwd" },
     hints: { mjpeg: "Some models send still pictures only." },
   },
-  { name: "Foscam (older models)", paths: { mjpeg: "/videostream.cgi", snapshot: "/snapshot.cgi" }, defaultMode: "mjpeg" },
+  {
+    name: "Foscam (older models)",
+    paths: { mjpeg: "/videostream.cgi", snapshot: "/snapshot.cgi" },
+    defaultMode: "mjpeg",
+  },
   {
     name: "Hikvision",
     paths: {
@@ -58,12 +81,29 @@ export const CAMERA_BRANDS: CameraBrand[] = [
     channelKind: "number",
     hints: { mjpeg: "In the camera's settings, set the substream to MJPEG and turn on CGI." },
   },
-  { name: "Instar", paths: { mjpeg: "/mjpegstream.cgi?-chn=12", snapshot: "/tmpfs/snap.jpg" }, defaultMode: "snapshot", hints: SUBSTREAM_HINTS },
-  { name: "mjpg-streamer", paths: { mjpeg: "/?action=stream", snapshot: "/?action=snapshot" }, defaultMode: "mjpeg", defaultPort: 8080 },
-  { name: "Mobotix", paths: { mjpeg: "/control/faststream.jpg?stream=full", snapshot: "/record/current.jpg" }, defaultMode: "mjpeg" },
+  {
+    name: "Instar",
+    paths: { mjpeg: "/mjpegstream.cgi?-chn=12", snapshot: "/tmpfs/snap.jpg" },
+    defaultMode: "snapshot",
+    hints: SUBSTREAM_HINTS,
+  },
+  {
+    name: "mjpg-streamer",
+    paths: { mjpeg: "/?action=stream", snapshot: "/?action=snapshot" },
+    defaultMode: "mjpeg",
+    defaultPort: 8080,
+  },
+  {
+    name: "Mobotix",
+    paths: { mjpeg: "/control/faststream.jpg?stream=full", snapshot: "/record/current.jpg" },
+    defaultMode: "mjpeg",
+  },
   {
     name: "Panasonic",
-    paths: { mjpeg: "/nphMotionJpeg?Resolution=640x480&Quality=Clarity", snapshot: "/SnapshotJPEG?mode=Refresh" },
+    paths: {
+      mjpeg: "/nphMotionJpeg?Resolution=640x480&Quality=Clarity",
+      snapshot: "/SnapshotJPEG?mode=Refresh",
+    },
     defaultMode: "mjpeg",
   },
   {
@@ -74,7 +114,11 @@ export const CAMERA_BRANDS: CameraBrand[] = [
     loginParameterNames: { username: "user", password: "password" },
     hints: { snapshot: "In the camera's settings, turn on HTTP." },
   },
-  { name: "Vivotek", paths: { mjpeg: "/video.mjpg", snapshot: "/cgi-bin/viewer/video.jpg" }, defaultMode: "mjpeg" },
+  {
+    name: "Vivotek",
+    paths: { mjpeg: "/video.mjpg", snapshot: "/cgi-bin/viewer/video.jpg" },
+    defaultMode: "mjpeg",
+  },
 ];
 
 export function findCameraBrand(name: string): CameraBrand | undefined {

@@ -3,7 +3,12 @@ import { z } from "zod";
 import type { CameraMode, LoginParameterNames } from "@/lib/domain/camera";
 
 import { findCameraBrand } from "./cameraBrands";
-import { type CameraFormValues, MAX_REFRESH_SEC, MIN_REFRESH_SEC, moveLoginToFields } from "./cameraFormValues";
+import {
+  type CameraFormValues,
+  MAX_REFRESH_SEC,
+  MIN_REFRESH_SEC,
+  moveLoginToFields,
+} from "./cameraFormValues";
 import type { CameraSource } from "./CameraSource";
 import { parsePastedUrl } from "./pastedUrl";
 import { encodePercentEscapes } from "./percentEncoding";
@@ -74,22 +79,35 @@ function resolveBrandUrl(values: CameraFormValues): CameraLocation | FieldProble
   const url = new URL(path, pasted.url.origin);
   const usesDefaultPort = !pasted.hasExplicitPort && url.protocol === "http:";
   if (usesDefaultPort && brand.defaultPort !== undefined) url.port = String(brand.defaultPort);
-  return { streamUrl: url.href, loginParameterNames: brand.loginParameterNames ?? null, mode: values.brandMode };
+  return {
+    streamUrl: url.href,
+    loginParameterNames: brand.loginParameterNames ?? null,
+    mode: values.brandMode,
+  };
 }
 
 const REFRESH_PROBLEM = `Choose from ${MIN_REFRESH_SEC} to ${MAX_REFRESH_SEC} seconds.`;
 
 const independentFieldsSchema = z.object({
-  name: z.string().trim().min(1, "Enter a name.").max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
-  refreshSec: z.int(REFRESH_PROBLEM).min(MIN_REFRESH_SEC, REFRESH_PROBLEM).max(MAX_REFRESH_SEC, REFRESH_PROBLEM),
+  name: z
+    .string()
+    .trim()
+    .min(1, "Enter a name.")
+    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+  refreshSec: z
+    .int(REFRESH_PROBLEM)
+    .min(MIN_REFRESH_SEC, REFRESH_PROBLEM)
+    .max(MAX_REFRESH_SEC, REFRESH_PROBLEM),
 });
 
 export const cameraFormSchema = z.custom<CameraFormValues>().transform((values, context) => {
   const fields = independentFieldsSchema.safeParse(values);
-  for (const { path, message } of fields.error?.issues ?? []) context.addIssue({ code: "custom", path, message });
+  for (const { path, message } of fields.error?.issues ?? [])
+    context.addIssue({ code: "custom", path, message });
 
   const source = resolveCameraSource(values);
-  if ("problem" in source) context.addIssue({ code: "custom", path: [source.field], message: source.problem });
+  if ("problem" in source)
+    context.addIssue({ code: "custom", path: [source.field], message: source.problem });
   return !fields.success || "problem" in source ? z.NEVER : { ...source, name: fields.data.name };
 });
 

@@ -19,7 +19,10 @@ export interface PastedUrl {
 /** Parses a URL as people paste it. A `problem` is text for the user and never quotes the input. */
 export function parsePastedUrl(input: string): PastedUrl | { problem: string } {
   if (input.length > MAX_URL_LENGTH) return { problem: "This address is too long." };
-  const text = input.replace(/[\r\n\t\u200b-\u200f\u202a-\u202e\ufeff]/g, "").trim().replace(/^["'<“](.*)["'>”]$/, "$1");
+  const text = input
+    .replace(/[\r\n\t\u200b-\u200f\u202a-\u202e\ufeff]/g, "")
+    .trim()
+    .replace(/^["'<“](.*)["'>”]$/, "$1");
   if (text === "") return { problem: "Enter the camera's address." };
   if (/^rtsps?:\//i.test(text)) {
     return { problem: "RTSP streams aren't supported. Use the MJPEG or snapshot URL, or choose the brand." };
@@ -53,16 +56,23 @@ export function parsePastedUrl(input: string): PastedUrl | { problem: string } {
 /** The URL standard ends user info at "/", "?" or "#", but people paste these unescaped in passwords. */
 function splitUserInfo(text: string): { userInfo: string | null; location: string } {
   const [textBeforeQuery = ""] = text.split(/\?[\w.-]+=/);
-  const startsWithHost = /^([\w.-]+|[\w-]+(\.[\w-]+)+:\d+)\//.test(textBeforeQuery);
-  const match =
-    /^(.*?)@(?=[\w-]+(\.[\w-]+)+(:\d+)?(\/|$))/.exec(textBeforeQuery) ?? /^(.*)@/.exec(textBeforeQuery);
-  if (startsWithHost || match === null) return { userInfo: null, location: text };
+  const startsWithHost = /^[\w.-]+(:\d+)?(\/|$)/.test(textBeforeQuery);
+  const searchedText = startsWithHost || textBeforeQuery.includes("@") ? textBeforeQuery : text;
+  // "name:12/34@host/" is a login and "host:12/image@2x.jpg" a path.
+  const patterns = startsWithHost
+    ? [/^([^/]*:.*)@(?=[\w.-]+[:/]|[\d.]+$|localhost$)/]
+    : [/^(.*?)@(?=[\w-]+(\.[\w-]+)+(:\d+)?(\/|$))/, /^(.*)@/];
+  const match = patterns.map((pattern) => pattern.exec(searchedText)).find((result) => result !== null);
+  if (match === undefined) return { userInfo: null, location: text };
   return { userInfo: match[1] ?? "", location: text.slice(match[0].length) };
 }
 
 function parseUserInfo(userInfo: string): CameraLogin {
   const [username = "", ...passwordParts] = userInfo.split(":");
-  return { username: decodePercentEscapes(username), password: decodePercentEscapes(passwordParts.join(":")) };
+  return {
+    username: decodePercentEscapes(username),
+    password: decodePercentEscapes(passwordParts.join(":")),
+  };
 }
 
 function removeFragment(text: string): string {

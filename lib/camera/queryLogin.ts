@@ -21,7 +21,8 @@ export function extractQueryLogin(query: string): QueryWithoutLogin | null {
   const usernameParameter = parameters.find((parameter) => USERNAME_PARAMETER_PATTERN.test(parameter));
   const hasShortNames = usernameParameter?.startsWith("u=") ?? false;
   const passwordParameter = parameters.find(
-    (parameter) => PASSWORD_PARAMETER_PATTERN.test(parameter) || (hasShortNames && parameter.startsWith("p=")),
+    (parameter) =>
+      PASSWORD_PARAMETER_PATTERN.test(parameter) || (hasShortNames && parameter.startsWith("p=")),
   );
   if (passwordParameter === undefined) return null;
 

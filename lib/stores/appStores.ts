@@ -1,5 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 
+import { CameraFeedRegistry } from "@/lib/camera/CameraFeedRegistry";
 import type { Services } from "@/services/Services";
 
 import { type ActivityState, createActivityStore } from "./activityStore";
@@ -22,6 +23,7 @@ export interface AppStores {
   appLock: StoreApi<AppLockState>;
   toast: StoreApi<ToastState>;
   sessions: SessionRegistry;
+  cameraFeeds: CameraFeedRegistry;
 }
 
 /** The stores stay empty and inactive until `storedData`'s `loadStoredData` has run. */
@@ -56,5 +58,10 @@ export function createAppStores(services: Services): AppStores {
 
   const sessions = new SessionRegistry(services, profiles, activity);
 
-  return { sessions, profiles, cameras, settings, storedData, activity, appLock, toast };
+  const cameraFeeds = new CameraFeedRegistry(services);
+  cameraFeeds.setSuspended(!activity.getState().isActive);
+  activity.subscribe(({ isActive }) => cameraFeeds.setSuspended(!isActive));
+  cameras.subscribe((state) => cameraFeeds.removeUnusedFeeds(state.cameras));
+
+  return { sessions, cameraFeeds, profiles, cameras, settings, storedData, activity, appLock, toast };
 }

@@ -32,6 +32,9 @@ export function createSceneRenderer(scene: Scene): () => Promise<Uint8Array> {
     // Seconds within the day: SVG coordinates have single precision.
     const seconds = (time.getTime() / 1_000) % 86_400;
     const overlay = createSvg(scene.drawMovingPart(seconds) + drawCaption(scene.label, time));
-    return sharp(data, { raw: info }).composite([{ input: overlay }]).jpeg({ quality: 82 }).toBuffer();
+    return sharp(data, { raw: info })
+      .composite([{ input: overlay }])
+      .jpeg({ quality: 82 })
+      .toBuffer();
   };
 }

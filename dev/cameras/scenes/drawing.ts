@@ -25,7 +25,9 @@ export function drawRepeated(count: number, drawItem: (index: number) => string)
 
 /** A vertical gradient with evenly spaced stops. */
 export function defineGradient(id: string, colors: string[]): string {
-  const stops = colors.map((color, index) => `<stop offset="${index / (colors.length - 1)}" stop-color="${color}"/>`);
+  const stops = colors.map(
+    (color, index) => `<stop offset="${index / (colors.length - 1)}" stop-color="${color}"/>`,
+  );
   return `<linearGradient id="${id}" x2="0" y2="1">${stops.join("")}</linearGradient>`;
 }
 
@@ -56,12 +58,20 @@ export const SHARED_DEFINITIONS = `
 
 function drawLeafPath(x: number, y: number, size: number, angle: number): string {
   const [u, v] = [Math.cos(angle) * size * 1.7, Math.sin(angle) * size * 1.7];
-  const points = [x - u, y - v, x - v, y + u, x + u, y + v, x + v, y - u, x - u, y - v].map((value) => value.toFixed(1));
+  const points = [x - u, y - v, x - v, y + u, x + u, y + v, x + v, y - u, x - u, y - v].map((value) =>
+    value.toFixed(1),
+  );
   return `M${points.slice(0, 2).join(" ")}Q${points.slice(2).join(" ")}`;
 }
 
 /** Clusters of leaves lit from the upper left. `shades` runs from darkest to lightest. */
-export function drawFoliage(x: number, y: number, radiusX: number, radiusY: number, shades: string[]): string {
+export function drawFoliage(
+  x: number,
+  y: number,
+  radiusX: number,
+  radiusY: number,
+  shades: string[],
+): string {
   const random = createRandom(x * 31 + y);
   const leafSize = 1.6 + Math.min(radiusX, radiusY) / 45;
   const clusterRadius = Math.min(radiusX, radiusY) * 0.42;
@@ -91,7 +101,14 @@ export function drawFoliage(x: number, y: number, radiusX: number, radiusY: numb
 export const DAYLIGHT_LEAF_SHADES = ["#1f3d22", "#2f5629", "#477433", "#6a9440", "#9ab85a"];
 export const DISTANT_LEAF_SHADES = ["#4d7060", "#5c8068", "#6f9372", "#88a87e"];
 
-export function drawWindow(x: number, y: number, width: number, height: number, glass: string, frame: string): string {
+export function drawWindow(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  glass: string,
+  frame: string,
+): string {
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${glass}" stroke="${frame}" stroke-width="3"/>
     <path d="M${x + width / 2} ${y}v${height}M${x} ${y + height * 0.42}h${width}" stroke="${frame}" stroke-width="1.6"/>
     <rect x="${x - 4}" y="${y + height}" width="${width + 8}" height="3.5" fill="${frame}"/>`;
@@ -100,7 +117,9 @@ export function drawWindow(x: number, y: number, width: number, height: number, 
 /** A car in profile, facing right, with its wheels on `y`. It is 200 units long before scaling. */
 export function drawCar(x: number, y: number, scale: number, paint: string): string {
   const wheels = [42, 158].map(
-    (wheelX) => `<circle cx="${wheelX}" cy="-15" r="16" fill="#14161a"/><circle cx="${wheelX}" cy="-15" r="9" fill="#a9afb8"/>
+    (
+      wheelX,
+    ) => `<circle cx="${wheelX}" cy="-15" r="16" fill="#14161a"/><circle cx="${wheelX}" cy="-15" r="9" fill="#a9afb8"/>
       <circle cx="${wheelX}" cy="-15" r="3" fill="#444"/>`,
   );
   return `<g transform="translate(${x} ${y}) scale(${scale})">

@@ -1,4 +1,12 @@
-import { createRandom, defineGlow, defineGradient, drawFoliage, drawRepeated, drawWindow, type Scene } from "./drawing";
+import {
+  createRandom,
+  defineGlow,
+  defineGradient,
+  drawFoliage,
+  drawRepeated,
+  drawWindow,
+  type Scene,
+} from "./drawing";
 
 const NIGHT_LEAF_SHADES = ["#0b1519", "#112024", "#182d2d", "#233d37", "#3a5242"];
 const LAMPLIT_LEAF_SHADES = ["#0e1a16", "#1a2b1e", "#2f4226", "#566033", "#8a8144"];
@@ -8,7 +16,8 @@ function drawSky(): string {
   const random = createRandom(3);
   const stars = drawRepeated(
     50,
-    () => `<circle cx="${random() * 960}" cy="${random() * 130}" r="${0.4 + random() * 0.7}" fill="#fff" opacity="${random()}"/>`,
+    () =>
+      `<circle cx="${random() * 960}" cy="${random() * 130}" r="${0.4 + random() * 0.7}" fill="#fff" opacity="${random()}"/>`,
   );
   const treeLine = drawRepeated(12, (index) =>
     drawFoliage(index * 88, 310 - random() * 26, 66, 48, ["#2b2a48", "#33304f", "#3d3657"]),
@@ -21,10 +30,23 @@ function drawSky(): string {
 }
 
 function drawHouse(): string {
-  const siding = drawRepeated(17, (index) => `<path d="M250 ${232 + index * 8}H740" stroke="#000" opacity=".13"/>`);
-  const garagePanels = drawRepeated(4, (index) => `<path d="M548 ${303 + index * 17}H708" stroke="#000" opacity=".25"/>`);
-  const garageWindows = drawRepeated(4, (index) => `<rect x="${556 + index * 38}" y="290" width="30" height="9" fill="#f7c878"/>`);
-  const lamps = [[462, 290], [534, 286], [722, 286]].map(
+  const siding = drawRepeated(
+    17,
+    (index) => `<path d="M250 ${232 + index * 8}H740" stroke="#000" opacity=".13"/>`,
+  );
+  const garagePanels = drawRepeated(
+    4,
+    (index) => `<path d="M548 ${303 + index * 17}H708" stroke="#000" opacity=".25"/>`,
+  );
+  const garageWindows = drawRepeated(
+    4,
+    (index) => `<rect x="${556 + index * 38}" y="290" width="30" height="9" fill="#f7c878"/>`,
+  );
+  const lamps = [
+    [462, 290],
+    [534, 286],
+    [722, 286],
+  ].map(
     ([x = 0, y = 0]) => `<ellipse cx="${x}" cy="${y + 16}" rx="58" ry="74" fill="url(#lamp)" opacity=".75"/>
       <rect x="${x - 3}" y="${y - 6}" width="6" height="12" rx="2" fill="#fffbe6"/><path d="M${x - 5} ${y - 6}l5-5 5 5Z" fill="#222"/>`,
   );
@@ -49,8 +71,16 @@ function drawHouse(): string {
 }
 
 function drawGround(): string {
-  const pathLights = [[505, 392, 1], [440, 436, 1.4], [340, 500, 2]].map(
-    ([x, y, scale]) => `<g transform="translate(${x} ${y}) scale(${scale})"><ellipse rx="42" ry="11" fill="url(#lamp)" opacity=".7"/>
+  const pathLights = [
+    [505, 392, 1],
+    [440, 436, 1.4],
+    [340, 500, 2],
+  ].map(
+    ([
+      x,
+      y,
+      scale,
+    ]) => `<g transform="translate(${x} ${y}) scale(${scale})"><ellipse rx="42" ry="11" fill="url(#lamp)" opacity=".7"/>
       <path d="M0 0V-15" stroke="#111" stroke-width="2"/><circle cy="-15" r="11" fill="url(#lamp)"/>
       <circle cy="-15" r="2.2" fill="#fff"/><path d="M-5-16 0-20 5-16Z" fill="#111"/></g>`,
   );

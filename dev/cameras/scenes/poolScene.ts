@@ -1,18 +1,33 @@
 import {
-  DAYLIGHT_LEAF_SHADES, defineGlow, defineGradient, DISTANT_LEAF_SHADES, drawFoliage, drawRepeated, type Scene,
+  DAYLIGHT_LEAF_SHADES,
+  defineGlow,
+  defineGradient,
+  DISTANT_LEAF_SHADES,
+  drawFoliage,
+  drawRepeated,
+  type Scene,
 } from "./drawing";
 
 const WATER_OUTLINE = "M262 338H672L800 492H132Z";
 const BLOSSOM_SHADES = ["#22432a", "#3a6635", "#5c8a45", "#8d7fd1", "#c9bdf2"];
 
 function drawGarden(): string {
-  const treeLine = drawRepeated(10, (index) => drawFoliage(index * 108, 158 - (index % 3) * 18, 78, 62, DISTANT_LEAF_SHADES));
+  const treeLine = drawRepeated(10, (index) =>
+    drawFoliage(index * 108, 158 - (index % 3) * 18, 78, 62, DISTANT_LEAF_SHADES),
+  );
   const boards = drawRepeated(
     60,
-    (index) => `<rect x="${index * 16}" y="176" width="15" height="94" fill="${["#b98a5c", "#c39564", "#ad7f53"][(index * index) % 7 % 3]}"/>`,
+    (index) =>
+      `<rect x="${index * 16}" y="176" width="15" height="94" fill="${["#b98a5c", "#c39564", "#ad7f53"][((index * index) % 7) % 3]}"/>`,
   );
   const shrubs = drawRepeated(7, (index) =>
-    drawFoliage(60 + index * 140, 258, 64, 24 + (index % 2) * 8, index % 2 === 0 ? BLOSSOM_SHADES : DAYLIGHT_LEAF_SHADES),
+    drawFoliage(
+      60 + index * 140,
+      258,
+      64,
+      24 + (index % 2) * 8,
+      index % 2 === 0 ? BLOSSOM_SHADES : DAYLIGHT_LEAF_SHADES,
+    ),
   );
   return `<rect width="960" height="220" fill="url(#sky)"/><circle cx="160" cy="10" r="280" fill="url(#sun)"/>
     <g filter="url(#cloud)" fill="#fff" opacity=".9"><ellipse cx="520" cy="52" rx="150" ry="15"/></g>
@@ -23,7 +38,10 @@ function drawGarden(): string {
 }
 
 function drawPool(): string {
-  const joints = drawRepeated(13, (index) => `<path d="M${200 + index * 56} 312L${-40 + index * 98} 540" stroke="#9c917d" opacity=".6"/>`);
+  const joints = drawRepeated(
+    13,
+    (index) => `<path d="M${200 + index * 56} 312L${-40 + index * 98} 540" stroke="#9c917d" opacity=".6"/>`,
+  );
   return `<path d="M200 312H872L1136 540H-40Z" fill="#e4d9c4" filter="url(#stone)"/>${joints}
     <path d="M168 342H906M120 388H960M56 450H960M-10 512H960" stroke="#9c917d" opacity=".6"/>
     <path d="${WATER_OUTLINE}" fill="url(#water)" stroke="#f8f4ea" stroke-width="15" stroke-linejoin="round"/>

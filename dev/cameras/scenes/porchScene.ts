@@ -1,18 +1,30 @@
 import {
-  DAYLIGHT_LEAF_SHADES, defineGlow, defineGradient, DISTANT_LEAF_SHADES, drawCar, drawFoliage, drawRepeated, drawWindow, type Scene,
+  DAYLIGHT_LEAF_SHADES,
+  defineGlow,
+  defineGradient,
+  DISTANT_LEAF_SHADES,
+  drawCar,
+  drawFoliage,
+  drawRepeated,
+  drawWindow,
+  type Scene,
 } from "./drawing";
 
 const FLOWER_SHADES = ["#24482a", "#3c6a33", "#5b8a3e", "#d9679a", "#f7b3cf"];
 
 function drawNeighborHouse(x: number, wallColor: string): string {
-  const windows = drawRepeated(3, (index) => drawWindow(18 + index * 50 + (index > 0 ? 22 : 0), 208, 24, 26, "#55708a", "#fff"));
+  const windows = drawRepeated(3, (index) =>
+    drawWindow(18 + index * 50 + (index > 0 ? 22 : 0), 208, 24, 26, "#55708a", "#fff"),
+  );
   return `<g transform="translate(${x})"><rect y="194" width="184" height="60" fill="${wallColor}"/>
     <path d="M-12 196 30 152H154L196 196Z" fill="#62626e" filter="url(#stone)"/><rect y="196" width="184" height="7" opacity=".22"/>
     ${windows}<rect x="56" y="210" width="19" height="44" fill="#35506b" stroke="#fff" stroke-width="2"/></g>`;
 }
 
 function drawStreet(): string {
-  const treeLine = drawRepeated(11, (index) => drawFoliage(index * 96, 196 - (index % 3) * 16, 70, 60, DISTANT_LEAF_SHADES));
+  const treeLine = drawRepeated(11, (index) =>
+    drawFoliage(index * 96, 196 - (index % 3) * 16, 70, 60, DISTANT_LEAF_SHADES),
+  );
   return `<rect width="960" height="260" fill="url(#sky)"/><circle cx="230" cy="30" r="260" fill="url(#sun)" opacity=".8"/>
     <g filter="url(#cloud)" fill="#fff" opacity=".9"><ellipse cx="620" cy="92" rx="130" ry="16"/><ellipse cx="330" cy="112" rx="90" ry="9"/></g>
     <g filter="url(#haze)"><rect y="196" width="960" height="54" fill="#4d7060"/>${treeLine}</g>
@@ -38,9 +50,14 @@ function drawRailing(x: number): string {
 }
 
 function drawPorch(): string {
-  const floorJoints = drawRepeated(25, (index) => `<path d="M${index * 40} 446L${index * 62 - 264} 540" stroke="#3b2717" opacity=".5"/>`);
+  const floorJoints = drawRepeated(
+    25,
+    (index) => `<path d="M${index * 40} 446L${index * 62 - 264} 540" stroke="#3b2717" opacity=".5"/>`,
+  );
   const columns = [70, 846].map(
-    (x) => `<rect x="${x}" width="44" height="452" fill="#efede7"/><rect x="${x + 30}" width="14" height="452" fill="#bdbfc2"/>
+    (
+      x,
+    ) => `<rect x="${x}" width="44" height="452" fill="#efede7"/><rect x="${x + 30}" width="14" height="452" fill="#bdbfc2"/>
       <rect x="${x - 7}" y="426" width="58" height="30" fill="#dedcd6"/><rect x="${x - 7}" y="40" width="58" height="16" fill="#cfd0cf"/>`,
   );
   return `<rect y="446" width="960" height="94" fill="url(#floor)" filter="url(#planks)"/>${floorJoints}

@@ -1,0 +1,140 @@
+import { delay } from "es-toolkit/promise";
+
+import type { RequestHandler } from "@/dev/cameras/SimulatedCamera";
+import { createCamera, DIGEST_LOGIN, TEST_SOURCE, watchCamera } from "@/tests/support/cameraFeeds";
+
+import { describeCameraError } from "./cameraErrorText";
+
+const QUERY_NAMES = { username: "usr", password: "pwd" };
+const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+test.each(["basic", "digestMd5", "digestSha256"] as const)("C1: answers a %s challenge", async (scheme) => {
+  const { frames } = watchCamera(createCamera({ login: { ...DIGEST_LOGIN, scheme } }));
+  await advanceTime(0);
+  expect(frames).toHaveLength(1);
+});
+
+test.each(["basic", "digestMd5"] as const)("sends a non-ASCII login as UTF-8 under %s", async (scheme) => {
+  const login = { username: "jürgen", password: "пароль🔑" };
+  const { frames } = watchCamera(createCamera({ login: { scheme, ...login } }), login);
+  await advanceTime(0);
+  expect(frames).toHaveLength(1);
+});
+
+test("sends no login before the camera asks for it", async () => {
+  const { fetchCamera } = watchCamera(createCamera());
+  await advanceTime(0);
+  expect(fetchCamera.mock.calls[0][1].headers).not.toHaveProperty("Authorization");
+});
+
+test("picks the first supported Digest challenge of several", async () => {
+  const challenges =
+    'Basic realm="r", Digest nonce="1", algorithm=SHA-512-256, Digest nonce="2", algorithm=MD5';
+  const handleRequest = async () => ({
+    status: 401,
+    headers: { "WWW-Authenticate": challenges },
+    chunks: [],
+  });
+  const { fetchCamera } = watchCamera({ handleRequest });
+  await advanceTime(0);
+  expect(fetchCamera.mock.calls[1][1].headers.Authorization).toMatch(/^Digest .*nonce="2"/);
+});
+
+test("reuses the nonce, so that each refresh is one request", async () => {
+  const camera = createCamera({ login: DIGEST_LOGIN });
+  const { frames } = watchCamera(camera);
+  await advanceTime(4_000);
+  expect([frames.length, camera.requestCount]).toEqual([5, 6]);
+});
+
+test.each([false, true])("renews an expired nonce (omitsStaleFlag=%s)", async (omitsStaleFlag) => {
+  const { frames } = watchCamera(
+    createCamera({ login: { ...DIGEST_LOGIN, maxNonceUseCount: 2, omitsStaleFlag } }),
+  );
+  await advanceTime(9_000);
+  expect(frames).toHaveLength(10);
+});
+
+test("gives up on a camera that calls every nonce stale", async () => {
+  const camera = createCamera({ login: { ...DIGEST_LOGIN, maxNonceUseCount: 0 } });
+  watchCamera(camera);
+  await advanceTime(60_000);
+  expect(camera.requestCount).toBe(3);
+});
+
+test.each(["basic", "digestMd5"] as const)("C2: stops after one rejected %s login", async (scheme) => {
+  const camera = createCamera({ login: { ...DIGEST_LOGIN, scheme } });
+  const { getErrorCode } = watchCamera(camera, { password: "wrong" });
+  await advanceTime(600_000);
+  expect([getErrorCode(), camera.failedLoginCount, camera.requestCount]).toEqual(["loginFailed", 1, 2]);
+});
+
+test("C2: a new viewer or a return to the foreground does not repeat a rejected login", async () => {
+  const camera = createCamera({ login: DIGEST_LOGIN });
+  const { feed, registry, removeViewer } = watchCamera(camera, { password: "wrong" });
+  await advanceTime(0);
+  removeViewer();
+  await advanceTime(5_000);
+  feed.addViewer();
+  registry.setSuspended(true);
+  registry.setSuspended(false);
+  await advanceTime(5_000);
+  expect(camera.requestCount).toBe(2);
+});
+
+test("C2: Retry permits exactly one more login", async () => {
+  const camera = createCamera({ login: DIGEST_LOGIN });
+  const { feed } = watchCamera(camera, { password: "wrong" });
+  await advanceTime(0);
+  feed.retry();
+  feed.retry();
+  await advanceTime(60_000);
+  expect(camera.failedLoginCount).toBe(2);
+});
+
+test.each([
+  ["after the app was suspended", 3_000],
+  ["after the timeout", 20_000],
+])("C2: does not repeat a login whose rejection is due %s", async (_, rejectionDelayMs) => {
+  const camera = createCamera({ login: DIGEST_LOGIN });
+  const handleRequest: RequestHandler = async (request) => {
+    const response = await camera.handleRequest(request);
+    if (request.authorization) await delay(rejectionDelayMs, { signal: request.signal });
+    return response;
+  };
+  const { registry } = watchCamera({ handleRequest }, { password: "wrong" });
+  await advanceTime(1_000);
+  registry.setSuspended(true);
+  registry.setSuspended(false);
+  await advanceTime(120_000);
+  expect(camera.failedLoginCount).toBe(1);
+});
+
+test("C8: escapes a query login and keeps the other parameters", async () => {
+  const camera = createCamera({ login: { scheme: "query", username: "viewer", password: "a#b&c" } });
+  const { fetchCamera, frames } = watchCamera(camera, {
+    password: "a#b&c",
+    loginParameterNames: QUERY_NAMES,
+  });
+  await advanceTime(0);
+  expect(fetchCamera.mock.calls[0][0]).toBe(`${TEST_SOURCE.streamUrl}&usr=viewer&pwd=a%23b%26c`);
+  expect(frames).toHaveLength(1);
+});
+
+test("C8: suggests letters and digits after an escaped query password fails", () => {
+  const source = { ...TEST_SOURCE, password: "a#b&c", loginParameterNames: QUERY_NAMES };
+  expect(describeCameraError("notAnImage", source).cause).toContain("only letters and digits");
+});
+
+test("C10: stops after a JSON rejection with status 200", async () => {
+  const camera = createCamera({ login: { ...DIGEST_LOGIN, scheme: "query" } });
+  const { getErrorCode, frames } = watchCamera(camera, {
+    password: "wrong",
+    loginParameterNames: QUERY_NAMES,
+  });
+  await advanceTime(60_000);
+  expect([getErrorCode(), frames, camera.requestCount]).toEqual(["notAnImage", [], 1]);
+});
