@@ -60,8 +60,10 @@ describe("production client through the bridge", () => {
 
   beforeEach(async () => {
     // A browser adds the page's origin by itself.
-    globalThis.WebSocket = function (url) {
-      return new WebSocket(url, { origin: PAGE_ORIGIN });
+    globalThis.WebSocket = class extends WebSocket {
+      constructor(url) {
+        super(url, { origin: PAGE_ORIGIN });
+      }
     };
     installation = new Installation(SMALL_FIXTURE);
     server = await startSimulatorServer(installation);
