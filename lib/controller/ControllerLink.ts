@@ -89,7 +89,7 @@ export interface ControllerLink {
   requestClock(): Promise<ControllerTime | null>;
   /** One record of the event log, or null past either end. */
   requestEventRecord(cursor: EventCursor): Promise<EventRecord | null>;
-  /** The field that follows `position` (0 to start), or null when there is none. */
+  /** The field that follows `position` (0 to start), or null when there is none. Can cost two round trips. */
   requestAudioMetadata(sourceNumber: number, position: number): Promise<AudioMetadataField | null>;
 
   /** Resolves with the code number for a `SecurityCommand`, or null when the controller rejects the 4 digits. */
