@@ -1,0 +1,72 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "./AppText";
+import type { IconName } from "./Icon";
+import { IconBadge } from "./IconBadge";
+import { Skeleton } from "./Skeleton";
+import type { Tone } from "./theme/tones";
+import { Tile } from "./Tile";
+
+const TILE_CLASS_NAME = "min-h-16 flex-row items-center gap-2.5 px-3 py-2.5";
+
+interface SummaryTileProps {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  subtitle?: string;
+  isCurrent: boolean;
+  accessibilityHint: string;
+  onPress(): void;
+  className?: string;
+}
+
+/** A half-width tile with one figure, which opens the screen that has the details. */
+export function SummaryTile({
+  icon,
+  tone,
+  title,
+  subtitle,
+  isCurrent,
+  className,
+  ...tileProps
+}: SummaryTileProps): ReactNode {
+  return (
+    <Tile
+      {...tileProps}
+      aria-label={[title, subtitle, !isCurrent && "last known"].filter(Boolean).join(", ")}
+      palette={isCurrent ? "normal" : "greyed"}
+      padding="none"
+      className={clsx(TILE_CLASS_NAME, className)}
+    >
+      <IconBadge icon={icon} tone={tone} size="small" />
+      <View className="flex-1">
+        <AppText variant="label">{title}</AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="muted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+    </Tile>
+  );
+}
+
+/** Has the size of a SummaryTile. `label` is read by screen readers. */
+export function SummaryTileSkeleton({ label, className }: { label: string; className?: string }): ReactNode {
+  return (
+    <Tile
+      accessible
+      role="progressbar"
+      aria-label={label}
+      padding="none"
+      className={clsx(TILE_CLASS_NAME, className)}
+    >
+      <Skeleton width={36} height={36} />
+      <View className="flex-1 gap-2">
+        <Skeleton />
+        <Skeleton width="50%" height={10} />
+      </View>
+    </Tile>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ControllerProfile } from "./profile";
+import type { ControllableUnitKind, Unit, UnitKind } from "./unit";
+
+export type UnitPreferences = Pick<ControllerProfile, "hiddenUnitNumbers" | "unitKindOverrides">;
+
+export function isControllableKind(kind: UnitKind): kind is ControllableUnitKind {
+  return kind === "dimmer" || kind === "switch" || kind === "load";
+}
+
+export function isLightKind(kind: UnitKind): boolean {
+  return kind === "dimmer" || kind === "switch";
+}
+
+/** The user's override, or the controller's default. A room or a flag cannot be overridden. */
+export function getUnitKind(unit: Unit, { unitKindOverrides }: UnitPreferences): UnitKind {
+  return isControllableKind(unit.kind) ? (unitKindOverrides[unit.number] ?? unit.kind) : unit.kind;
+}
+
+/** The dimmers and switches that are not hidden. */
+export function listLights(units: Unit[], preferences: UnitPreferences): Unit[] {
+  const hiddenNumbers = new Set(preferences.hiddenUnitNumbers);
+  return units.filter(
+    (unit) => isLightKind(getUnitKind(unit, preferences)) && !hiddenNumbers.has(unit.number),
+  );
+}
+
+export function listLightsOn(units: Unit[], preferences: UnitPreferences): Unit[] {
+  return listLights(units, preferences).filter((unit) => unit.isOn === true);
+}
+
+export function formatLightCount(lightCount: number): string {
+  return lightCount === 1 ? "1 light" : `${lightCount} lights`;
+}
+
+/** "45 s", "12 min", "2 h" or "1 h 20 min". Minutes are rounded up. */
+export function formatDuration(durationSeconds: number): string {
+  if (durationSeconds < 60) return `${durationSeconds} s`;
+  const totalMinutes = Math.ceil(durationSeconds / 60);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(" ");
+}
+
+/** `kind` is the result of `getUnitKind`. A positive `remainingSeconds` is appended: "On for 12 min". */
+export function formatUnitStatus(unit: Unit, kind: UnitKind, remainingSeconds = 0): string {
+  const stateText = formatUnitState(unit, kind);
+  return remainingSeconds > 0 ? `${stateText} for ${formatDuration(remainingSeconds)}` : stateText;
+}
+
+function formatUnitState(unit: Unit, kind: UnitKind): string {
+  if (kind === "flag" && unit.flagValue > 1) return `Value ${unit.flagValue}`;
+  if (unit.isOn === null) return "State unknown";
+  if (!unit.isOn) return "Off";
+  if (unit.sceneLetter !== null) return `Scene ${unit.sceneLetter}`;
+  return kind === "dimmer" && unit.level !== null ? `${unit.level}%` : "On";
+}
