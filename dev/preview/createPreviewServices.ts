@@ -3,6 +3,7 @@ import { createBridgedControllerLink } from "../bridge/createBridgedControllerLi
 import { createFakeCameraServices } from "../cameras/fakeCameraServices";
 import type { DevConfig } from "../DevConfig";
 import { createFakeDeviceServices } from "../fakes/createFakeDeviceServices";
+import { browserAuthenticator } from "./browserAuthenticator";
 import { BrowserStorage } from "./BrowserStorage";
 
 export function createPreviewServices({ bridgeUrl, storageId }: DevConfig): Services {
@@ -10,6 +11,7 @@ export function createPreviewServices({ bridgeUrl, storageId }: DevConfig): Serv
     ...createFakeDeviceServices(),
     ...createFakeCameraServices(),
     createControllerLink: createBridgedControllerLink(bridgeUrl),
+    authenticator: browserAuthenticator,
     keyValueStorage: new BrowserStorage(`${storageId}/data/`),
     secureStorage: new BrowserStorage(`${storageId}/secrets/`),
   };
