@@ -79,6 +79,19 @@ test("sends the type, the position in the bundle and the release", async () => {
   });
 });
 
+test("sends the debug id that selects the source map", async () => {
+  const error = createHermesError("message");
+  // Sentry's Metro serializer adds this global to the bundle.
+  globalThis._sentryDebugIds = { [error.stack]: "5f1c3e9a-0000-4000-8000-000000000001" };
+  await reporter.setEnabled(true);
+
+  reporter.reportError(error);
+
+  expect((await getSentEvent()).debug_meta.images).toMatchObject([
+    { debug_id: "5f1c3e9a-0000-4000-8000-000000000001" },
+  ]);
+});
+
 test("sends no secret planted in a message, cause, name, breadcrumb or scope", async () => {
   await reporter.setEnabled(true);
   Sentry.addBreadcrumb({ type: "http", message: PRIVATE_TEXT, data: { url: PRIVATE_TEXT } });

@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { existsSync } from "node:fs";
 import path from "node:path";
 
 const PROJECT_DIRECTORY = path.join(__dirname, "..");
@@ -36,6 +37,15 @@ test("has its own name and identifiers", () => {
   expect(infoPlist.CFBundleDisplayName).toBe("Porchlight");
   expect(config.ios.bundleIdentifier).toBe("app.porchlight.mobile");
   expect(config.android.package).toBe("app.porchlight.mobile");
+});
+
+test("has an icon, an adaptive icon and a splash image", () => {
+  const [, splashOptions] = config.plugins.find(([name]) => name === "expo-splash-screen");
+  const { foregroundImage, backgroundImage } = config.android.adaptiveIcon;
+
+  const imagePaths = [config.icon, foregroundImage, backgroundImage, splashOptions.image];
+
+  expect(imagePaths.filter((imagePath) => !existsSync(path.join(PROJECT_DIRECTORY, imagePath)))).toEqual([]);
 });
 
 test("asks iOS only for the local network and Face ID, in its own words", () => {

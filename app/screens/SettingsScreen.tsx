@@ -4,19 +4,14 @@ import { useStore } from "zustand";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { UnreadableDataNotice } from "@/components/recovery/UnreadableDataNotice";
 import { SwitchItem } from "@/components/settings/SwitchItem";
+import { TemperatureUnitItem } from "@/components/settings/TemperatureUnitItem";
 import { useSettingsActions } from "@/components/settings/useSettingsActions";
 import { AppText } from "@/components/ui/AppText";
 import { ListItem } from "@/components/ui/ListItem";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useAppStores, useServices } from "@/lib/stores/hooks";
-
-const TEMPERATURE_OPTIONS = [
-  { value: "F", label: "°F" },
-  { value: "C", label: "°C" },
-] as const;
 
 export function SettingsScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -31,19 +26,10 @@ export function SettingsScreen(): ReactNode {
 
         <SectionTitle title="Display" />
         <View>
-          <ListItem
-            icon="thermometer"
-            title="Temperature"
-            position="first"
-            trailing={
-              <SegmentedControl
-                label="Temperature unit"
-                options={TEMPERATURE_OPTIONS}
-                value={settings.tempUnit}
-                isDisabled={!areSettingsKnown}
-                onChange={(tempUnit) => changeSettings({ tempUnit })}
-              />
-            }
+          <TemperatureUnitItem
+            value={settings.tempUnit}
+            isDisabled={!areSettingsKnown}
+            onChange={(tempUnit) => changeSettings({ tempUnit })}
           />
           <SwitchItem
             icon="cellphone-screenshot"

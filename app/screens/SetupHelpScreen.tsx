@@ -32,7 +32,7 @@ export function SetupHelpScreen(): ReactNode {
           <HelpStep
             number={3}
             title="Note both parts of the key"
-            text="They come next. In Porchlight, enter part 1 and then part 2: 32 characters in all."
+            text="They come next. Enter them in Porchlight one after the other, 32 characters in all."
           >
             <KeypadDisplay heading="ENCRYPTION KEY PT 1" value="XX-XX-XX-XX-XX-XX-XX-XX" />
           </HelpStep>

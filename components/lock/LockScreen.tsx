@@ -22,7 +22,7 @@ export function LockScreen(): ReactNode {
   }, []);
 
   return (
-    <BrandScreen title="Porchlight is locked" message="Use your face, fingerprint or device PIN to open it.">
+    <BrandScreen title="Porchlight is locked" message="Use your face, fingerprint or device PIN.">
       {hasAuthenticationFailed && (
         <InlineNotice tone="error" message="Couldn't confirm it's you. Try again." />
       )}

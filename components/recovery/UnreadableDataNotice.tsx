@@ -51,7 +51,7 @@ export function UnreadableDataNotice(): ReactNode {
       <ConfirmationSheet
         isOpen={isConfirming}
         title="Remove damaged data?"
-        message={`This removes ${damaged}, with any cameras, keys and snapshots that belong there. You can set everything up again afterwards.`}
+        message={`This removes ${damaged}. Removing a controller also removes its cameras and snapshots.`}
         confirmLabel="Remove"
         isDestructive
         onConfirm={() =>

@@ -1,4 +1,5 @@
-import { createSeededServices, startStores } from "@/tests/support/startStores";
+import { createFakeLinkFactory } from "@/dev/simulator";
+import { createSeededServices, HOUSE, startStores } from "@/tests/support/startStores";
 
 import { createAppStores } from "./appStores";
 
@@ -112,6 +113,25 @@ describe("after the background", () => {
     await runInBackground(stores, () => jest.advanceTimersByTime(30_000));
 
     expect(new Set(activeStates)).toEqual(new Set([false]));
+  });
+
+  test("does not reconnect the open property until it is unlocked", async () => {
+    const { services, stores, unlockApp } = await launch();
+    services.createControllerLink.mockImplementation(createFakeLinkFactory({}));
+    const { id } = await stores.profiles.getState().createProfile({ ...HOUSE, homeAddress: null });
+    stores.sessions.openProperty(id);
+    await runInBackground(stores, () => {
+      services.createControllerLink.mockClear();
+      jest.advanceTimersByTime(30_000);
+    });
+
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(services.createControllerLink).not.toHaveBeenCalled();
+
+    services.authenticator.result = "authenticated";
+    await unlockApp();
+    await flushPromises();
+    expect(services.createControllerLink).toHaveBeenCalled();
   });
 
   test("locks when only the wall clock advanced, as while the phone sleeps", async () => {

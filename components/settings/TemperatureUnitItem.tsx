@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+import { ListItem } from "@/components/ui/ListItem";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import type { TemperatureUnit } from "@/lib/domain/temperature";
+
+const OPTIONS = [
+  { value: "F", label: "°F" },
+  { value: "C", label: "°C" },
+] as const;
+
+// Below this width per unit of font scale, the title does not fit beside the control.
+const MIN_SINGLE_ROW_WIDTH = 345;
+
+interface TemperatureUnitItemProps {
+  value: TemperatureUnit;
+  isDisabled: boolean;
+  onChange(value: TemperatureUnit): void;
+}
+
+export function TemperatureUnitItem(props: TemperatureUnitItemProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const control = (
+    <SegmentedControl
+      {...props}
+      label="Temperature unit"
+      options={OPTIONS}
+      className={isSingleRow ? "" : "mb-3"}
+    />
+  );
+  return (
+    <ListItem icon="thermometer" title="Temperature" position="first" trailing={isSingleRow && control}>
+      {!isSingleRow && control}
+    </ListItem>
+  );
+}
