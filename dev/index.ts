@@ -1,8 +1,20 @@
+import { Platform } from "react-native";
 import { registerApp } from "@/app/registerApp";
+import type { Services } from "@/services/Services";
 import { readDevConfig } from "./DevConfig";
-import { withSeededStorage } from "./withSeededStorage";
 import { createPreviewServices } from "./preview/createPreviewServices";
+import { withSeededStorage } from "./withSeededStorage";
 
 const config = readDevConfig();
 
-registerApp(withSeededStorage(createPreviewServices(config), config.seed));
+function createServices(): Services {
+  if (Platform.OS === "web") {
+    return createPreviewServices(config);
+  } else {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Importing a native module throws in a browser.
+    return (require("@/services/nativeServices") as typeof import("@/services/nativeServices"))
+      .nativeServices;
+  }
+}
+
+registerApp(withSeededStorage(createServices(), config.seed));
