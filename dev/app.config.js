@@ -7,5 +7,5 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ["ios", "android", "web"],
-  web: { output: "single", favicon: "../assets/favicon.png" },
+  web: { output: "single", favicon: require.resolve("../assets/favicon.png") },
 };

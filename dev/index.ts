@@ -3,6 +3,7 @@ import { registerApp } from "@/app/registerApp";
 import type { Services } from "@/services/Services";
 import { readDevConfig } from "./DevConfig";
 import { createPreviewServices } from "./preview/createPreviewServices";
+import "./preview/preview.css";
 import { withSeededStorage } from "./withSeededStorage";
 
 const config = readDevConfig();

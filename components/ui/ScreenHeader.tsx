@@ -1,7 +1,7 @@
 import { DrawerActions, useNavigation } from "@react-navigation/native";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
@@ -23,9 +23,13 @@ export interface ScreenHeaderProps {
 
 // The header does not scroll, so its text grows less than the content below it.
 const MAX_FONT_SCALE = 1.3;
+// Below this window width, divided by the font scale, an action's label would truncate the title.
+const MIN_LABELLED_ACTION_WIDTH = 350;
 
 export function ScreenHeader({ navigationButton, title, subtitle, action }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_LABELLED_ACTION_WIDTH;
   const isMenu = navigationButton === "menu";
   return (
     <View className="min-h-[72px] w-full max-w-content flex-row items-center gap-3 self-center px-4 pb-3 pt-2">
@@ -51,7 +55,7 @@ export function ScreenHeader({ navigationButton, title, subtitle, action }: Scre
         )}
         {typeof subtitle === "string" ? <HeaderSubtitle text={subtitle} /> : subtitle}
       </View>
-      {action && <HeaderActionButton {...action} />}
+      {action && <HeaderActionButton {...action} isIconOnly={action.isIconOnly || isNarrow} />}
     </View>
   );
 }
