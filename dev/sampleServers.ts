@@ -1,4 +1,7 @@
 import { kebabCase } from "es-toolkit/string";
+import { startCameraServer } from "./cameras/cameraServer";
+import { createSampleCameraRouter } from "./cameras/sampleCameraRouter";
+import { createSampleCameras } from "./cameras/sampleCameras";
 import type { ProfileSeed, StorageSeed } from "./fakes/seedStorage";
 import { createSampleInstallation, SAMPLE_PROPERTIES } from "./sampleProperties";
 import { Installation, SMALL_FIXTURE } from "./simulator";
@@ -9,6 +12,7 @@ export interface SampleServers {
   seed: StorageSeed & { profiles: ProfileSeed[] };
   /** Keyed by property name. */
   installations: Record<string, Installation>;
+  cameraServerUrl: string;
   close(): Promise<void>;
 }
 
@@ -35,8 +39,19 @@ export async function startSampleServers(host: string, firstPort: number): Promi
     }
   }
 
+  const cameraServer = await startCameraServer({
+    handleRequest: createSampleCameraRouter(),
+    host,
+    port: firstPort === 0 ? 0 : firstPort + SAMPLE_PROPERTIES.length,
+  });
+  servers.push(cameraServer);
+
   return {
-    seed: { profiles },
+    seed: {
+      profiles,
+      cameras: profiles.flatMap((profile) => createSampleCameras(profile, cameraServer.url)),
+    },
+    cameraServerUrl: cameraServer.url,
     installations,
     close: async () => void (await Promise.all(servers.map((server) => server.close()))),
   };

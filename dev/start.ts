@@ -4,6 +4,8 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { parseArgs } from "node:util";
 import { startBridgeServer } from "./bridge/bridgeServer";
+import { prepareScenes } from "./cameras/sampleCameraRouter";
+import { CAMERA_LOGIN } from "./cameras/sampleCameras";
 import type { DevConfig } from "./DevConfig";
 import { startSampleServers, type SampleServers } from "./sampleServers";
 import { USER_CODES } from "./simulator";
@@ -12,12 +14,16 @@ const LOOPBACK_HOST = "127.0.0.1";
 const BRIDGE_PORT_OFFSET = 1;
 const SAMPLE_PORT_OFFSET = 10;
 
-function printSummary(previewUrl: string, { seed }: SampleServers): void {
+function printSummary(previewUrl: string, { seed, cameraServerUrl }: SampleServers): void {
   console.log(`\nPorchlight preview: ${previewUrl}\n\nSimulated controllers`);
   for (const { name, host, port, keyHex } of seed.profiles) {
     console.log(`  ${name.padEnd(14)} ${host}:${port}  key ${keyHex}`);
   }
   console.log(`  User code ${USER_CODES.owner} is accepted; ${USER_CODES.invalid} is rejected.`);
+  console.log(`\nSimulated cameras (login ${CAMERA_LOGIN.username}, password ${CAMERA_LOGIN.password})`);
+  console.log(`  ${cameraServerUrl}/porch/video.mjpg?auth=digestMd5`);
+  console.log(`  ${cameraServerUrl}/pool/snapshot.jpg`);
+  console.log("  docs/cameras.md lists the other scenes, logins and faults.");
   console.log("\nCtrl-C stops everything.\n");
 }
 
@@ -47,6 +53,7 @@ async function startDevEnvironment(): Promise<void> {
     seed: options.empty ? {} : samples.seed,
   };
   printSummary(previewUrl, samples);
+  void prepareScenes();
 
   const targetFlags = isForPhone ? ["--dev-client", "--lan"] : ["--web", "--localhost"];
   const expoArguments = ["start", "dev", "--port", String(previewPort), ...targetFlags];

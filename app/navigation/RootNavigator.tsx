@@ -9,6 +9,7 @@ import { FavoritesEditorScreen } from "@/app/screens/FavoritesEditorScreen";
 import { SettingsScreen } from "@/app/screens/SettingsScreen";
 import { SetupHelpScreen } from "@/app/screens/SetupHelpScreen";
 import { SnapshotsScreen } from "@/app/screens/SnapshotsScreen";
+import { SnapshotViewScreen } from "@/app/screens/SnapshotViewScreen";
 import type { RootStackParamList } from "@/components/navigation/routes";
 import { SheetHost } from "@/components/ui/SheetHost";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="SetupHelp" component={SetupHelpScreen} />
         <Stack.Screen name="Snapshots" component={SnapshotsScreen} />
+        <Stack.Screen name="SnapshotView" component={SnapshotViewScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,17 @@
-import type { ReactNode } from "react";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactNode, useCallback } from "react";
 
-export function CameraViewScreen(): ReactNode {
-  return <ScreenFrame navigationButton="back" title="Camera" />;
+import { LiveView } from "@/components/cameras/LiveView";
+import type { RootScreenProps } from "@/components/navigation/routes";
+import { useCamera } from "@/lib/stores/hooks";
+
+export function CameraViewScreen({ route, navigation }: RootScreenProps<"CameraView">): ReactNode {
+  const camera = useCamera(route.params.cameraId);
+  const isDeleted = camera === undefined;
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) navigation.goBack();
+    }, [isDeleted, navigation]),
+  );
+  return camera && <LiveView camera={camera} />;
 }

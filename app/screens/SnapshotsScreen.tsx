@@ -1,6 +1,41 @@
 import type { ReactNode } from "react";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
 
-export function SnapshotsScreen(): ReactNode {
-  return <ScreenFrame navigationButton="back" title="Snapshots" />;
+import { SnapshotGrid } from "@/components/cameras/SnapshotGrid";
+import { useSavedSnapshots } from "@/components/cameras/useSavedSnapshots";
+import type { RootScreenProps } from "@/components/navigation/routes";
+import { Button } from "@/components/ui/Button";
+import { MessageTile } from "@/components/ui/MessageTile";
+import { ScreenFrame } from "@/components/ui/ScreenFrame";
+import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
+import { SkeletonTile } from "@/components/ui/Skeleton";
+import { useProfile } from "@/lib/stores/hooks";
+
+export function SnapshotsScreen({ route }: RootScreenProps<"Snapshots">): ReactNode {
+  const { controllerId } = route.params;
+  const { snapshots, reload } = useSavedSnapshots(controllerId);
+  const propertyName = useProfile(controllerId)?.name;
+
+  return (
+    <ScreenFrame navigationButton="back" title="Snapshots" subtitle={propertyName}>
+      {Array.isArray(snapshots) && snapshots.length > 0 ? (
+        <SnapshotGrid snapshots={snapshots} />
+      ) : (
+        <ScreenScrollView>
+          {snapshots === "loading" && <SkeletonTile label="Loading snapshots" rowCount={3} />}
+          {snapshots === "failed" && (
+            <MessageTile icon="image-broken-variant" tone="error" title="Can't read the snapshots">
+              <Button label="Try again" variant="tonal" onPress={reload} />
+            </MessageTile>
+          )}
+          {Array.isArray(snapshots) && (
+            <MessageTile
+              icon="image-multiple-outline"
+              title="No snapshots yet"
+              message="Open a camera and tap the round button. Snapshots stay on this phone until you share them."
+            />
+          )}
+        </ScreenScrollView>
+      )}
+    </ScreenFrame>
+  );
 }

@@ -6,6 +6,7 @@ import {
   type NavigatorScreenParams,
 } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { SavedSnapshot } from "@/lib/camera/SnapshotStorage";
 
 export type PropertyTabParamList = {
   Home: undefined;
@@ -30,6 +31,7 @@ export type RootStackParamList = {
   CameraForm: { controllerId: string; cameraId?: string };
   CameraView: { cameraId: string };
   Snapshots: { controllerId: string };
+  SnapshotView: SavedSnapshot;
   Settings: undefined;
   SetupHelp: undefined;
 };

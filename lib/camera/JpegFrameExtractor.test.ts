@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 import sharp from "sharp";
 
 import { createSyntheticJpeg } from "@/dev/cameras/syntheticJpeg";
+import { getPropertyOptions } from "@/tests/support/propertyOptions";
 
 import { JpegFrameExtractor, MAX_FRAME_BYTE_COUNT } from "./JpegFrameExtractor";
 
@@ -80,7 +81,7 @@ test("any chunking yields the same frames, with and without boundaries", () => {
         expect(toHex(extractAll(createStream(frames, partHeader), chunkSizes))).toEqual(toHex(frames));
       },
     ),
-    { seed: 5, numRuns: 100 },
+    getPropertyOptions(100),
   );
 });
 

@@ -1,6 +1,53 @@
 import type { ReactNode } from "react";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
+
+import { CameraGrid } from "@/components/cameras/CameraGrid";
+import { useProfileId } from "@/components/navigation/ProfileIdContext";
+import { useAppNavigation } from "@/components/navigation/routes";
+import { PropertyFrame } from "@/components/property/PropertyFrame";
+import { Button } from "@/components/ui/Button";
+import { ListItem } from "@/components/ui/ListItem";
+import { MessageTile } from "@/components/ui/MessageTile";
+import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
+import { useCameras } from "@/lib/stores/hooks";
 
 export function CamerasScreen(): ReactNode {
-  return <ScreenFrame navigationButton="menu" title="Cameras" />;
+  const navigation = useAppNavigation();
+  const controllerId = useProfileId();
+  const cameraIds = useCameras(controllerId).map(({ id }) => id);
+  const addCamera = (): void => navigation.navigate("CameraForm", { controllerId });
+
+  if (cameraIds.length === 0) {
+    return (
+      <PropertyFrame title="Cameras" needsController={false}>
+        <ScreenScrollView>
+          <MessageTile
+            icon="cctv"
+            title="No cameras yet"
+            message="Choose your camera's brand and type its address, or paste its URL."
+          >
+            <Button label="Add camera" icon="plus" onPress={addCamera} />
+          </MessageTile>
+        </ScreenScrollView>
+      </PropertyFrame>
+    );
+  }
+  return (
+    <PropertyFrame
+      title="Cameras"
+      needsController={false}
+      action={{ label: "Add camera", icon: "plus", onPress: addCamera }}
+    >
+      <CameraGrid
+        cameraIds={cameraIds}
+        footer={
+          <ListItem
+            icon="image-multiple-outline"
+            title="Saved snapshots"
+            hasChevron
+            onPress={() => navigation.navigate("Snapshots", { controllerId })}
+          />
+        }
+      />
+    </PropertyFrame>
+  );
 }

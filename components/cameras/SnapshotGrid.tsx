@@ -1,0 +1,60 @@
+import { chunk } from "es-toolkit/array";
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { FlatList, View } from "react-native";
+
+import { useAppNavigation } from "@/components/navigation/routes";
+import { AppText } from "@/components/ui/AppText";
+import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
+import { TILE_GAP } from "@/components/ui/theme/metrics";
+import { Tile } from "@/components/ui/Tile";
+import type { SavedSnapshot } from "@/lib/camera/SnapshotStorage";
+import { useCamera } from "@/lib/stores/hooks";
+
+import { formatSnapshotTime } from "./snapshotTime";
+
+export function SnapshotGrid({ snapshots }: { snapshots: SavedSnapshot[] }): ReactNode {
+  const contentStyle = useScreenContentStyle();
+  return (
+    <FlatList
+      data={chunk(snapshots, 2)}
+      keyExtractor={(_, index) => String(index)}
+      contentContainerStyle={[contentStyle, { gap: TILE_GAP }]}
+      renderItem={({ item: row }) => (
+        <View className="flex-row gap-2.5">
+          {row.map((snapshot) => (
+            <SnapshotTile key={`${snapshot.cameraId}/${snapshot.capturedAt}`} snapshot={snapshot} />
+          ))}
+          {row.length === 1 && <View className="flex-1" />}
+        </View>
+      )}
+    />
+  );
+}
+
+function SnapshotTile({ snapshot }: { snapshot: SavedSnapshot }): ReactNode {
+  const navigation = useAppNavigation();
+  const cameraName = useCamera(snapshot.cameraId)?.name;
+  return (
+    <Tile
+      padding="none"
+      className="flex-1 overflow-hidden"
+      onPress={() => navigation.navigate("SnapshotView", snapshot)}
+    >
+      <Image
+        accessibilityLabel=""
+        source={{ uri: snapshot.uri }}
+        cachePolicy="memory"
+        style={{ width: "100%", aspectRatio: 3 / 2 }}
+      />
+      <View className="px-3 pb-2.5 pt-2">
+        <AppText variant="label" numberOfLines={1}>
+          {cameraName}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {formatSnapshotTime(snapshot.capturedAt)}
+        </AppText>
+      </View>
+    </Tile>
+  );
+}
