@@ -6,6 +6,7 @@ import type { DrawerParamList } from "@/components/navigation/routes";
 import { ConnectionProgress } from "@/components/property/ConnectionProgress";
 import { MissingKeyMessage } from "@/components/property/MissingKeyMessage";
 import { PropertyProvider } from "@/components/property/PropertyProvider";
+import { useAlarmAnnouncement } from "@/components/security/useAlarmAnnouncement";
 import { SheetHost } from "@/components/ui/SheetHost";
 import { useAppStores } from "@/lib/stores/hooks";
 import { useSessionState } from "@/lib/stores/sessionHooks";
@@ -33,6 +34,7 @@ export function PropertyScreen({ route }: DrawerScreenProps<DrawerParamList, "Pr
 }
 
 function PropertyContent(): ReactNode {
+  useAlarmAnnouncement();
   const hasLoggedIn = useSessionState((state) => state.systemInformation !== null);
   const [isViewingCameras, setIsViewingCameras] = useState(false);
   if (!hasLoggedIn && !isViewingCameras)

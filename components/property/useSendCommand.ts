@@ -6,6 +6,7 @@ import {
 import type { DeviceCommand } from "@/lib/controller/ControllerCommand";
 import { useAppStores } from "@/lib/stores/hooks";
 import { useSession } from "@/lib/stores/sessionHooks";
+import type { ToastState } from "@/lib/stores/toastStore";
 
 import { useCurrentProfile } from "./PropertyProvider";
 
@@ -24,14 +25,19 @@ export function getCommandFailureText(failure: CommandFailure, objectName: strin
   }
 }
 
-/** Returns a function that shows an error toast, which names the property if the user has left it. */
-export function useShowPropertyError(): (message: string) => void {
+/** Returns a function that shows a toast, which names the property if the user has left it. */
+export function useShowPropertyToast(): ToastState["showToast"] {
   const { sessions, toast } = useAppStores();
   const profile = useCurrentProfile();
-  return (message) => {
+  return (tone, message) => {
     const isOpen = sessions.store.getState().openProfileId === profile.id;
-    toast.getState().showToast("error", isOpen ? message : `${profile.name}: ${message}`);
+    toast.getState().showToast(tone, isOpen ? message : `${profile.name}: ${message}`);
   };
+}
+
+export function useShowPropertyError(): (message: string) => void {
+  const showToast = useShowPropertyToast();
+  return (message) => showToast("error", message);
 }
 
 type SendCommand = (

@@ -1,4 +1,5 @@
 import type { IconName } from "@/components/ui/Icon";
+import type { PaletteName } from "@/components/ui/theme/palettes";
 import type { Tone } from "@/components/ui/theme/tones";
 import type { AlarmType, AreaStatus } from "@/lib/domain/area";
 import { getAreaPhase, type AreaPhase } from "@/lib/domain/areaSummary";
@@ -32,4 +33,9 @@ export function getAreaAppearance(area: AreaStatus): Appearance {
   const [firstAlarm] = area.alarms;
   const appearance = APPEARANCE_BY_PHASE[getAreaPhase(area)];
   return firstAlarm === undefined ? appearance : { ...appearance, icon: ICON_BY_ALARM_TYPE[firstAlarm] };
+}
+
+export function getAreaPalette(area: AreaStatus, isCurrent: boolean): PaletteName {
+  if (!isCurrent) return "greyed";
+  return getAreaPhase(area) === "alarm" ? "alarm" : "normal";
 }

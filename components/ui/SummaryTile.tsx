@@ -16,6 +16,9 @@ interface SummaryTileProps {
   title: string;
   subtitle?: string;
   isCurrent: boolean;
+  /** Draws the tile red while it is current. */
+  isAlarm?: boolean;
+  isDisabled?: boolean;
   accessibilityHint: string;
   onPress(): void;
   className?: string;
@@ -28,14 +31,16 @@ export function SummaryTile({
   title,
   subtitle,
   isCurrent,
+  isAlarm,
   className,
   ...tileProps
 }: SummaryTileProps): ReactNode {
+  const currentPalette = isAlarm ? "alarm" : "normal";
   return (
     <Tile
       {...tileProps}
       aria-label={[title, subtitle, !isCurrent && "last known"].filter(Boolean).join(", ")}
-      palette={isCurrent ? "normal" : "greyed"}
+      palette={isCurrent ? currentPalette : "greyed"}
       padding="none"
       className={clsx(TILE_CLASS_NAME, className)}
     >

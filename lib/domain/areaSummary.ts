@@ -1,5 +1,6 @@
 import type { Area, AreaStatus } from "./area";
 import { ALARM_LABELS, MODE_LABELS } from "./securityLabels";
+import type { SystemInformation } from "./system";
 
 /** What an area is doing, most urgent first. */
 const AREA_PHASES = [
@@ -51,6 +52,45 @@ export function getAreaLabel(area: AreaStatus): string {
     case "houseMode":
       return `${getModeLabel(area.mode)} mode`;
   }
+}
+
+/** The label of a status that is no longer current. */
+export function getPastAreaLabel(area: AreaStatus): string {
+  switch (getAreaPhase(area)) {
+    case "alarm":
+      return `Had ${getAreaLabel(area).toLowerCase()}`;
+    case "entryDelay":
+      return "Someone had entered";
+    case "exitDelay":
+      return "Was arming";
+    case "unknown":
+      return getAreaLabel(area);
+    case "disarmed":
+      return "Was disarmed";
+    case "armed":
+      return "Was armed";
+    case "houseMode":
+      return `Was in ${getAreaLabel(area)}`;
+  }
+}
+
+/** The mode of an area that is in alarm, which `getAreaLabel` omits. */
+export function getAlarmModeText({ mode }: AreaStatus, family: SystemInformation["family"]): string {
+  if (mode === "unknown") return "Mode unknown";
+  if (family === "lumina") return `${MODE_LABELS[mode]} mode`;
+  return mode === "off" ? "System is disarmed" : `Armed ${MODE_LABELS[mode]}`;
+}
+
+export function getDelayText(phase: "entryDelay" | "exitDelay", remainingSeconds: number): string {
+  if (remainingSeconds === 0) return "Waiting for the controller…";
+  const duration = remainingSeconds === 1 ? "1 second" : `${remainingSeconds} seconds`;
+  return `${duration} to ${phase === "exitDelay" ? "leave" : "disarm"}`;
+}
+
+/** Whether the area needs the user at once. */
+export function isAreaUrgent(area: AreaStatus): boolean {
+  const phase = getAreaPhase(area);
+  return phase === "alarm" || phase === "entryDelay";
 }
 
 /** A disarmed area precedes an armed one, so that a headline never calls a partly armed property armed. */

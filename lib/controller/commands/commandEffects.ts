@@ -66,8 +66,11 @@ export function isCommandApplied(tables: ObjectTables, command: ControllerComman
   const { number, value } = command;
   const thermostat = tables.thermostat.getStatus(number);
   switch (command.type) {
-    case "setAreaMode":
-      return tables.area.getStatus(number)?.mode === value;
+    case "setAreaMode": {
+      // An alarm can sound in a disarmed area, where the mode alone would confirm a disarm that had no effect.
+      const area = tables.area.getStatus(number);
+      return area?.mode === value && (value !== "off" || area.alarms.length === 0);
+    }
     case "setZoneBypass":
       return (tables.zone.getStatus(number)?.status === "bypassed") === value;
     case "setLocked":

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { MessageTile } from "@/components/ui/MessageTile";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { Tile } from "@/components/ui/Tile";
+import { useSessionState } from "@/lib/stores/sessionHooks";
+
+/** Stands in for the areas while none is known. */
+export function AreaPlaceholder(): ReactNode {
+  const explanation = useSessionState(({ connection, collections: { area } }) => {
+    if (area.loadState === "refused") return "The controller did not report it. Check the keypad.";
+    if (area.isSummaryKnown) return "The controller reports no areas. Check the keypad.";
+    return connection.errorCode === null ? null : "It appears when the controller is back online.";
+  });
+  if (explanation !== null) {
+    return (
+      <MessageTile
+        icon="help-circle-outline"
+        tone="warning"
+        title="Security state unknown"
+        message={explanation}
+      />
+    );
+  }
+  return (
+    <Tile
+      accessible
+      role="progressbar"
+      aria-label="Loading security state"
+      className="flex-row items-center gap-3"
+    >
+      <Skeleton width={56} height={56} />
+      <View className="flex-1 gap-2.5">
+        <Skeleton width="60%" height={18} />
+        <Skeleton width="45%" />
+      </View>
+    </Tile>
+  );
+}

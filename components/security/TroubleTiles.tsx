@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { IconName } from "@/components/ui/Icon";
+import { getGroupPosition, ListItem } from "@/components/ui/ListItem";
+import type { Trouble } from "@/lib/domain/system";
+import { TROUBLE_TEXT } from "@/lib/domain/troubleText";
+import { useSessionState } from "@/lib/stores/sessionHooks";
+
+const ICON_BY_TROUBLE: Record<Trouble, IconName> = {
+  acPower: "power-plug-off",
+  batteryLow: "battery-alert",
+  freeze: "snowflake-alert",
+  phoneLine: "phone-off",
+  communicator: "phone-alert",
+  fuse: "fuse-alert",
+  unknown: "alert",
+};
+
+/** The controller's current troubles. Renders nothing without any. */
+export function TroubleTiles(): ReactNode {
+  const reportedTroubles = useSessionState((state) => state.troubles);
+  const troubles = [...new Set(reportedTroubles)];
+  if (troubles.length === 0) return null;
+  return (
+    <View>
+      {troubles.map((trouble, index) => (
+        <ListItem
+          key={trouble}
+          icon={ICON_BY_TROUBLE[trouble]}
+          tone="warning"
+          title={TROUBLE_TEXT[trouble].title}
+          subtitle={TROUBLE_TEXT[trouble].explanation}
+          position={getGroupPosition(index, troubles.length)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { listEntities, type SessionState } from "@/lib/controller/sessionState";
+import type { SystemInformation } from "@/lib/domain/system";
+import type { Zone } from "@/lib/domain/zone";
+import type { ZoneCoverage } from "@/lib/domain/zoneSummary";
+
+export function selectAreaZones(state: SessionState, areaNumber: number): Zone[] {
+  return listEntities(state.collections.zone).filter((zone) => zone.areaNumber === areaNumber);
+}
+
+export function selectZoneCoverage(state: SessionState): ZoneCoverage {
+  const { loadState, isSummaryKnown, isCurrent } = state.collections.zone;
+  if (loadState === "refused") return "refused";
+  if (!isCurrent || !isSummaryKnown) return "none";
+  return loadState === "complete" ? "all" : "openZones";
+}
+
+/** The names of the zones that set off the area's alarm, or "" while none is known. */
+export function selectTrippedZoneNames(state: SessionState, areaNumber: number): string {
+  if (!state.collections.zone.isCurrent) return "";
+  return selectAreaZones(state, areaNumber)
+    .filter((zone) => zone.latchedAlarm === "tripped")
+    .map((zone) => zone.name)
+    .join(", ");
+}
+
+export function selectFamily(state: SessionState): SystemInformation["family"] {
+  return state.systemInformation?.family ?? "omni";
+}
+
+export function selectIsConnected(state: SessionState): boolean {
+  return state.connection.status === "connected";
+}
