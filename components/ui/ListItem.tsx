@@ -39,8 +39,8 @@ export function ListItem({
   subtitle,
   icon,
   tone,
-  position = "only",
-  palette: paletteName = "normal",
+  position,
+  palette,
   trailing,
   hasChevron,
   onPress,
@@ -49,9 +49,6 @@ export function ListItem({
   accessibilityHint,
   children,
 }: PropsWithChildren<ListItemProps>): ReactNode {
-  const palette = usePalette(paletteName);
-  const isFirst = position === "first" || position === "only";
-  const isLast = position === "last" || position === "only";
   const summaryClassName = "min-h-[60px] flex-1 flex-row items-center gap-3 py-2.5";
   const summary = (
     <>
@@ -68,30 +65,46 @@ export function ListItem({
     </>
   );
   return (
+    <ListItemFrame position={position} palette={palette}>
+      <View className="flex-row items-center gap-3">
+        {onPress ? (
+          <Pressable
+            role="button"
+            accessibilityHint={accessibilityHint}
+            disabled={isDisabled}
+            onPress={onPress}
+            onLongPress={onLongPress}
+            className={clsx(summaryClassName, "active:opacity-60")}
+          >
+            {summary}
+          </Pressable>
+        ) : (
+          <View accessible className={summaryClassName}>
+            {summary}
+          </View>
+        )}
+        {trailing}
+      </View>
+      {children}
+    </ListItemFrame>
+  );
+}
+
+/** The surface, corners and divider of a ListItem, for a row with a layout of its own. */
+export function ListItemFrame({
+  position = "only",
+  palette: paletteName = "normal",
+  children,
+}: PropsWithChildren<Pick<ListItemProps, "position" | "palette">>): ReactNode {
+  const palette = usePalette(paletteName);
+  const isFirst = position === "first" || position === "only";
+  const isLast = position === "last" || position === "only";
+  return (
     <PaletteContext value={palette}>
       <View
         className={clsx("px-4", isFirst && "rounded-t-tile pt-0.5", isLast && "rounded-b-tile pb-0.5")}
         style={[getPaletteVariables(palette), { backgroundColor: palette.surface }]}
       >
-        <View className="flex-row items-center gap-3">
-          {onPress ? (
-            <Pressable
-              role="button"
-              accessibilityHint={accessibilityHint}
-              disabled={isDisabled}
-              onPress={onPress}
-              onLongPress={onLongPress}
-              className={clsx(summaryClassName, "active:opacity-60")}
-            >
-              {summary}
-            </Pressable>
-          ) : (
-            <View accessible className={summaryClassName}>
-              {summary}
-            </View>
-          )}
-          {trailing}
-        </View>
         {children}
         {!isLast && <View className="h-px bg-divider" />}
       </View>

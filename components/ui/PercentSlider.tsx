@@ -12,8 +12,8 @@ const SCREEN_READER_STEP = 10;
 interface PercentSliderProps {
   /** Read by screen readers. */
   label: string;
-  /** 0 to 100. The thumb is at this value whenever it is not being dragged. */
-  value: number;
+  /** 0 to 100. The thumb is at this value whenever it is not being dragged. Null is unknown, and hides it. */
+  value: number | null;
   /** Called on release with a value that differs from `value`. */
   onCommit(value: number): void;
   /** Called with the thumb's value during a drag, and with null on release. */
@@ -34,7 +34,9 @@ export function PercentSlider({
   const colors = useThemeColors();
   const [dragValue, setDragValue] = useState<number | null>(null);
   const isDraggingRef = useRef(false);
-  const thumbValue = dragValue ?? value;
+  const knownValue = dragValue ?? value;
+  const thumbValue = knownValue ?? 0;
+  const thumbColor = thumbValue === 0 ? colors.outline : colors[color];
 
   function commitValue(newValue: number): void {
     if (newValue === value) return;
@@ -67,10 +69,10 @@ export function PercentSlider({
     <Adjustable
       {...adjustableProps}
       value={thumbValue}
-      valueText={`${thumbValue}%`}
+      valueText={knownValue === null ? "Level unknown" : `${knownValue}%`}
       minimum={0}
       maximum={100}
-      onAdjust={(direction) => commitValue(clamp(value + direction * SCREEN_READER_STEP, 0, 100))}
+      onAdjust={(direction) => commitValue(clamp(thumbValue + direction * SCREEN_READER_STEP, 0, 100))}
     >
       {/* A screen reader's adjustment of the native slider emits no onSlidingComplete. */}
       <View aria-hidden>
@@ -87,7 +89,7 @@ export function PercentSlider({
           onSlidingComplete={finishDrag}
           minimumTrackTintColor={colors[color]}
           maximumTrackTintColor={colors.divider}
-          thumbTintColor={thumbValue === 0 ? colors.outline : colors[color]}
+          thumbTintColor={knownValue === null ? colors.transparent : thumbColor}
           style={{ height: 44 }}
         />
       </View>

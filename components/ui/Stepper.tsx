@@ -19,6 +19,8 @@ interface StepperProps {
   maximum: number;
   step?: number;
   onChange(value: number): void;
+  /** Called for a step beyond `minimum` or `maximum`. Without it, that step's button is disabled. */
+  onBlocked?(direction: 1 | -1): void;
   /** `value` is a requested value that has not been confirmed. */
   isPending?: boolean;
   isDisabled?: boolean;
@@ -31,6 +33,7 @@ export function Stepper({
   accessibilityLabel = label,
   step = 1,
   onChange,
+  onBlocked,
   className,
   ...valueProps
 }: StepperProps): ReactNode {
@@ -39,7 +42,7 @@ export function Stepper({
   const canIncrease = value < maximum;
 
   function adjustValue(direction: 1 | -1): void {
-    if (direction === 1 ? !canIncrease : !canDecrease) return;
+    if (direction === 1 ? !canIncrease : !canDecrease) return onBlocked?.(direction);
     playHaptic("selection");
     onChange(Math.min(maximum, Math.max(minimum, value + direction * step)));
   }
@@ -53,9 +56,9 @@ export function Stepper({
         <IconButton
           icon="minus"
           label={`Decrease ${accessibilityLabel}`}
-          color="foreground"
+          color={canDecrease ? "foreground" : "outline"}
           backgroundColor="surface"
-          isDisabled={isDisabled || !canDecrease}
+          isDisabled={isDisabled || (!canDecrease && !onBlocked)}
           onPress={() => adjustValue(-1)}
         />
         <Adjustable
@@ -72,9 +75,9 @@ export function Stepper({
         <IconButton
           icon="plus"
           label={`Increase ${accessibilityLabel}`}
-          color="foreground"
+          color={canIncrease ? "foreground" : "outline"}
           backgroundColor="surface"
-          isDisabled={isDisabled || !canIncrease}
+          isDisabled={isDisabled || (!canIncrease && !onBlocked)}
           onPress={() => adjustValue(1)}
         />
       </View>

@@ -88,6 +88,15 @@ export function createInitialSessionState(collections: Collections): SessionStat
   };
 }
 
+/** Omits the numbers that a name still to be loaded could precede, so that a list only grows at its end. */
+export function listEnumeratedNumbers({
+  numbers,
+  loadState,
+  enumeratedThroughNumber,
+}: Collection<unknown>): number[] {
+  return loadState === "loading" ? numbers.filter((number) => number <= enumeratedThroughNumber) : numbers;
+}
+
 export function listEntities<Entity>(collection: Collection<Entity>): Entity[] {
   return collection.numbers.flatMap((number) => collection.byNumber[number] ?? []);
 }

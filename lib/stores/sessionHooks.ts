@@ -1,10 +1,11 @@
 import { noop } from "es-toolkit/function";
 import { createContext, use, useSyncExternalStore } from "react";
+import { useShallow } from "zustand/react/shallow";
 
 import { getControlKey } from "@/lib/controller/commands/commandEffects";
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
 import type { ControllerSession } from "@/lib/controller/ControllerSession";
-import type { Collections, SessionState } from "@/lib/controller/sessionState";
+import { listEnumeratedNumbers, type Collections, type SessionState } from "@/lib/controller/sessionState";
 import type { EntityByType, EntityType } from "@/lib/domain/controllerObjects";
 
 import { IsTabVisibleContext } from "./IsTabVisibleContext";
@@ -37,6 +38,14 @@ export function useEntity<Type extends EntityType>(
   number: number,
 ): EntityByType[Type] | undefined {
   return useSessionState((state) => state.collections[objectType].byNumber[number]);
+}
+
+export function useLoadState(objectType: EntityType): Collections[EntityType]["loadState"] {
+  return useSessionState((state) => state.collections[objectType].loadState);
+}
+
+export function useEnumeratedNumbers(objectType: EntityType): number[] {
+  return useSessionState(useShallow((state) => listEnumeratedNumbers(state.collections[objectType])));
 }
 
 /** False while offline, and after a reconnect until the type is read again: grey out and disable its controls. */
