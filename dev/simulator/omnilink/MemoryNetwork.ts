@@ -29,6 +29,10 @@ export class MemoryNetwork {
     this.pendingFaults.push(fault);
   }
 
+  clearReplyFaults(): void {
+    this.pendingFaults.length = 0;
+  }
+
   /** Fails every open connection at once, discarding undelivered bytes. */
   resetConnections(): void {
     [...this.resetCallbacks].forEach((resetConnection) => resetConnection());

@@ -1,0 +1,219 @@
+import fc from "fast-check";
+
+import { createNodeCipher } from "@/dev/node/nodeCipher";
+import { Installation, SMALL_FIXTURE, USER_CODES } from "@/dev/simulator";
+import { MemoryNetwork, type ReplyFault } from "@/dev/simulator/omnilink/MemoryNetwork";
+import type { ControllerRequest } from "@/dev/simulator/messages";
+import type { ControllerCommand, DeviceCommand } from "@/lib/controller/ControllerCommand";
+import { CONNECT_TIMEOUT_MS } from "@/lib/controller/ControllerLink";
+import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
+import { advanceTime } from "@/tests/support/createSession";
+import { CABIN, createSeededServices, HOUSE, startStores } from "@/tests/support/startStores";
+
+const ROUND_TRIP_MS = 80;
+
+// Longer than an exit delay followed by the longest backoff and one periodic refresh.
+const RECOVERY_MS = 150_000;
+
+/** `tag` makes each command of a scenario unique, so that a repeated or misrouted one is recognized. */
+const DEVICE_COMMANDS: ((tag: number) => DeviceCommand)[] = [
+  (tag) => ({ type: "setUnitLevel", number: 1 + (tag % 2), value: tag }),
+  (tag) => ({ type: "setUnitPower", number: 6, value: tag % 2 === 0, durationSeconds: tag }),
+  (tag) => ({ type: "setAudioVolume", number: 1, value: tag }),
+  (tag) => ({ type: "setLocked", number: 1, value: false, durationSeconds: tag }),
+  (tag) => ({ type: "setHumidifySetpoint", number: 1, value: tag }),
+];
+
+const PROPERTY_CHANGES: ((installation: Installation, tag: number) => void)[] = [
+  (installation) => installation.openZone(3),
+  (installation) => installation.closeZone(3),
+  (installation, tag) => installation.updateObject("unit", 3, { state: 100 + tag }),
+  (installation, tag) => installation.updateObject("thermostat", 2, { currentTemp: tag / 2 }),
+  (installation) => installation.tripAlarm(1, "water", 6),
+  (installation) => installation.presentCard(2, 1),
+  (installation, tag) => installation.setTrouble("acPower", tag % 2 === 0),
+];
+
+const CONTROLLER_FAULTS: ((installation: Installation) => void)[] = [
+  (installation) => installation.dropSessions({ isAnnounced: true }),
+  (installation) => installation.configure({ isSilent: true }),
+  (installation) => installation.configure({ isSilent: false }),
+  (installation) => installation.configure({ notificationFormat: "none" }),
+  (installation) => installation.configure({ notificationFormat: "basic", notificationOrder: "beforeReply" }),
+  (installation) => installation.configure({ streamWrites: "coalesced", interleavesNotifications: true }),
+  (installation) => installation.configure({ executesCommands: false }),
+];
+
+function createIndexArbitrary(items: unknown[]) {
+  return fc.nat({ max: items.length - 1 });
+}
+
+const actionArbitrary = fc.oneof(
+  {
+    weight: 5,
+    arbitrary: fc.record({
+      kind: fc.constant("command" as const),
+      index: createIndexArbitrary(DEVICE_COMMANDS),
+      isDebounced: fc.boolean(),
+    }),
+  },
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      kind: fc.constant("setAreaMode" as const),
+      mode: fc.constantFrom("off" as const, "away" as const, "night" as const),
+      userCode: fc.constantFrom(USER_CODES.owner, USER_CODES.leadingZero, USER_CODES.invalid),
+      bypassZoneNumbers: fc.subarray([3, 6]),
+    }),
+  },
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      kind: fc.constant("propertyChange" as const),
+      index: createIndexArbitrary(PROPERTY_CHANGES),
+    }),
+  },
+  {
+    weight: 1,
+    arbitrary: fc.record({
+      kind: fc.constant("controllerFault" as const),
+      index: createIndexArbitrary(CONTROLLER_FAULTS),
+    }),
+  },
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      kind: fc.constant("replyFault" as const),
+      fault: fc.constantFrom<ReplyFault>(
+        "lose",
+        "duplicate",
+        "corrupt",
+        { delayMs: 3_000 },
+        { delayMs: 6_000 },
+      ),
+    }),
+  },
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      kind: fc.constantFrom("reset" as const, "background" as const, "switchProperty" as const),
+    }),
+  },
+);
+
+export const stepsArbitrary = fc.array(
+  fc.record({
+    action: actionArbitrary,
+    waitMs: fc.constantFrom(0, 1, 40, 80, 200, 700, 3_000, 6_000, 16_000),
+  }),
+  { minLength: 1, maxLength: 40, size: "max" },
+);
+
+type Steps = typeof stepsArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+export interface UserAction {
+  /** For a security action, the command without its code number. */
+  command: Partial<ControllerCommand>;
+  startedAt: number;
+  /** The values of the target, as `readTarget` gives them, that the controller held during the action. */
+  heldValues: unknown[];
+  readTarget?: () => unknown;
+  outcome?: string;
+}
+
+function createProperty(profile: typeof HOUSE) {
+  const installation = new Installation(SMALL_FIXTURE, { keyHex: profile.keyHex, latencyMs: ROUND_TRIP_MS });
+  const received: { request: ControllerRequest; receivedAt: number }[] = [];
+  const actions: UserAction[] = [];
+  jest
+    .spyOn(installation.requests, "push")
+    .mockImplementation((request) => received.push({ request, receivedAt: Date.now() }));
+
+  const notify = installation.state.notify;
+  jest.spyOn(installation.state, "notify").mockImplementation((notification) => {
+    actions
+      .filter(({ outcome }) => !outcome)
+      .forEach((action) => action.heldValues.push(action.readTarget?.()));
+    notify(notification);
+  });
+  return { profile, installation, received, actions };
+}
+
+export type Property = ReturnType<typeof createProperty>;
+
+function recordAction(property: Property, command: UserAction["command"], send: () => Promise<string>) {
+  const { installation } = property;
+  const readTarget = {
+    setAreaMode: () => installation.getObject("area", 1).mode,
+    setLocked: () => installation.getObject("accessPoint", 1).locked,
+    setHumidifySetpoint: () => installation.getObject("thermostat", 1).humidifySetpoint,
+  }[command.type as string];
+  const action: UserAction = { command, startedAt: Date.now(), heldValues: [readTarget?.()], readTarget };
+  property.actions.push(action);
+  void send().then((outcome) => (action.outcome = outcome));
+}
+
+/** Runs `steps` on the app's stores and the production link, then removes all faults and lets the app recover. */
+export async function runScenario(steps: Steps) {
+  const properties = [HOUSE, CABIN].map(createProperty);
+  const network = new MemoryNetwork(
+    Object.fromEntries(
+      properties.map(({ profile, installation }) => [`${profile.host}:${profile.port}`, installation]),
+    ),
+  );
+  const services = {
+    ...(await createSeededServices({ profiles: [HOUSE, CABIN] })),
+    createControllerLink: createOmniLinkFactory({
+      connectSocket: network.connectSocket,
+      createCipher: createNodeCipher,
+    }),
+  };
+  const reportError = jest.spyOn(services.crashReporter, "reportError");
+  const { sessions, activity } = await startStores(services);
+  let openProperty = properties[0];
+  const getSession = () => sessions.store.getState().entriesByProfileId[openProperty.profile.id]!.session;
+  sessions.openProperty(openProperty.profile.id);
+  await advanceTime(ROUND_TRIP_MS * 4);
+
+  for (const [index, { action, waitMs }] of steps.entries()) {
+    const tag = index + 21;
+    if (action.kind === "command") {
+      const command = DEVICE_COMMANDS[action.index](tag);
+      recordAction(openProperty, command, () => getSession().sendCommand(command, action));
+    } else if (action.kind === "setAreaMode") {
+      recordAction(openProperty, { type: "setAreaMode", number: 1, value: action.mode }, async () => {
+        const { outcome } = await getSession().setAreaMode({ areaNumber: 1, ...action });
+        return outcome;
+      });
+    } else if (action.kind === "propertyChange")
+      PROPERTY_CHANGES[action.index](openProperty.installation, tag);
+    else if (action.kind === "controllerFault") CONTROLLER_FAULTS[action.index](openProperty.installation);
+    else if (action.kind === "replyFault") network.injectReplyFault(action.fault);
+    else if (action.kind === "reset") network.resetConnections();
+    else if (action.kind === "background") [false, true].forEach(activity.getState().setInForeground);
+    else {
+      openProperty = properties[1 - properties.indexOf(openProperty)];
+      sessions.openProperty(openProperty.profile.id);
+    }
+    await advanceTime(waitMs);
+  }
+
+  network.clearReplyFaults();
+  openProperty.installation.configure({ isSilent: false });
+  await advanceTime(CONNECT_TIMEOUT_MS);
+  // A session that the controller ends during the handshake is, on the wire, a rejected key. That needs Reconnect.
+  if (getSession().store.getState().connection.errorCode === "keyRejected") getSession().connect();
+  await advanceTime(RECOVERY_MS);
+  const finalState = getSession().store.getState();
+
+  sessions.closeProperty(openProperty.profile.id);
+  await advanceTime(ROUND_TRIP_MS);
+  const remainingConnectionCount = properties.flatMap(({ installation }) => [
+    ...installation.connections,
+  ]).length;
+  properties.forEach(({ installation }) => installation.state.clearTimers());
+  const remainingTimerCount = jest.getTimerCount();
+  jest.clearAllTimers();
+
+  return { properties, openProperty, finalState, remainingConnectionCount, remainingTimerCount, reportError };
+}
