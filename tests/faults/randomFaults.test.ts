@@ -1,5 +1,5 @@
 import { isMatch } from "es-toolkit/compat";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { SMALL_FIXTURE } from "@/dev/simulator";
 import { describeStatus } from "@/dev/simulator/json/domainValues";
@@ -7,7 +7,8 @@ import { findCodeNumber } from "@/dev/simulator/rules/security";
 import { COMMAND_TIMEOUT_MS } from "@/lib/controller/commands/commandOutcome";
 import { getPropertyOptions } from "@/tests/support/propertyOptions";
 
-import { runScenario, stepsArbitrary, type Property } from "./scenario";
+import { runScenario, type Property } from "./scenario";
+import { stepsArbitrary } from "./scenarioSteps";
 
 const STATUS_OBJECT_TYPES = ["area", "zone", "unit", "thermostat", "accessPoint", "audioZone"] as const;
 

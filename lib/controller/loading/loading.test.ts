@@ -45,6 +45,18 @@ test("loads the visible screen before the Dashboard", async () => {
   expect(getState().collections.unit.numbers).toEqual([]);
 });
 
+test("the Lights tab gets its first row before the status of all units is read", async () => {
+  const { session, installation, getEntity } = createSession({ fixture: MEDIUM_FIXTURE, latencyMs: 80 });
+  session.setVisibleScreen("lights");
+
+  session.connect();
+  await advanceUntil(() => getEntity("unit", 1) !== undefined);
+
+  expect(installation.requests).not.toContainEqual(
+    expect.objectContaining({ type: "requestStatus", objectType: "unit" }),
+  );
+});
+
 test("loads favorites before the thermostats and lights", async () => {
   const { session, getState, getEntity } = createSession({ fixture: MEDIUM_FIXTURE, latencyMs: 80 });
   session.setFavorites([{ objectType: "scene", number: 12 }]);

@@ -42,10 +42,10 @@ export const NAME_TASKS: readonly TaskName[] = [
   "names:audioSource",
 ];
 
-// A tab's refresh task precedes its names task, which relies on the statuses read by it.
 const TASKS_BY_SCREEN: Record<VisibleScreen, readonly TaskName[]> = {
   dashboard: [],
-  lights: ["refresh:unit", "names:unit"],
+  // Enumerating the units can take a minute, which the security state must not wait for.
+  lights: ["refresh:zone", "troubles", "names:unit", "refresh:unit"],
   scenes: ["names:scene"],
   climate: ["refresh:thermostat", "names:thermostat", "refresh:sensor", "names:sensor"],
   security: ["refresh:zone", "troubles", "refresh:accessPoint", "names:accessPoint", "names:zone"],
@@ -60,6 +60,8 @@ export function getTaskOrder(visibleScreen: VisibleScreen, isReconnect: boolean)
   // A change between the first area status and the start of notifications is found by a second read.
   // After a reconnect that read yields to the types that are still marked as outdated.
   const earlyRecheck: TaskName[] = isReconnect ? [] : ["recheckAreas"];
+  // Outdated rows are disabled, so after a reconnect they precede the rows that are still missing.
+  const outdatedRows: TaskName[] = isReconnect && visibleScreen === "lights" ? ["refresh:unit"] : [];
   return uniq<TaskName>([
     "refresh:area",
     "notifications",
@@ -67,6 +69,7 @@ export function getTaskOrder(visibleScreen: VisibleScreen, isReconnect: boolean)
     "identify:area",
     "identify:zone",
     "recheckObjects",
+    ...outdatedRows,
     ...TASKS_BY_SCREEN[visibleScreen],
     "refresh:zone",
     "troubles",
