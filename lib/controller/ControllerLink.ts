@@ -6,7 +6,7 @@ import type {
 } from "@/lib/domain/controllerObjects";
 import type { EventRecord } from "@/lib/domain/eventRecord";
 import type { ControllerAddress } from "@/lib/domain/profile";
-import type { ControllerTime, SystemInformation, Trouble } from "@/lib/domain/system";
+import type { ClockTime, SystemInformation, Trouble } from "@/lib/domain/system";
 
 import type { ControllerCommand } from "./ControllerCommand";
 import type { ControllerError } from "./ControllerError";
@@ -86,7 +86,7 @@ export interface ControllerLink {
   /** Each active trouble once. */
   requestTroubles(): Promise<Trouble[]>;
   /** Null when the clock was never set. */
-  requestClock(): Promise<ControllerTime | null>;
+  requestClock(): Promise<ClockTime | null>;
   /** One record of the event log, or null past either end. */
   requestEventRecord(cursor: EventCursor): Promise<EventRecord | null>;
   /** The field that follows `position` (0 to start), or null when there is none. Can cost two round trips. */

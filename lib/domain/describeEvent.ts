@@ -103,13 +103,13 @@ function getTitle(details: EventDetails, names: EventNames): string {
       return details.kind === "alarmReset" ? `${alarmName} reset` : alarmName;
     }
     case "accessGranted":
-      return `Access granted at ${names.getName("accessPoint", details.accessPointNumber)}`;
+      return "Access granted";
     case "accessDenied":
-      return `Access denied at ${names.getName("accessPoint", details.accessPointNumber)}`;
+      return "Access denied";
     case "remotePhoneAccess":
-      return "Signed in by phone";
+      return "Phone sign-in";
     case "pcAccessLogin":
-      return "Signed in with PC Access";
+      return "PC Access sign-in";
     case "messageLogged":
       return `Message: ${names.getName("message", details.messageNumber)}`;
     case "remotePhoneLockout":
@@ -127,10 +127,15 @@ export function describeEvent(details: EventDetails, names: EventNames): EventDe
   const title = getTitle(details, names);
   const description = { type: TYPE_BY_KIND[details.kind], title, details };
 
+  if ("accessPointNumber" in details) {
+    const actorName = getActorName(details.actor, names);
+    const doorName = names.getName("accessPoint", details.accessPointNumber);
+    const text = `${title} to ${actorName} at ${doorName}`;
+    return { ...description, subtitle: `${actorName} · ${doorName}`, text };
+  }
   if ("actor" in details) {
     const actorName = getActorName(details.actor, names);
-    const preposition = description.type === "access" ? "to" : "by";
-    return { ...description, subtitle: actorName, text: `${title} ${preposition} ${actorName}` };
+    return { ...description, subtitle: actorName, text: `${title} by ${actorName}` };
   }
   if ("alarmType" in details) {
     const areaName = getAreaName(details.areaNumber, names);

@@ -23,3 +23,8 @@ export interface ControllerTime {
   hour: number;
   minute: number;
 }
+
+/** A reading of the controller's clock. */
+export interface ClockTime extends ControllerTime {
+  second: number;
+}

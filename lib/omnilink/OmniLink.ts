@@ -12,7 +12,7 @@ import {
 } from "@/lib/controller/ControllerLink";
 import type { ObjectType, PropertiesByType, StatusObjectType } from "@/lib/domain/controllerObjects";
 import type { EventRecord } from "@/lib/domain/eventRecord";
-import type { ControllerTime, SystemInformation, Trouble } from "@/lib/domain/system";
+import type { ClockTime, SystemInformation, Trouble } from "@/lib/domain/system";
 
 import { requestNextMetadataField } from "./audioMetadata";
 import { createCommandQuery } from "./command";
@@ -156,7 +156,7 @@ export class OmniLink implements ControllerLink {
     return this.send(() => TROUBLES_QUERY);
   }
 
-  requestClock(): Promise<ControllerTime | null> {
+  requestClock(): Promise<ClockTime | null> {
     return this.send(() => CLOCK_QUERY);
   }
 

@@ -18,7 +18,7 @@ test("reproduces the vector that enables notifications", async () => {
 test("decodes the clock of a real controller", async () => {
   const { result } = await exchangeRequest((link) => link.requestClock(), getCaptureFrame("system_status"));
 
-  expect(result).toEqual({ year: 2026, month: 9, day: 8, hour: 20, minute: 52 });
+  expect(result).toEqual({ year: 2026, month: 9, day: 8, hour: 20, minute: 52, second: 41 });
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import type { ControllerTime, Firmware, Trouble } from "@/lib/domain/system";
+import type { ClockTime, ControllerTime, Firmware, Trouble } from "@/lib/domain/system";
 
 import { readUint16, readUint8 } from "./bytes";
 import { type Message, MessageType } from "./message";
@@ -39,7 +39,7 @@ export function isValidTime({ month, day, hour, minute }: Omit<ControllerTime, "
   return isInRange(month, 1, 12) && isInRange(day, 1, 31) && hour <= 23 && minute <= 59;
 }
 
-function decodeClock(data: Uint8Array): ControllerTime | null {
+function decodeClock(data: Uint8Array): ClockTime | null {
   if (readUint8(data, 0) === 0) return null;
   const time = {
     year: 2000 + readUint8(data, 1),
@@ -48,7 +48,7 @@ function decodeClock(data: Uint8Array): ControllerTime | null {
     hour: readUint8(data, 5),
     minute: readUint8(data, 6),
   };
-  return isValidTime(time) ? time : null;
+  return isValidTime(time) ? { ...time, second: readUint8(data, 7) } : null;
 }
 
 function decodeTroubles(data: Uint8Array): Trouble[] {

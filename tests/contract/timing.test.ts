@@ -98,10 +98,17 @@ describe.each(IN_MEMORY_LINKS)("%s", (_, serve) => {
   });
 
   test("reads the controller's clock, not the local one", async () => {
-    jest.setSystemTime(new Date(2026, 11, 31, 23, 30));
+    jest.setSystemTime(new Date(2026, 11, 31, 23, 30, 15));
     const { link } = await connectHarness(serve, { clockOffsetMs: 2 * 3_600_000 });
 
-    expect(await link.requestClock()).toEqual({ year: 2027, month: 1, day: 1, hour: 1, minute: 30 });
+    expect(await link.requestClock()).toEqual({
+      year: 2027,
+      month: 1,
+      day: 1,
+      hour: 1,
+      minute: 30,
+      second: 15,
+    });
   });
 });
 

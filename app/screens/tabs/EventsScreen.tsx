@@ -1,8 +1,49 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { EventList } from "@/components/events/EventList";
+import { EventLogNotices } from "@/components/events/EventLogNotices";
 import { PropertyFrame } from "@/components/property/PropertyFrame";
 import { useVisibleScreen } from "@/components/property/useVisibleScreen";
+import { SearchField } from "@/components/ui/SearchField";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { EVENT_TYPE_LABELS, type EventFilter } from "@/lib/domain/eventList";
+
+const FILTER_OPTIONS: { value: EventFilter; label: string }[] = [
+  { value: "all", label: "All" },
+  { value: "security", label: EVENT_TYPE_LABELS.security },
+  { value: "access", label: EVENT_TYPE_LABELS.access },
+  { value: "arm", label: EVENT_TYPE_LABELS.arm },
+];
 
 export function EventsScreen(): ReactNode {
   useVisibleScreen("events");
-  return <PropertyFrame title="Events" />;
+  const [filter, setFilter] = useState<EventFilter>("all");
+  // Null while the search field is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const isSearchOpen = searchText !== null;
+
+  return (
+    <PropertyFrame
+      title="Events"
+      action={{
+        label: isSearchOpen ? "Close search" : "Search",
+        icon: isSearchOpen ? "close" : "magnify",
+        isIconOnly: true,
+        onPress: () => setSearchText(isSearchOpen ? null : ""),
+      }}
+    >
+      <View className="w-full max-w-content gap-2.5 self-center px-4 pb-2.5">
+        {isSearchOpen && (
+          <SearchField label="Search events" value={searchText} onChangeText={setSearchText} autoFocus />
+        )}
+        <View className="rounded-tile bg-surface p-1">
+          <SegmentedControl label="Event type" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+        </View>
+        <EventLogNotices />
+      </View>
+      {/* Each filter starts at the top of its list. */}
+      <EventList key={filter} filter={filter} searchText={searchText ?? ""} />
+    </PropertyFrame>
+  );
 }

@@ -10,7 +10,7 @@ import {
 } from "@/lib/controller/ControllerLink";
 import type { ObjectType, PropertiesByType, StatusObjectType } from "@/lib/domain/controllerObjects";
 import type { EventRecord } from "@/lib/domain/eventRecord";
-import type { ControllerTime, SystemInformation, Trouble } from "@/lib/domain/system";
+import type { ClockTime, SystemInformation, Trouble } from "@/lib/domain/system";
 import { createCommandQuery } from "@/lib/omnilink/command";
 import { getMaxRecordCount } from "@/lib/omnilink/status";
 import { createCodeValidationQuery } from "@/lib/omnilink/userCode";
@@ -139,7 +139,7 @@ class FakeControllerLink implements ControllerLink {
     return (await this.request<"troubles">({ type: "requestTroubles" })).troubles;
   }
 
-  async requestClock(): Promise<ControllerTime | null> {
+  async requestClock(): Promise<ClockTime | null> {
     return (await this.request<"clock">({ type: "requestClock" })).time;
   }
 

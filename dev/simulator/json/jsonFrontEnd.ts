@@ -4,7 +4,7 @@ import type {
   StatusByType,
   StatusObjectType,
 } from "@/lib/domain/controllerObjects";
-import type { ControllerTime, SystemInformation } from "@/lib/domain/system";
+import type { ClockTime, SystemInformation } from "@/lib/domain/system";
 
 import type { Installation } from "../Installation";
 import { convertToControllerTime, type InstallationState } from "../InstallationState";
@@ -18,7 +18,7 @@ type Status = StatusByType[StatusObjectType];
 export type JsonReply =
   | Exclude<ControllerReply, { type: "systemInformation" | "clock" | "properties" | "status" }>
   | { type: "systemInformation"; information: SystemInformation }
-  | { type: "clock"; time: ControllerTime | null }
+  | { type: "clock"; time: ClockTime | null }
   | { type: "properties"; object: ObjectType; properties: PropertiesByType[ObjectType]; statuses: Status[] }
   | { type: "status"; object: StatusObjectType; statuses: Status[] };
 
@@ -42,7 +42,10 @@ function describeReply(state: InstallationState, reply: ControllerReply): JsonRe
     }
     case "clock": {
       const clock = state.getClock();
-      return { type: "clock", time: clock && convertToControllerTime(clock) };
+      return {
+        type: "clock",
+        time: clock && { ...convertToControllerTime(clock), second: clock.getSeconds() },
+      };
     }
     case "properties": {
       const { objectType: object, number } = reply;

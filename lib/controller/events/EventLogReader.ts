@@ -1,7 +1,7 @@
 import { isEqual } from "es-toolkit/predicate";
 import type { StoreApi } from "zustand/vanilla";
 
-import { getControllerNow, inferYear } from "@/lib/domain/controllerTime";
+import { getControllerNow, getPhoneTime, inferYear } from "@/lib/domain/controllerTime";
 import type { EventRecord } from "@/lib/domain/eventRecord";
 import type { LogEvent } from "@/lib/domain/logEvent";
 import type { ControllerTime } from "@/lib/domain/system";
@@ -116,7 +116,8 @@ export class EventLogReader {
   private getTimestamp({ time }: EventRecord, newerEvents: LogEvent[]): ControllerTime | null {
     if (time === null) return null;
     const newerTimestamp = newerEvents.findLast((event) => event.timestamp !== null)?.timestamp;
-    return inferYear(time, newerTimestamp ?? getControllerNow(this.store.getState().clock, Date.now()));
+    const controllerNow = getControllerNow(this.store.getState().clock, Date.now());
+    return inferYear(time, newerTimestamp ?? controllerNow ?? getPhoneTime(Date.now()));
   }
 
   private update(fields: Partial<EventLog>): void {

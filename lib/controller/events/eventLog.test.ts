@@ -112,3 +112,9 @@ test("a refused read is not an empty log", async () => {
 
   expect(getLog()).toMatchObject({ isRefused: true, isComplete: false, isLoading: false });
 });
+
+test("reads the log of a controller that refuses to give its time", async () => {
+  const { getLog } = await openEventLog({ options: { refusedRequestTypes: ["requestClock"] } });
+
+  expect([getLog().events.length, getLog().isRefused]).toEqual([20, false]);
+});

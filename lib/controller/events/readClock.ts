@@ -1,8 +1,14 @@
+import { hasErrorCode } from "../ControllerError";
 import type { LoadContext } from "../loading/LoadContext";
 import type { LoadTask } from "../loading/LoadScheduler";
 
 export async function* readClock({ link, store }: LoadContext): LoadTask {
   yield;
-  const time = await link.requestClock();
-  store.setState({ clock: { time, readAt: Date.now() } });
+  try {
+    const time = await link.requestClock();
+    store.setState({ clock: { time, readAt: Date.now(), isRefused: false } });
+  } catch (error) {
+    if (!hasErrorCode(error, "requestRefused")) throw error;
+    store.setState({ clock: { time: null, readAt: Date.now(), isRefused: true } });
+  }
 }

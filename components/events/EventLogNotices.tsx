@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { InlineNotice } from "@/components/ui/InlineNotice";
+import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
+
+/** Says why the list may be incomplete or lack times. */
+export function EventLogNotices(): ReactNode {
+  const session = useSession();
+  const isRefused = useSessionState(
+    ({ eventLog, connection }) => eventLog.isRefused && connection.status === "connected",
+  );
+  const isClockUnset = useSessionState(({ clock }) => clock?.time === null && !clock.isRefused);
+  return (
+    <>
+      {isRefused && (
+        <InlineNotice
+          tone="error"
+          title="Events could not be read"
+          message="The controller refused the request."
+          trailing={
+            <Button label="Try again" variant="tonal" isCompact onPress={() => session.refreshEvents()} />
+          }
+        />
+      )}
+      {isClockUnset && (
+        <InlineNotice
+          tone="warning"
+          icon="clock-alert-outline"
+          title="The controller’s clock is not set"
+          message="New events have no time until you set it at a keypad."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { compact } from "es-toolkit/array";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { ListItem, type GroupPosition } from "@/components/ui/ListItem";
+import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
+import { formatTimeOfDay } from "@/lib/domain/controllerTimeText";
+import { EVENT_TYPE_LABELS } from "@/lib/domain/eventList";
+import type { LogEvent } from "@/lib/domain/logEvent";
+
+import { getEventAppearance } from "./eventAppearance";
+
+interface EventRowProps {
+  event: LogEvent;
+  position: GroupPosition;
+  isLumina: boolean;
+}
+
+export const EventRow = memo(function EventRow({ event, position, isLumina }: EventRowProps): ReactNode {
+  const isCompact = useIsCompactLayout();
+  const timeText = event.timestamp ? formatTimeOfDay(event.timestamp) : "No time";
+  const typeLabel = EVENT_TYPE_LABELS[event.type];
+  const itemProps = { title: event.title, position, ...getEventAppearance(event.details, isLumina) };
+
+  if (isCompact)
+    return <ListItem {...itemProps} subtitle={compact([event.subtitle, timeText, typeLabel]).join(" · ")} />;
+  return (
+    <ListItem
+      {...itemProps}
+      subtitle={event.subtitle ?? undefined}
+      trailing={
+        <View accessible className="items-end gap-0.5">
+          <AppText variant="caption" weight="medium">
+            {timeText}
+          </AppText>
+          <AppText variant="chip" weight="regular" color="muted">
+            {typeLabel}
+          </AppText>
+        </View>
+      }
+    />
+  );
+});

@@ -1,0 +1,10 @@
+import { useWindowDimensions } from "react-native";
+
+// In points at the default text size.
+const MIN_REGULAR_WIDTH = 290;
+
+/** True when the text is too large for two columns of it in the window's width. */
+export function useIsCompactLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}

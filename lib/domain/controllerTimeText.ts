@@ -1,0 +1,40 @@
+import { convertToWallClockMs, getDayIndex } from "./controllerTime";
+import type { ControllerTime } from "./system";
+
+const MINUTE_MS = 60_000;
+
+// Both clocks are compared in whole minutes, which can differ by this much at the same instant.
+const CLOCK_ROUNDING_MINUTES = 1;
+
+/** The formatter reads the wall clock as UTC, so the phone's time zone never applies. */
+function createFormatter(options: Intl.DateTimeFormatOptions): (time: ControllerTime) => string {
+  const dateTimeFormat = new Intl.DateTimeFormat("en-US", { ...options, timeZone: "UTC" });
+  return (time) => dateTimeFormat.format(convertToWallClockMs(time));
+}
+
+export const formatTimeOfDay = createFormatter({ hour: "numeric", minute: "2-digit" });
+export const formatMonthAndDay = createFormatter({ month: "long", day: "numeric" });
+export const formatFullDate = createFormatter({ month: "long", day: "numeric", year: "numeric" });
+const formatWeekdayAndDate = createFormatter({ weekday: "long", month: "long", day: "numeric" });
+
+/** `controllerNow` is null when the controller's date is unknown, and with it "today", the year and the weekday. */
+export function formatDay(time: ControllerTime, controllerNow: ControllerTime | null): string {
+  if (controllerNow === null) return formatMonthAndDay(time);
+  const ageDays = getDayIndex(controllerNow) - getDayIndex(time);
+  if (ageDays === 0) return "Today";
+  if (ageDays === 1) return "Yesterday";
+  return time.year === controllerNow.year ? formatWeekdayAndDate(time) : formatFullDate(time);
+}
+
+function formatOffset(minuteCount: number): string {
+  const hourCount = Math.floor(minuteCount / 60);
+  if (hourCount >= 48) return `${Math.round(hourCount / 24)} days`;
+  const parts = [hourCount > 0 && `${hourCount} h`, minuteCount % 60 > 0 && `${minuteCount % 60} min`];
+  return parts.filter(Boolean).join(" ");
+}
+
+export function describeClockOffset(controllerTime: ControllerTime, phoneTime: ControllerTime): string {
+  const offsetMinutes = (convertToWallClockMs(controllerTime) - convertToWallClockMs(phoneTime)) / MINUTE_MS;
+  if (Math.abs(offsetMinutes) <= CLOCK_ROUNDING_MINUTES) return "Same as this phone";
+  return `${formatOffset(Math.abs(offsetMinutes))} ${offsetMinutes > 0 ? "ahead of" : "behind"} this phone`;
+}
