@@ -23,13 +23,13 @@ export async function startSampleServers(host: string, firstPort: number): Promi
   const profiles: ProfileSeed[] = [];
 
   for (const property of SAMPLE_PROPERTIES) {
-    const { name, keyHex, portOffset } = property;
+    const { name, keyHex, portOffset, favorites = [] } = property;
     const installation = createSampleInstallation(property);
     const server = await startSimulatorServer(installation ?? new Installation(SMALL_FIXTURE), {
       host,
       port: firstPort === 0 ? 0 : firstPort + portOffset,
     });
-    profiles.push({ id: kebabCase(name), name, host, port: server.port, keyHex });
+    profiles.push({ id: kebabCase(name), name, host, port: server.port, keyHex, favorites });
     if (installation === null) {
       // The unreachable property keeps a port that is known to be free.
       await server.close();

@@ -1,6 +1,50 @@
-import type { ReactNode } from "react";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 
-export function FavoritesEditorScreen(): ReactNode {
-  return <ScreenFrame navigationButton="back" title="Favorites" />;
+import { FavoritePicker } from "@/components/favorites/FavoritePicker";
+import { PinnedFavorites } from "@/components/favorites/PinnedFavorites";
+import type { RootScreenProps } from "@/components/navigation/routes";
+import { ConnectionSubtitle } from "@/components/property/ConnectionSubtitle";
+import { PropertyProvider, useCurrentProfile } from "@/components/property/PropertyProvider";
+import { ScreenFrame } from "@/components/ui/ScreenFrame";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+
+type EditorPage = "pinned" | "add";
+
+export function FavoritesEditorScreen({ route }: RootScreenProps<"FavoritesEditor">): ReactNode {
+  return (
+    <PropertyProvider
+      profileId={route.params.profileId}
+      fallback={<ScreenFrame navigationButton="back" title="Favorites" />}
+    >
+      <FavoritesEditor />
+    </PropertyProvider>
+  );
+}
+
+function FavoritesEditor(): ReactNode {
+  const { name, favorites } = useCurrentProfile();
+  const [page, setPage] = useState<EditorPage>(favorites.length === 0 ? "add" : "pinned");
+  return (
+    <ScreenFrame
+      navigationButton="back"
+      title="Favorites"
+      subtitle={<ConnectionSubtitle propertyName={name} />}
+    >
+      <View className="w-full max-w-content self-center px-4 pb-2.5">
+        <View className="rounded-tile bg-surface p-1">
+          <SegmentedControl<EditorPage>
+            label="Show"
+            options={[
+              { value: "pinned", label: `On Home (${favorites.length})` },
+              { value: "add", label: "Add favorites" },
+            ]}
+            value={page}
+            onChange={setPage}
+          />
+        </View>
+      </View>
+      {page === "pinned" ? <PinnedFavorites onAdd={() => setPage("add")} /> : <FavoritePicker />}
+    </ScreenFrame>
+  );
 }

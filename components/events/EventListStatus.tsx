@@ -2,12 +2,13 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { SkeletonTile } from "@/components/ui/Skeleton";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import { formatMonthAndDay } from "@/lib/domain/controllerTimeText";
 import type { LogEvent } from "@/lib/domain/logEvent";
-import { useSessionState } from "@/lib/stores/sessionHooks";
+import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
 
 interface EventListStatusProps {
   matchCount: number;
@@ -24,7 +25,6 @@ export function EventListStatus({ matchCount, isFiltered }: EventListStatusProps
   const { events, isComplete, isLoading, isRefused } = useSessionState((state) => state.eventLog);
   const isConnected = useSessionState((state) => state.connection.status === "connected");
 
-  if (isRefused) return null;
   if (!isConnected && matchCount === 0) {
     return (
       <MessageTile
@@ -35,6 +35,7 @@ export function EventListStatus({ matchCount, isFiltered }: EventListStatusProps
       />
     );
   }
+  if (isRefused && isConnected) return events.length === 0 && <RefusalMessage />;
   if (events.length === 0) {
     if (!isComplete || isLoading) return <SkeletonTile label="Loading events" rowCount={7} />;
     return (
@@ -45,7 +46,7 @@ export function EventListStatus({ matchCount, isFiltered }: EventListStatusProps
       />
     );
   }
-  if (isComplete && matchCount === 0) {
+  if (isComplete && matchCount === 0 && !isLoading) {
     return (
       <MessageTile
         icon="text-search"
@@ -55,10 +56,24 @@ export function EventListStatus({ matchCount, isFiltered }: EventListStatusProps
       />
     );
   }
-  if (isComplete) return <StatusLine title="No older events" />;
+  if (isComplete && matchCount > 0) return <StatusLine title="No older events" />;
   if (!isConnected) return <StatusLine title="Older events need a connection" />;
   if (!isFiltered) return <StatusLine isBusy title="Loading older events…" />;
   return <StatusLine isBusy title="Searching older events…" caption={describeSearchProgress(events)} />;
+}
+
+function RefusalMessage(): ReactNode {
+  const session = useSession();
+  return (
+    <MessageTile
+      icon="alert-circle-outline"
+      tone="error"
+      title="Events could not be read"
+      message="The controller refused the request."
+    >
+      <Button label="Try again" onPress={() => session.refreshEvents()} />
+    </MessageTile>
+  );
 }
 
 interface StatusLineProps {

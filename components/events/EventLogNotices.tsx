@@ -8,7 +8,8 @@ import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
 export function EventLogNotices(): ReactNode {
   const session = useSession();
   const isRefused = useSessionState(
-    ({ eventLog, connection }) => eventLog.isRefused && connection.status === "connected",
+    ({ eventLog, connection }) =>
+      eventLog.isRefused && eventLog.events.length > 0 && connection.status === "connected",
   );
   const isClockUnset = useSessionState(({ clock }) => clock?.time === null && !clock.isRefused);
   return (
@@ -16,7 +17,7 @@ export function EventLogNotices(): ReactNode {
       {isRefused && (
         <InlineNotice
           tone="error"
-          title="Events could not be read"
+          title="Some events could not be read"
           message="The controller refused the request."
           trailing={
             <Button label="Try again" variant="tonal" isCompact onPress={() => session.refreshEvents()} />
@@ -28,7 +29,7 @@ export function EventLogNotices(): ReactNode {
           tone="warning"
           icon="clock-alert-outline"
           title="The controller’s clock is not set"
-          message="New events have no time until you set it at a keypad."
+          message="Set it at a keypad to give events a time."
         />
       )}
     </>

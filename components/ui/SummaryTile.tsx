@@ -1,10 +1,11 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { AppText } from "./AppText";
 import type { IconName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import { Skeleton } from "./Skeleton";
+import { useThemeColors } from "./theme/PaletteContext";
 import type { Tone } from "./theme/tones";
 import { Tile } from "./Tile";
 
@@ -18,13 +19,17 @@ interface SummaryTileProps {
   isCurrent: boolean;
   /** Draws the tile red while it is current. */
   isAlarm?: boolean;
+  /** Either boolean makes the tile a switch; undefined makes it a button. */
+  isOn?: boolean;
+  /** A command awaits confirmation. */
+  isPending?: boolean;
   isDisabled?: boolean;
   accessibilityHint: string;
   onPress(): void;
   className?: string;
 }
 
-/** A half-width tile with one figure, which opens the screen that has the details. */
+/** A half-width tile with one state, which is one control. */
 export function SummaryTile({
   icon,
   tone,
@@ -32,6 +37,8 @@ export function SummaryTile({
   subtitle,
   isCurrent,
   isAlarm,
+  isOn,
+  isPending,
   className,
   ...tileProps
 }: SummaryTileProps): ReactNode {
@@ -39,12 +46,15 @@ export function SummaryTile({
   return (
     <Tile
       {...tileProps}
+      role={isOn === undefined ? "button" : "switch"}
+      aria-checked={isOn}
+      aria-busy={isPending}
       aria-label={[title, subtitle, !isCurrent && "last known"].filter(Boolean).join(", ")}
       palette={isCurrent ? currentPalette : "greyed"}
       padding="none"
       className={clsx(TILE_CLASS_NAME, className)}
     >
-      <IconBadge icon={icon} tone={tone} size="small" />
+      {isPending ? <PendingBadge /> : <IconBadge icon={icon} tone={tone} size="small" />}
       <View className="flex-1">
         <AppText variant="label">{title}</AppText>
         {subtitle !== undefined && (
@@ -54,6 +64,15 @@ export function SummaryTile({
         )}
       </View>
     </Tile>
+  );
+}
+
+function PendingBadge(): ReactNode {
+  const colors = useThemeColors();
+  return (
+    <View className="h-9 w-9 items-center justify-center rounded-full bg-accentContainer">
+      <ActivityIndicator aria-hidden color={colors.accent} />
+    </View>
   );
 }
 

@@ -10,3 +10,4 @@ jest.mock("expo-font", () => ({
   useFonts: () => [true, null],
 }));
 jest.mock("react-native-drawer-layout", () => require("./drawerLayoutMock"));
+jest.mock("react-native-sortables", () => require("./sortablesMock"));

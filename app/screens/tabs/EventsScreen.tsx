@@ -38,7 +38,12 @@ export function EventsScreen(): ReactNode {
           <SearchField label="Search events" value={searchText} onChangeText={setSearchText} autoFocus />
         )}
         <View className="rounded-tile bg-surface p-1">
-          <SegmentedControl label="Event type" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+          <SegmentedControl<EventFilter>
+            label="Event type"
+            options={FILTER_OPTIONS}
+            value={filter}
+            onChange={setFilter}
+          />
         </View>
         <EventLogNotices />
       </View>

@@ -1,8 +1,14 @@
 import type { ReactNode } from "react";
+
+import { DashboardList } from "@/components/dashboard/DashboardList";
 import { PropertyFrame } from "@/components/property/PropertyFrame";
 import { useVisibleScreen } from "@/components/property/useVisibleScreen";
 
 export function HomeScreen(): ReactNode {
   useVisibleScreen("dashboard");
-  return <PropertyFrame />;
+  return (
+    <PropertyFrame>
+      <DashboardList />
+    </PropertyFrame>
+  );
 }

@@ -1,0 +1,13 @@
+import type { SessionState } from "@/lib/controller/sessionState";
+import type { ControllerFavorite } from "@/lib/domain/favorites";
+
+/** Why the session has no object for a favorite of `objectType`. Null while it may still load. */
+export function getAbsenceText(
+  { collections, connection }: SessionState,
+  objectType: ControllerFavorite["objectType"],
+): string | null {
+  const { loadState } = collections[objectType];
+  if (loadState === "complete") return "No longer on the controller";
+  if (loadState === "refused") return "Could not be read";
+  return connection.errorCode === null ? null : "Offline";
+}
