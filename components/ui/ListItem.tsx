@@ -24,6 +24,8 @@ interface ListItemProps {
   /** Adjacent items draw one rounded group with dividers. */
   position?: GroupPosition;
   palette?: PaletteName;
+  /** Inside the pressable area, so screen readers read it with the title. */
+  status?: ReactNode;
   /** Outside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -41,6 +43,7 @@ export function ListItem({
   tone,
   position,
   palette,
+  status,
   trailing,
   hasChevron,
   onPress,
@@ -61,6 +64,7 @@ export function ListItem({
           </AppText>
         )}
       </View>
+      {status}
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );

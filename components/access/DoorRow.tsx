@@ -1,0 +1,49 @@
+import { memo, type ReactNode } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { ListItem, type GroupPosition } from "@/components/ui/ListItem";
+import { useEntity, useIsCurrent, usePendingCommand } from "@/lib/stores/sessionHooks";
+
+import { getLockAppearance } from "./lockAppearance";
+import { useLockStatusText } from "./useLockStatusText";
+
+interface DoorRowProps {
+  accessPointNumber: number;
+  position: GroupPosition;
+  onPress(accessPointNumber: number): void;
+}
+
+export const DoorRow = memo(function DoorRow({
+  accessPointNumber,
+  position,
+  onPress,
+}: DoorRowProps): ReactNode {
+  const door = useEntity("accessPoint", accessPointNumber);
+  const isCurrent = useIsCurrent("accessPoint");
+  const pendingCommand = usePendingCommand("setLocked", accessPointNumber);
+  const statusText = useLockStatusText(door);
+  if (door === undefined) return null;
+
+  const shouldLock = pendingCommand?.value ?? door.locked !== true;
+  const label = shouldLock ? "Lock" : "Unlock";
+  return (
+    <ListItem
+      {...getLockAppearance(door.locked)}
+      title={door.name}
+      subtitle={statusText}
+      position={position}
+      palette={isCurrent ? "normal" : "greyed"}
+      trailing={
+        <Button
+          label={label}
+          accessibilityLabel={`${label} ${door.name}`}
+          variant="tonal"
+          isCompact
+          isBusy={pendingCommand !== undefined}
+          isDisabled={!isCurrent}
+          onPress={() => onPress(accessPointNumber)}
+        />
+      }
+    />
+  );
+});
