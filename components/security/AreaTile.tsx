@@ -88,10 +88,14 @@ export const AreaTile = memo(function AreaTile({
             {...getButtonProps(mainAction)}
             variant={phase === "alarm" ? "tonal" : "primary"}
             icon={mainAction.intent === "arm" ? "shield-lock" : undefined}
-            className="shrink grow"
+            className="shrink grow basis-36"
           />
           {canChangeArmedMode(area) && (
-            <Button {...getButtonProps(CHANGE_MODE_ACTION)} variant="tonal" className="shrink grow" />
+            <Button
+              {...getButtonProps(CHANGE_MODE_ACTION)}
+              variant="tonal"
+              className="shrink grow basis-36"
+            />
           )}
         </View>
       )}

@@ -7,7 +7,7 @@ import { InlineNotice } from "@/components/ui/InlineNotice";
 import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
 import { MODE_LABELS } from "@/lib/domain/securityLabels";
 import { isSecurityZone, isZoneBlockingArming } from "@/lib/domain/zoneSummary";
-import { describeZones, joinZoneNames } from "@/lib/domain/zoneText";
+import { joinZoneNames } from "@/lib/domain/zoneText";
 import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
 
 import { CodeForm } from "./CodeForm";
@@ -111,7 +111,8 @@ function ZoneCheckNotice({ areaNumber, zoneCheck, isBlocked }: ZoneCheckNoticePr
       <InlineNotice
         tone="accent"
         icon="shield-remove-outline"
-        message={describeZones(bypassedZones, "bypassed")}
+        title={joinZoneNames(bypassedZones)}
+        message={bypassedZones.length === 1 ? "is bypassed" : "are bypassed"}
       />
     );
   }

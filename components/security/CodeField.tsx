@@ -54,7 +54,7 @@ export function CodeField({ prompt, userCode, isBusy, onChange }: CodeFieldProps
         caretHidden
         style={[
           StyleSheet.absoluteFill,
-          { opacity: INPUT_OPACITY, color: colors.transparent, outlineWidth: 0 },
+          { opacity: INPUT_OPACITY, color: colors.transparent, outlineStyle: "solid", outlineWidth: 0 },
         ]}
       />
     </View>

@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import { useState, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { playHaptic } from "@/components/ui/haptics";
@@ -10,6 +10,9 @@ import { MODE_LABELS } from "@/lib/domain/securityLabels";
 import type { SystemInformation } from "@/lib/domain/system";
 
 export type SelectableMode = ArmedMode | HouseMode;
+
+// Fits "Vacation" at the default text size, and four options on the narrowest phone.
+const MIN_OPTION_WIDTH = 64;
 
 const MAIN_ARMED_MODES: ArmedMode[] = ["day", "night", "away", "vacation"];
 const FURTHER_ARMED_MODES: ArmedMode[] = ["dayInstant", "nightDelayed"];
@@ -98,6 +101,7 @@ interface ModeOptionProps {
 }
 
 function ModeOption({ mode, isSelected, isDisabled, onPress }: ModeOptionProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const color = isSelected ? "onFill" : "muted";
   return (
     <Pressable
@@ -110,9 +114,10 @@ function ModeOption({ mode, isSelected, isDisabled, onPress }: ModeOptionProps):
         onPress();
       }}
       className={clsx(
-        "min-h-16 min-w-16 grow items-center justify-center gap-0.5 rounded-2xl px-0.5 py-2 active:opacity-70",
+        "min-h-16 grow items-center justify-center gap-0.5 rounded-2xl px-0.5 py-2 active:opacity-70",
         isSelected ? "bg-fill" : "bg-surfaceVariant",
       )}
+      style={{ flexBasis: MIN_OPTION_WIDTH * Math.min(fontScale, 2) }}
     >
       <Icon name={ICON_BY_MODE[mode]} size={24} color={color} />
       <AppText variant="caption" weight="semibold" color={color}>

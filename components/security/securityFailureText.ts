@@ -5,7 +5,7 @@ import type { AreaMode } from "@/lib/domain/area";
 import { getObjectName } from "@/lib/domain/objectNames";
 import type { Zone } from "@/lib/domain/zone";
 import { isZoneBlockingArming } from "@/lib/domain/zoneSummary";
-import { describeZones, joinZoneNames } from "@/lib/domain/zoneText";
+import { joinZoneNames } from "@/lib/domain/zoneText";
 
 import { selectAreaZones, selectFamily } from "./securitySelectors";
 
@@ -23,7 +23,7 @@ interface FailureWording {
 }
 
 const REASON_BY_FAILURE: Record<CommandFailure, string> = {
-  offline: "The controller is offline.",
+  offline: "The controller was offline.",
   timeout: "The controller did not answer in time. Check the state before you rely on it.",
   connectionLost: "The connection ended before the controller answered. Check the state once it is back.",
   refused: "The controller refused. Check the keypad for the reason.",
@@ -96,7 +96,8 @@ function describeCause(failure: AreaFailure, state: SessionState): FailureText {
     (zone) => isZoneBlockingArming(zone) && !failure.bypassZoneNumbers.includes(zone.number),
   );
   if (failure.areZonesFresh && blockingZones.length > 0) {
-    return { title, message: `${describeZones(blockingZones, "not ready")}.` };
+    const verb = blockingZones.length === 1 ? "was" : "were";
+    return { title, message: `${joinZoneNames(blockingZones)} ${verb} not ready.` };
   }
   return describeFailure(outcome, name, wording);
 }

@@ -58,7 +58,7 @@ export function getAreaLabel(area: AreaStatus): string {
 export function getPastAreaLabel(area: AreaStatus): string {
   switch (getAreaPhase(area)) {
     case "alarm":
-      return `Had ${getAreaLabel(area).toLowerCase()}`;
+      return `${getAreaLabel(area)} ${area.alarms.length === 1 ? "was" : "were"} on`;
     case "entryDelay":
       return "Someone had entered";
     case "exitDelay":

@@ -40,8 +40,3 @@ function getNumberedZoneName({ name, number }: Zone): string {
 export function joinZoneNames(zones: readonly Zone[]): string {
   return zones.map(getNumberedZoneName).join(", ");
 }
-
-/** "Kitchen Window (zone 3) is not ready" for the `predicate` "not ready". */
-export function describeZones(zones: readonly Zone[], predicate: string): string {
-  return `${joinZoneNames(zones)} ${zones.length === 1 ? "is" : "are"} ${predicate}`;
-}

@@ -1,5 +1,11 @@
 import type { Page } from "@playwright/test";
-import { Installation, MAXIMUM_FIXTURE, SMALL_FIXTURE, USER_CODES, type InstallationOptions } from "@/dev/simulator";
+import {
+  Installation,
+  MAXIMUM_FIXTURE,
+  SMALL_FIXTURE,
+  USER_CODES,
+  type InstallationOptions,
+} from "@/dev/simulator";
 import { HARBOR_OFFICE_FIXTURE } from "@/dev/simulator/samples/harborOffice";
 import { MAPLE_STREET_FIXTURE } from "@/dev/simulator/samples/mapleStreet";
 import { PINE_STUDIO_FIXTURE } from "@/dev/simulator/samples/pineStudio";
@@ -84,7 +90,7 @@ test("entry delay, alarm and offline", async ({ app, page }) => {
   await captureScreen(page, "security-alarm", { isForDocs: true });
 
   installation.stop();
-  await page.getByText("Had water alarm").last().waitFor();
+  await page.getByText("Water alarm was on").last().waitFor();
   await captureScreen(page, "security-offline");
 });
 
@@ -122,7 +128,11 @@ test("loading", async ({ app, page }) => {
 });
 
 test("no zones", async ({ app, page }) => {
-  await openSecurity(app, page, new Installation({ objects: { area: SMALL_FIXTURE.objects.area } }));
+  await openSecurity(
+    app,
+    page,
+    new Installation({ ...SMALL_FIXTURE, objects: { area: SMALL_FIXTURE.objects.area } }),
+  );
   await page.getByRole("heading", { name: "No zones" }).waitFor();
   await captureScreen(page, "security-empty");
 });
