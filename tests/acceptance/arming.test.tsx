@@ -305,7 +305,7 @@ describe("the code", () => {
   });
 
   test("is cleared in the background", async () => {
-    const user = await openArmSheet(createHouse());
+    await openArmSheet(createHouse());
     await typeCode("12");
 
     await setAppState("background");
