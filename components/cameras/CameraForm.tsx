@@ -65,6 +65,7 @@ export function CameraForm({ controllerId, camera }: { controllerId: string; cam
 
   return (
     <FormPanel
+      hasFooterResult={result !== null}
       footer={
         <>
           {result !== null && source !== null && <CameraTestReport result={result} source={source} />}

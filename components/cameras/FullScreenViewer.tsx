@@ -23,6 +23,8 @@ interface FullScreenViewerProps {
   picture: ReactNode;
   /** Centered over the picture. */
   message?: ReactNode;
+  /** Centered below the picture. */
+  notice?: ReactNode;
   /** Along the bottom edge in portrait, and the right edge in landscape. */
   controls: ReactNode;
 }
@@ -34,6 +36,7 @@ export function FullScreenViewer({
   zoom,
   picture,
   message,
+  notice,
   controls,
 }: FullScreenViewerProps): ReactNode {
   const navigation = useNavigation();
@@ -77,6 +80,9 @@ export function FullScreenViewer({
           </View>
           <View pointerEvents="box-none" className="w-full max-w-[420px] flex-1 justify-center self-center">
             {message}
+          </View>
+          <View pointerEvents="none" className="absolute bottom-1 self-center">
+            {notice}
           </View>
         </View>
         <View

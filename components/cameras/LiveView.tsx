@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
-import { ActivityIndicator, Pressable, ScrollView, View } from "react-native";
+import { type ReactNode, useEffect, useState } from "react";
+import { AccessibilityInfo, ActivityIndicator, Pressable, ScrollView, View } from "react-native";
 
 import { useAppNavigation } from "@/components/navigation/routes";
 import { Button } from "@/components/ui/Button";
@@ -18,6 +18,9 @@ import { useDeviceMode } from "./useDeviceMode";
 import { useZoom } from "./useZoom";
 import { FrameAgeLabel, VideoLabel } from "./VideoLabel";
 
+const SAVED_TEXT = "Snapshot saved";
+const SAVED_NOTICE_DURATION_MS = 2_500;
+
 export function LiveView({ camera }: { camera: Camera }): ReactNode {
   const navigation = useAppNavigation();
   const colors = useThemeColors();
@@ -33,13 +36,22 @@ export function LiveView({ camera }: { camera: Camera }): ReactNode {
   const hasPicture = ageLabel !== null && failure === null;
   const openForm = (): void => navigation.navigate("CameraForm", { controllerId, cameraId });
 
+  // A toast would cover the snapshot button.
+  const [savedAt, setSavedAt] = useState<number | null>(null);
+  useEffect(() => {
+    if (savedAt === null) return undefined;
+    const timeout = setTimeout(() => setSavedAt(null), SAVED_NOTICE_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [savedAt]);
+
   async function saveSnapshot(): Promise<void> {
     const frame = display.loadedFrame;
     if (frame === null) return;
     playHaptic("impact");
     try {
       await snapshotStorage.saveSnapshot(cameraId, frame.receivedAt, frame.jpeg);
-      showToast("success", "Snapshot saved");
+      setSavedAt(Date.now());
+      AccessibilityInfo.announceForAccessibility(SAVED_TEXT);
     } catch {
       showToast("error", "The snapshot wasn't saved. Check the free space on this phone.");
     }
@@ -76,6 +88,13 @@ export function LiveView({ camera }: { camera: Camera }): ReactNode {
               <Button label="Retry" variant="tonal" isCompact onPress={() => display.retry()} />
             </MessageTile>
           </ScrollView>
+        )
+      }
+      notice={
+        savedAt !== null && (
+          <VideoLabel text={SAVED_TEXT}>
+            <Icon name="check-circle" size={16} color="online" />
+          </VideoLabel>
         )
       }
       controls={

@@ -4,6 +4,7 @@ import { type CameraLogin, type CameraSource, getCameraLogin } from "./CameraSou
 import type { CameraResponse, CameraTransport } from "./CameraTransport";
 import { HttpAuthenticator } from "./HttpAuthenticator";
 import { addQueryLogin } from "./queryLogin";
+import type { SharedLogin } from "./SharedLogin";
 
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 const MAX_REDIRECT_COUNT = 5;
@@ -18,6 +19,7 @@ export class CameraClient {
   constructor(
     private readonly source: CameraSource,
     private readonly transport: CameraTransport,
+    private readonly sharedLogin: SharedLogin,
   ) {}
 
   /** Whether the last `openResponse` sent a login that has never produced a frame. */
@@ -83,14 +85,26 @@ export class CameraClient {
 
     for (let requestCount = 0; requestCount < MAX_AUTHENTICATION_REQUEST_COUNT; requestCount += 1) {
       const authorization = authenticator.createAuthorization(url);
-      const isLoginAttempt = authorization !== null && this.recordLoginAttempt();
-      const opened = await sendCameraRequest(this.transport, { url, authorization, isLoginAttempt, signal });
-      if (opened.response.status !== 401) {
+      const sendRequest = async (): Promise<OpenResponse | null> => {
+        const isLoginAttempt = authorization !== null && this.recordLoginAttempt();
+        const opened = await sendCameraRequest(this.transport, {
+          url,
+          authorization,
+          isLoginAttempt,
+          signal,
+        });
+        if (opened.response.status !== 401) return opened;
+        opened.close();
+        authenticator.handleChallenge(opened.response.headers.get("WWW-Authenticate") ?? "");
+        return null;
+      };
+      const opened = await (authorization === null
+        ? sendRequest()
+        : this.sharedLogin.runRequest(sendRequest));
+      if (opened !== null) {
         authenticator.handleAcceptance();
         return opened;
       }
-      opened.close();
-      authenticator.handleChallenge(opened.response.headers.get("WWW-Authenticate") ?? "");
     }
     throw createStatusError(401);
   }

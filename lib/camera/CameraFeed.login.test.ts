@@ -113,6 +113,23 @@ test.each([
   expect(camera.failedLoginCount).toBe(1);
 });
 
+test.each([
+  ["a wrong password costs one failed login", "wrong", 1, "loginFailed"],
+  ["the right password opens all", DIGEST_LOGIN.password, 0, undefined],
+])("C2: on the channels of one recorder, %s", async (_, password, failedLoginCount, errorCode) => {
+  const recorder = createCamera({ login: DIGEST_LOGIN });
+  const { registry } = watchCamera(recorder, { password });
+  const feeds = [2, 3, 4, 5, 6].map((channel) =>
+    registry.getFeed({ ...TEST_SOURCE, password, streamUrl: `http://127.0.0.1/${channel}.jpg` }),
+  );
+  feeds.forEach((feed) => feed.addViewer());
+  await advanceTime(5_000);
+
+  expect(recorder.failedLoginCount).toBe(failedLoginCount);
+  const outcomes = feeds.map(({ store }) => [store.getState().error?.code, store.getState().frame !== null]);
+  expect(outcomes).toEqual(Array(5).fill([errorCode, errorCode === undefined]));
+});
+
 test("C8: escapes a query login and keeps the other parameters", async () => {
   const camera = createCamera({ login: { scheme: "query", username: "viewer", password: "a#b&c" } });
   const { fetchCamera, frames } = watchCamera(camera, {

@@ -9,6 +9,7 @@ import { CameraError } from "./CameraError";
 import type { CameraSource } from "./CameraSource";
 import type { CameraTransport } from "./CameraTransport";
 import { readResponseFrames } from "./readResponseFrames";
+import type { SharedLogin } from "./SharedLogin";
 
 /** Keeps the stream open while the user moves from one viewer to another. */
 const CLOSE_DELAY_MS = 400;
@@ -60,9 +61,10 @@ export class CameraFeed {
   constructor(
     readonly source: CameraSource,
     private readonly transport: CameraTransport,
+    readonly sharedLogin: SharedLogin,
     private readonly waitUntilCameraIsFree: () => Promise<unknown>,
   ) {
-    this.client = new CameraClient(source, transport);
+    this.client = new CameraClient(source, transport, sharedLogin);
   }
 
   get isWatched(): boolean {
@@ -82,9 +84,10 @@ export class CameraFeed {
 
   /** Call only for a user action: it permits one more login attempt. */
   retry(): void {
+    this.sharedLogin.clearRejection();
     if (this.store.getState().error === null) return;
     this.closeSession();
-    if (this.isHalted) this.client = new CameraClient(this.source, this.transport);
+    if (this.isHalted) this.client = new CameraClient(this.source, this.transport, this.sharedLogin);
     this.isHalted = false;
     this.store.setState({ error: null });
     this.openSession();

@@ -1,6 +1,7 @@
 import { CameraFeed } from "./CameraFeed";
 import { type CameraSource, getSourceKey } from "./CameraSource";
 import type { CameraTransport } from "./CameraTransport";
+import { SharedLogin } from "./SharedLogin";
 
 /** Gives all viewers of a camera the same feed. An edited URL, login or interval is another feed. */
 export class CameraFeedRegistry {
@@ -14,7 +15,12 @@ export class CameraFeedRegistry {
     const existingFeed = this.feedsBySourceKey.get(sourceKey);
     if (existingFeed !== undefined) return existingFeed;
 
-    const feed = new CameraFeed(source, this.transport, () => this.waitUntilCameraIsFree(source));
+    const sharedLogin = this.getFeedsOfOrigin(source).find(
+      (feed) => feed.source.username === source.username && feed.source.password === source.password,
+    )?.sharedLogin;
+    const feed = new CameraFeed(source, this.transport, sharedLogin ?? new SharedLogin(), () =>
+      this.waitUntilCameraIsFree(source),
+    );
     feed.setSuspended(this.isSuspended);
     this.feedsBySourceKey.set(sourceKey, feed);
     return feed;
@@ -39,11 +45,15 @@ export class CameraFeedRegistry {
   }
 
   private waitUntilCameraIsFree(source: CameraSource): Promise<unknown> {
-    const { origin } = new URL(source.streamUrl);
-    const feeds = [...this.feedsBySourceKey.values()].filter(
-      (feed) => new URL(feed.source.streamUrl).origin === origin,
-    );
+    const feeds = this.getFeedsOfOrigin(source);
     feeds.forEach((feed) => feed.closeIfUnwatched());
     return Promise.all(feeds.map((feed) => feed.closing));
+  }
+
+  private getFeedsOfOrigin(source: CameraSource): CameraFeed[] {
+    const { origin } = new URL(source.streamUrl);
+    return [...this.feedsBySourceKey.values()].filter(
+      (feed) => new URL(feed.source.streamUrl).origin === origin,
+    );
   }
 }

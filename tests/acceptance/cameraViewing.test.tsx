@@ -143,6 +143,14 @@ describe("snapshots", () => {
     expect(screen.getByText(/snapshot wasn't saved/)).toBeOnTheScreen();
   });
 
+  test("a list that cannot be read is not shown as empty", async () => {
+    const { pressButton, storage } = await openLiveView();
+    jest.spyOn(storage, "listSnapshots").mockRejectedValue(new Error("read failed"));
+    await pressButton("Saved snapshots");
+
+    expect(screen.getByText("Can't read the snapshots")).toBeOnTheScreen();
+  });
+
   test("Share hands the snapshot to the share sheet", async () => {
     const { pressButton, storage, shownUri } = await openSavedSnapshot();
     const shareSnapshot = jest.spyOn(storage, "shareSnapshot");

@@ -1,7 +1,10 @@
+import type { Page } from "@playwright/test";
+
 import { CAMERA_LOGIN } from "@/dev/cameras/sampleCameras";
 
 import { getButton, getField, openCamerasTab } from "./support/cameras";
 import { expectAccessible } from "./support/expectAccessible";
+import type { PreviewApp } from "./support/PreviewApp";
 import { expect, test } from "./support/test";
 
 test("adds a Digest camera, watches it and saves a snapshot", async ({ app, page }) => {
@@ -51,10 +54,21 @@ test("adds a camera by its brand and address", async ({ app, page }) => {
   await expect(getButton(page, "Gate, Just now")).toBeVisible();
 });
 
-test("a pinch zooms the full-screen picture", async ({ app, page }) => {
+async function openLiveView(app: PreviewApp, page: Page) {
   await openCamerasTab(app, page, (cameras) => cameras.slice(0, 1));
   await getButton(page, /^Driveway,/).click();
   await expect(getButton(page, "Save snapshot")).toBeEnabled();
+}
+
+function getZoomScale(page: Page) {
+  return page
+    .getByTestId("camera-picture")
+    .last()
+    .evaluate((picture) => picture.getBoundingClientRect().width / innerWidth);
+}
+
+test("a pinch zooms the full-screen picture", async ({ app, page }) => {
+  await openLiveView(app, page);
 
   const session = await page.context().newCDPSession(page);
   const spreadFingers = (type: "touchStart" | "touchMove", distance: number) =>
@@ -65,12 +79,15 @@ test("a pinch zooms the full-screen picture", async ({ app, page }) => {
   await spreadFingers("touchStart", 20);
   for (let distance = 30; distance <= 150; distance += 10) await spreadFingers("touchMove", distance);
 
-  const getWidth = () =>
-    page
-      .getByTestId("camera-picture")
-      .last()
-      .evaluate((picture) => picture.getBoundingClientRect().width);
-  await expect.poll(getWidth).toBeGreaterThan(2 * page.viewportSize()!.width);
+  await expect.poll(() => getZoomScale(page)).toBeGreaterThan(2);
+});
+
+test("a double tap zooms the full-screen picture", async ({ app, page }) => {
+  await openLiveView(app, page);
+
+  await page.mouse.dblclick(160, 300);
+
+  await expect.poll(() => getZoomScale(page)).toBeCloseTo(2.5);
 });
 
 test("scrolling connects the tiles that come into view", async ({ app, page }) => {

@@ -13,9 +13,9 @@ function createSvg(content: string): Buffer {
   );
 }
 
-function drawCaption(label: string, time: Date): string {
-  return `<text x="22" y="32" font-family="monospace" font-size="16" fill="#fff" stroke="#000" stroke-opacity=".45"
-    stroke-width="3" paint-order="stroke">${format(time, "yyyy-MM-dd HH:mm:ss")} ${label}</text>`;
+function drawTimestamp(time: Date): string {
+  return `<text x="944" y="520" text-anchor="end" font-family="monospace" font-size="13" fill="#fff" stroke="#000" stroke-opacity=".45"
+    stroke-width="3" paint-order="stroke">${format(time, "yyyy-MM-dd HH:mm:ss")}</text>`;
 }
 
 /** Returns a function that renders the scene at the current time as a JPEG. */
@@ -31,7 +31,7 @@ export function createSceneRenderer(scene: Scene): () => Promise<Uint8Array> {
     const time = new Date();
     // Seconds within the day: SVG coordinates have single precision.
     const seconds = (time.getTime() / 1_000) % 86_400;
-    const overlay = createSvg(scene.drawMovingPart(seconds) + drawCaption(scene.label, time));
+    const overlay = createSvg(scene.drawMovingPart(seconds) + drawTimestamp(time));
     return sharp(data, { raw: info })
       .composite([{ input: overlay }])
       .jpeg({ quality: 82 })

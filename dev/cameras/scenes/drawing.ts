@@ -5,7 +5,6 @@ export const SCENE_HEIGHT = 540;
 
 /** SVG fragments. The background is rendered once, and the moving part for each frame. */
 export interface Scene {
-  label: string;
   drawBackground(): string;
   drawMovingPart(seconds: number): string;
 }

@@ -104,7 +104,6 @@ function drawCat(seconds: number): string {
 }
 
 export const drivewayScene: Scene = {
-  label: "DRIVEWAY",
   drawBackground: () => `
     ${defineGradient("sky", ["#121a3f", "#2f3570", "#7c5583", "#e58b6b", "#fbc581"])}
     ${defineGradient("wall", ["#5b5a6c", "#77727a"])}${defineGradient("roof", ["#3a3752", "#232234"])}

@@ -71,7 +71,6 @@ function drawFloatingRing(seconds: number): string {
 }
 
 export const poolScene: Scene = {
-  label: "BACK YARD",
   drawBackground: () => `
     ${defineGradient("sky", ["#4f9be0", "#a9d2f1", "#eef5f2"])}${defineGradient("lawn", ["#7fa94b", "#4f8633"])}
     ${defineGradient("water", ["#62d0e2", "#23a9d0", "#1181b8"])}${defineGlow("sun", "#fff6d2")}

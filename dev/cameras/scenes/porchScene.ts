@@ -77,7 +77,6 @@ function drawPassingCar(seconds: number): string {
 }
 
 export const porchScene: Scene = {
-  label: "FRONT DOOR",
   drawBackground: () => `
     ${defineGradient("sky", ["#5a9fdf", "#a5cdef", "#e6f1f5"])}${defineGradient("lawn", ["#8fb257", "#6a9a40", "#477a30"])}
     ${defineGradient("floor", ["#b98c5e", "#6f4c30"])}${defineGradient("beam", ["#6f7378", "#b4b6b6"])}

@@ -23,5 +23,9 @@ export async function openCamerasTab(
   await app.open({ ...seed, cameras: selectCameras(seed.cameras!) });
   await getButton(page, /^Maple Street,/).click();
   await page.getByRole("tab", { name: "Cameras" }).click();
+  await page
+    .getByText(/^Maple Street · loading/)
+    .last()
+    .waitFor({ state: "hidden" });
   return cameraServerUrl;
 }
