@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { SummaryTile, SummaryTileSkeleton } from "@/components/ui/SummaryTile";
-import { formatLightCount } from "@/lib/domain/unitRules";
-import { useIsCurrent, useSessionState } from "@/lib/stores/sessionHooks";
+import { formatCount } from "@/lib/domain/formatCount";
+import { useIsCurrent, useLoadState } from "@/lib/stores/sessionHooks";
 import { useLightCounts } from "./useLightCounts";
 
 function describeCounts(onCount: number, totalCount: number | null): { title: string; subtitle?: string } {
   if (totalCount === 0) return { title: "No lights" };
-  const title = onCount === 0 ? "Lights off" : `${formatLightCount(onCount)} on`;
+  const title = onCount === 0 ? "Lights off" : `${formatCount(onCount, "light")} on`;
   if (totalCount === null) return { title };
   return { title, subtitle: onCount === 0 ? `0 of ${totalCount} on` : `of ${totalCount}` };
 }
@@ -17,7 +17,7 @@ export function LightsSummaryTile({ className }: { className?: string }): ReactN
   const navigation = useAppNavigation();
   const { onCount, totalCount } = useLightCounts();
   const isCurrent = useIsCurrent("unit");
-  const isRefused = useSessionState((state) => state.collections.unit.loadState === "refused");
+  const isRefused = useLoadState("unit") === "refused";
   const tileProps = {
     isCurrent,
     className,

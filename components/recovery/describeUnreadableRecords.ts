@@ -1,9 +1,10 @@
+import { formatCount } from "@/lib/domain/formatCount";
 import type { ReadFailure } from "@/lib/stores/persistence/RecordStorage";
 import type { UnreadableRecord } from "@/lib/stores/persistence/Repository";
 import { CAMERA_PREFIX, PROFILE_PREFIX, SETTINGS_KEY } from "@/lib/stores/persistence/storageKeys";
 
-function formatCount(count: number, noun: string): string[] {
-  return count === 0 ? [] : [`${count} ${noun}${count === 1 ? "" : "s"}`];
+function listCount(count: number, noun: string): string[] {
+  return count === 0 ? [] : [formatCount(count, noun)];
 }
 
 /** Lists the records with this `failure`, such as "2 controllers, 1 camera and your settings". */
@@ -12,8 +13,8 @@ export function describeUnreadableRecords(records: UnreadableRecord[], failure: 
   const countKeys = (prefix: string): number => keys.filter((key) => key?.startsWith(prefix)).length;
   const parts = [
     ...(keys.includes(null) ? ["your controllers", "cameras"] : []),
-    ...formatCount(countKeys(PROFILE_PREFIX), "controller"),
-    ...formatCount(countKeys(CAMERA_PREFIX), "camera"),
+    ...listCount(countKeys(PROFILE_PREFIX), "controller"),
+    ...listCount(countKeys(CAMERA_PREFIX), "camera"),
     ...(keys.includes(SETTINGS_KEY) ? ["your settings"] : []),
   ];
   return [parts.slice(0, -1).join(", "), ...parts.slice(-1)].filter(Boolean).join(" and ");

@@ -42,17 +42,24 @@ interface SkeletonTileProps {
 export function SkeletonTile({ label, rowCount = 1, className }: SkeletonTileProps): ReactNode {
   return (
     <Tile accessible role="progressbar" aria-label={label} padding="none" className={className}>
-      <View className="px-4 py-0.5">
-        {Array.from({ length: rowCount }, (_, index) => (
-          <View key={index} className="h-[60px] flex-row items-center gap-3">
-            <Skeleton width={36} height={36} />
-            <View className="flex-1 gap-2">
-              <Skeleton width="70%" />
-              <Skeleton width="40%" height={10} />
-            </View>
-          </View>
-        ))}
-      </View>
+      <SkeletonRows rowCount={rowCount} />
     </Tile>
+  );
+}
+
+/** The rows of a SkeletonTile, for a surface such as a sheet. */
+export function SkeletonRows({ rowCount }: { rowCount: number }): ReactNode {
+  return (
+    <View className="px-4 py-0.5">
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} className="h-[60px] flex-row items-center gap-3">
+          <Skeleton width={36} height={36} />
+          <View className="flex-1 gap-2">
+            <Skeleton width="70%" />
+            <Skeleton width="40%" height={10} />
+          </View>
+        </View>
+      ))}
+    </View>
   );
 }

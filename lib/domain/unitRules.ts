@@ -28,10 +28,6 @@ export function listLightsOn(units: Unit[], preferences: UnitPreferences): Unit[
   return listLights(units, preferences).filter((unit) => unit.isOn === true);
 }
 
-export function formatLightCount(lightCount: number): string {
-  return lightCount === 1 ? "1 light" : `${lightCount} lights`;
-}
-
 /** "45 s", "12 min", "2 h" or "1 h 20 min". Minutes are rounded up. */
 export function formatDuration(durationSeconds: number): string {
   if (durationSeconds < 60) return `${durationSeconds} s`;

@@ -1,8 +1,25 @@
 import type { ReactNode } from "react";
-import { PropertyFrame } from "@/components/property/PropertyFrame";
+import { AudioZoneList } from "@/components/audio/AudioZoneList";
+import { AllOffFrame } from "@/components/property/AllOffFrame";
+import type { AllOffAction } from "@/components/property/AllOffSheet";
 import { useVisibleScreen } from "@/components/property/useVisibleScreen";
+import { listEntities } from "@/lib/controller/sessionState";
+
+const ALL_OFF_ACTION: AllOffAction = {
+  noun: "audio zone",
+  note: "The sound stops in every room.",
+  listTargets: ({ audioZone }) =>
+    audioZone.loadState === "complete" && audioZone.isCurrent
+      ? listEntities(audioZone).filter(({ on }) => on)
+      : [],
+  createCommand: (number) => ({ type: "setAudioPower", number, value: false }),
+};
 
 export function AudioScreen(): ReactNode {
   useVisibleScreen("audio");
-  return <PropertyFrame title="Audio" />;
+  return (
+    <AllOffFrame title="Audio" action={ALL_OFF_ACTION}>
+      <AudioZoneList />
+    </AllOffFrame>
+  );
 }

@@ -1,0 +1,49 @@
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { Tile } from "@/components/ui/Tile";
+import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
+import type { AudioZone } from "@/lib/domain/audioZone";
+import { useEntity, useSessionState } from "@/lib/stores/sessionHooks";
+import { SourcePicker } from "./SourcePicker";
+import { useAudioPower } from "./useAudioPower";
+import { VolumeControl } from "./VolumeControl";
+
+export const AudioZoneCard = memo(function AudioZoneCard({ zoneNumber }: { zoneNumber: number }): ReactNode {
+  const zone = useEntity("audioZone", zoneNumber);
+  return zone && <AudioZoneCardContent zone={zone} />;
+});
+
+function AudioZoneCardContent({ zone }: { zone: AudioZone }): ReactNode {
+  const { isOn, isPending, isCurrent, setPower } = useAudioPower(zone);
+  const statusText = useSessionState((state) =>
+    zone.on ? state.nowPlayingBySourceNumber[zone.source] || "On" : "Off",
+  );
+  return (
+    <Tile palette={isCurrent ? "normal" : "greyed"} className="gap-2">
+      <View className="flex-row items-center gap-3">
+        <IconBadge icon="speaker" tone={zone.on ? "accent" : "neutral"} />
+        <View accessible className="flex-1">
+          <AppText weight="semibold">{zone.name}</AppText>
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {statusText}
+          </AppText>
+        </View>
+        <ToggleSwitch
+          label={zone.name}
+          isOn={isOn}
+          isPending={isPending}
+          isDisabled={!isCurrent}
+          onChange={setPower}
+        />
+      </View>
+      {zone.on && (
+        <>
+          <VolumeControl zone={zone} isDisabled={!isCurrent} />
+          <SourcePicker zone={zone} isDisabled={!isCurrent} />
+        </>
+      )}
+    </Tile>
+  );
+}

@@ -1,0 +1,107 @@
+import { memo, useState, type ReactNode } from "react";
+import { ActivityIndicator, View } from "react-native";
+import { useCurrentProfile } from "@/components/property/PropertyProvider";
+import { useSendCommand } from "@/components/property/useSendCommand";
+import { playHaptic } from "@/components/ui/haptics";
+import { InlineNotice } from "@/components/ui/InlineNotice";
+import { getGroupPosition, ListItem, type GroupPosition } from "@/components/ui/ListItem";
+import { Sheet } from "@/components/ui/Sheet";
+import { SkeletonRows } from "@/components/ui/Skeleton";
+import { StatusChip } from "@/components/ui/StatusChip";
+import { useThemeColors } from "@/components/ui/theme/PaletteContext";
+import {
+  useEntity,
+  useEnumeratedNumbers,
+  useIsCurrent,
+  useLoadState,
+  usePendingCommand,
+} from "@/lib/stores/sessionHooks";
+
+export function ScenesSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }): ReactNode {
+  const { name } = useCurrentProfile();
+  return (
+    <Sheet isOpen={isOpen} title="Scenes" subtitle={name} onClose={onClose}>
+      <SceneList />
+    </Sheet>
+  );
+}
+
+function SceneList(): ReactNode {
+  const loadState = useLoadState("scene");
+  const isCurrent = useIsCurrent("scene");
+  const enumeratedNumbers = useEnumeratedNumbers("scene");
+  // A sheet grows upward, which would move a scene from under the finger, so the list appears at once.
+  const sceneNumbers = loadState === "loading" ? [] : enumeratedNumbers;
+  return (
+    <>
+      {!isCurrent && (
+        <InlineNotice tone="warning" icon="lan-disconnect" message="Scenes can't run while offline." />
+      )}
+      {loadState !== "loading" && sceneNumbers.length === 0 && (
+        <InlineNotice
+          icon="palette-outline"
+          title="No scenes"
+          message={
+            loadState === "refused"
+              ? "This controller does not list any scenes."
+              : "Scenes appear here once your installer names buttons in the controller."
+          }
+        />
+      )}
+      <View className="-mx-4">
+        {loadState === "loading" && (
+          <View accessible role="progressbar" aria-label="Loading scenes">
+            <SkeletonRows rowCount={4} />
+          </View>
+        )}
+        {sceneNumbers.map((number, index) => (
+          <SceneItem
+            key={number}
+            sceneNumber={number}
+            position={getGroupPosition(index, sceneNumbers.length)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+interface SceneItemProps {
+  sceneNumber: number;
+  position: GroupPosition;
+}
+
+const SceneItem = memo(function SceneItem({ sceneNumber, position }: SceneItemProps): ReactNode {
+  const colors = useThemeColors();
+  const sendCommand = useSendCommand();
+  const scene = useEntity("scene", sceneNumber);
+  const isCurrent = useIsCurrent("scene");
+  const isPending = usePendingCommand("runScene", sceneNumber) !== undefined;
+  const [isDone, setIsDone] = useState(false);
+  if (scene === undefined) return null;
+
+  async function runScene(name: string): Promise<void> {
+    playHaptic("impact");
+    setIsDone(false);
+    const outcome = await sendCommand({ type: "runScene", number: sceneNumber, value: null }, name);
+    setIsDone(outcome === "confirmed");
+  }
+
+  return (
+    <ListItem
+      title={scene.name}
+      icon="play"
+      tone={isCurrent ? "accent" : "neutral"}
+      position={position}
+      isDisabled={!isCurrent || isPending}
+      accessibilityHint="Runs this scene"
+      onPress={() => void runScene(scene.name)}
+      trailing={
+        <View aria-live="polite">
+          {isPending && <ActivityIndicator aria-label={`Running ${scene.name}`} color={colors.accent} />}
+          {isDone && <StatusChip label="Done" tone="success" icon="check" />}
+        </View>
+      }
+    />
+  );
+});

@@ -1,0 +1,54 @@
+import { union, without } from "es-toolkit/array";
+import { useCurrentProfile } from "@/components/property/PropertyProvider";
+import type { ControllerProfile, Favorite } from "@/lib/domain/profile";
+import type { ControllableUnitKind } from "@/lib/domain/unit";
+import { useAppStores, useShowToast } from "@/lib/stores/hooks";
+import type { ProfileChanges } from "@/lib/stores/profileStore";
+
+interface UnitPreferenceControls {
+  isHidden: boolean;
+  isFavorite: boolean;
+  setKind(kind: ControllableUnitKind): void;
+  setHidden(isHidden: boolean): void;
+  setFavorite(isFavorite: boolean): void;
+}
+
+/** What the profile stores about one unit. A failed save shows a toast. */
+export function useUnitPreferences(unitNumber: number): UnitPreferenceControls {
+  const profile = useCurrentProfile();
+  const { profiles } = useAppStores();
+  const showToast = useShowToast();
+  const isThisUnit = (favorite: Favorite): boolean =>
+    favorite.objectType === "unit" && favorite.number === unitNumber;
+
+  function saveChanges(getChanges: (profile: ControllerProfile) => ProfileChanges): void {
+    profiles
+      .getState()
+      .updateProfile(profile.id, getChanges)
+      .catch(() => showToast("error", "Couldn't save that change. Try again."));
+  }
+
+  return {
+    isHidden: profile.hiddenUnitNumbers.includes(unitNumber),
+    isFavorite: profile.favorites.some(isThisUnit),
+    setKind: (kind) =>
+      saveChanges(({ unitKindOverrides }) => ({
+        unitKindOverrides: { ...unitKindOverrides, [unitNumber]: kind },
+      })),
+    setHidden: (isHidden) =>
+      saveChanges(({ hiddenUnitNumbers }) => ({
+        hiddenUnitNumbers: isHidden
+          ? union(hiddenUnitNumbers, [unitNumber])
+          : without(hiddenUnitNumbers, unitNumber),
+      })),
+    setFavorite: (isFavorite) =>
+      saveChanges(({ favorites }) => {
+        const otherFavorites = favorites.filter((favorite) => !isThisUnit(favorite));
+        return {
+          favorites: isFavorite
+            ? [...otherFavorites, { objectType: "unit", number: unitNumber }]
+            : otherFavorites,
+        };
+      }),
+  };
+}
