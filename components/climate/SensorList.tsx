@@ -10,7 +10,7 @@ import type { Sensor } from "@/lib/domain/sensor";
 import { formatTemperature } from "@/lib/domain/temperature";
 import { findThermostatOutdoorTemperature } from "@/lib/domain/thermostatRules";
 import { useSettings } from "@/lib/stores/hooks";
-import { useIsCurrent, useSessionState } from "@/lib/stores/sessionHooks";
+import { useIsCurrent, useLoadState, useSessionState } from "@/lib/stores/sessionHooks";
 
 const APPEARANCE_BY_KIND = {
   outdoorTemperature: { icon: "sun-thermometer", subtitle: "Outdoor temperature" },
@@ -32,10 +32,11 @@ export function SensorList(): ReactNode {
   const outdoorCelsius = useSessionState((state) =>
     findThermostatOutdoorTemperature(listEntities(state.collections.thermostat)),
   );
+  const areSensorsLoading = useLoadState("sensor") === "loading";
   const areSensorsCurrent = useIsCurrent("sensor");
   const areThermostatsCurrent = useIsCurrent("thermostat");
   const listsThermostatReading =
-    outdoorCelsius !== null && !sensors.some(({ kind }) => kind === "outdoorTemperature");
+    outdoorCelsius !== null && !areSensorsLoading && !sensors.some(({ kind }) => kind === "outdoorTemperature");
   const rowCount = sensors.length + Number(listsThermostatReading);
   if (rowCount === 0) return null;
 

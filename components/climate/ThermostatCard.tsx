@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
+import { InlineNotice } from "@/components/ui/InlineNotice";
 import { ListItem } from "@/components/ui/ListItem";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { StatusChip } from "@/components/ui/StatusChip";
@@ -54,6 +55,9 @@ export const ThermostatCard = memo(function ThermostatCard({
         </AppText>
         {isCurrent && <ThermostatActivityChips thermostat={thermostat} />}
       </View>
+      {thermostat.hasFreezeAlarm && (
+        <InlineNotice tone="error" icon="snowflake-alert" title="Freeze alarm" message="It is cold enough for pipes to freeze." />
+      )}
       <ThermostatDial width={DIAL_WIDTH} setpoints={getActiveSetpoints(thermostat)}>
         <AppText variant="dial" maxFontSizeMultiplier={1.1}>
           {temperatureText}

@@ -11,16 +11,15 @@ const CHIP_BY_ACTIVITY = {
   dehumidifying: { label: "Dehumidifying", tone: "accent", icon: "water-minus" },
 } as const;
 
-/** The alarm and the reported states that no control of the card shows. */
+/** The reported states that no control of the card shows. */
 export function ThermostatStateChips({ thermostat }: { thermostat: Thermostat }): ReactNode {
-  const { mode, fan, hasFreezeAlarm } = thermostat;
+  const { mode, fan } = thermostat;
   const { modes, hasFan } = CAPABILITIES_BY_TYPE[thermostat.type];
   const isModeUnlisted = modes.length > 0 && !modes.some((value) => value === mode);
   const isFanUnlisted = hasFan && (fan === "cycle" || fan === "unknown");
-  if (!hasFreezeAlarm && !isModeUnlisted && !isFanUnlisted) return null;
+  if (!isModeUnlisted && !isFanUnlisted) return null;
   return (
     <View className="flex-row flex-wrap justify-center gap-1.5">
-      {hasFreezeAlarm && <StatusChip label="Freeze alarm" tone="error" icon="snowflake-alert" />}
       {isModeUnlisted && <StatusChip label={MODE_LABELS[mode]} tone="warning" icon="alert-outline" />}
       {isFanUnlisted && <StatusChip label={fan === "cycle" ? "Fan cycle" : "Fan unknown"} icon="fan" />}
     </View>

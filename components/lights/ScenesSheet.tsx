@@ -1,5 +1,5 @@
 import { memo, useState, type ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { useSendCommand } from "@/components/property/useSendCommand";
 import { playHaptic } from "@/components/ui/haptics";
@@ -29,9 +29,10 @@ export function ScenesSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): v
 function SceneList(): ReactNode {
   const loadState = useLoadState("scene");
   const isCurrent = useIsCurrent("scene");
-  const enumeratedNumbers = useEnumeratedNumbers("scene");
-  // A sheet grows upward, which would move a scene from under the finger, so the list appears at once.
-  const sceneNumbers = loadState === "loading" ? [] : enumeratedNumbers;
+  const sceneNumbers = useEnumeratedNumbers("scene");
+  const { height: windowHeight } = useWindowDimensions();
+  // A sheet grows upward, which would move a scene from under the finger. At its full height it cannot grow.
+  const [isFullHeight] = useState(loadState === "loading");
   return (
     <>
       {!isCurrent && (
@@ -48,12 +49,7 @@ function SceneList(): ReactNode {
           }
         />
       )}
-      <View className="-mx-4">
-        {loadState === "loading" && (
-          <View accessible role="progressbar" aria-label="Loading scenes">
-            <SkeletonRows rowCount={4} />
-          </View>
-        )}
+      <View className="-mx-4" style={isFullHeight && { minHeight: windowHeight }}>
         {sceneNumbers.map((number, index) => (
           <SceneItem
             key={number}
@@ -61,6 +57,11 @@ function SceneList(): ReactNode {
             position={getGroupPosition(index, sceneNumbers.length)}
           />
         ))}
+        {loadState === "loading" && (
+          <View accessible role="progressbar" aria-label="Loading scenes">
+            <SkeletonRows rowCount={4} />
+          </View>
+        )}
       </View>
     </>
   );

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { createDimmer } from "@/dev/simulator/fixtures/builders";
 import { advanceTime } from "@/tests/support/renderApp";
 import { pressControl, renderTab } from "@/tests/support/renderTab";
@@ -53,7 +53,7 @@ test("Climate mentions the risk of freezing", async () => {
 
 test("Climate continues after a thermostat fails, and names it", async () => {
   const { user, installation } = await renderConfirmation("Climate");
-  installation.updateObject("thermostat", 1, { isResponding: false });
+  await act(async () => installation.updateObject("thermostat", 1, { isResponding: false }));
 
   await pressControl(user, "button", "Turn off 2 thermostats", 6_000);
 
@@ -64,7 +64,7 @@ test("Climate continues after a thermostat fails, and names it", async () => {
 
 test("a failure after the progress was hidden appears in a toast", async () => {
   const { user, installation } = await renderConfirmation("Climate");
-  installation.updateObject("thermostat", 1, { isResponding: false });
+  await act(async () => installation.updateObject("thermostat", 1, { isResponding: false }));
   await pressControl(user, "button", "Turn off 2 thermostats");
 
   await pressControl(user, "button", "Hide progress", 6_000);
@@ -78,7 +78,7 @@ test("a lost connection stops the batch, and a reconnect does not resume it", as
   await pressControl(user, "button", "Turn off 3 lights", 1_200);
   expect(screen.getByText("Turning off 2 of 3…")).toBeOnTheScreen();
 
-  installation.dropSessions();
+  await act(async () => installation.dropSessions());
   await advanceTime(20_000);
 
   expect(screen.getByText("The connection ended before this finished.")).toBeOnTheScreen();

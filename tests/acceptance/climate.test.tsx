@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 import { MAXIMUM_FIXTURE } from "@/dev/simulator";
 import { convertFromFahrenheit, createThermostat } from "@/dev/simulator/fixtures/builders";
 import { encodeTemperature } from "@/dev/simulator/omnilink/wireValues";
@@ -147,7 +147,7 @@ describe("reported states", () => {
     const { user, installation } = await renderThermostat({ current: 70 }, {}, { usesProductionLink: true });
     expect(screen.getByText("70°")).toBeOnTheScreen();
 
-    installation.updateObject("thermostat", 1, changes);
+    await act(async () => installation.updateObject("thermostat", 1, changes));
     await advanceTime(500);
 
     expect(screen.getByText("Thermostat not responding")).toBeOnTheScreen();
@@ -171,7 +171,7 @@ describe("reported states", () => {
 test("offline, every control is disabled", async () => {
   const { installation } = await renderThermostat();
 
-  installation.stop();
+  await act(async () => installation.stop());
   await advanceTime(500);
 
   expect(screen.queryAllByRole("radio", { disabled: false })).toEqual([]);

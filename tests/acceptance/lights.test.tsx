@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as unitAppearance from "@/components/lights/unitAppearance";
 import { MAXIMUM_FIXTURE } from "@/dev/simulator";
 import { createDimmer } from "@/dev/simulator/fixtures/builders";
@@ -44,7 +44,7 @@ test("a status change during a drag does not move the thumb", async () => {
   fireEvent(getNativeSlider("Kitchen level"), "slidingStart", 80);
   fireEvent(getNativeSlider("Kitchen level"), "valueChange", 55);
 
-  installation.executeCommand({ type: "setUnitLevel", number: 1, value: 10 });
+  await act(async () => installation.executeCommand({ type: "setUnitLevel", number: 1, value: 10 }));
   await advanceTime(500);
 
   expect(getNativeSlider("Kitchen level").props.value).toBe(55);
@@ -77,7 +77,7 @@ test("a status change to one of 511 units renders that row and no other row", as
   // Every render of a row calls this function once.
   const getUnitIcon = jest.spyOn(unitAppearance, "getUnitIcon");
 
-  installation.executeCommand({ type: "setUnitLevel", number: 4, value: 62 });
+  await act(async () => installation.executeCommand({ type: "setUnitLevel", number: 4, value: 62 }));
   await advanceTime(500);
 
   expect(screen.getByText("62%")).toBeOnTheScreen();
@@ -93,7 +93,7 @@ test("search lists only the matching units", async () => {
 test("offline, every control is disabled", async () => {
   const { installation } = await renderTab("Lights");
 
-  installation.stop();
+  await act(async () => installation.stop());
   await advanceTime(500);
 
   expect(screen.queryAllByRole("switch", { disabled: false })).toEqual([]);

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { advanceTime } from "@/tests/support/renderApp";
 import { pressControl, renderTab } from "@/tests/support/renderTab";
 
@@ -87,7 +87,7 @@ test("offline, the remaining time is not shown", async () => {
   const { user, installation } = await renderUnitSheet("Pool Pump");
   await pressControl(user, "button", "Turn on for 5 min");
 
-  installation.stop();
+  await act(async () => installation.stop());
   await advanceTime(500);
 
   expect(screen.getByText("Last known: On")).toBeOnTheScreen();
