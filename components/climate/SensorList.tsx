@@ -36,7 +36,9 @@ export function SensorList(): ReactNode {
   const areSensorsCurrent = useIsCurrent("sensor");
   const areThermostatsCurrent = useIsCurrent("thermostat");
   const listsThermostatReading =
-    outdoorCelsius !== null && !areSensorsLoading && !sensors.some(({ kind }) => kind === "outdoorTemperature");
+    outdoorCelsius !== null &&
+    !areSensorsLoading &&
+    !sensors.some(({ kind }) => kind === "outdoorTemperature");
   const rowCount = sensors.length + Number(listsThermostatReading);
   if (rowCount === 0) return null;
 

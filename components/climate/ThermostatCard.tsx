@@ -56,7 +56,12 @@ export const ThermostatCard = memo(function ThermostatCard({
         {isCurrent && <ThermostatActivityChips thermostat={thermostat} />}
       </View>
       {thermostat.hasFreezeAlarm && (
-        <InlineNotice tone="error" icon="snowflake-alert" title="Freeze alarm" message="It is cold enough for pipes to freeze." />
+        <InlineNotice
+          tone="error"
+          icon="snowflake-alert"
+          title="Freeze alarm"
+          message="It is cold enough for pipes to freeze."
+        />
       )}
       <ThermostatDial width={DIAL_WIDTH} setpoints={getActiveSetpoints(thermostat)}>
         <AppText variant="dial" maxFontSizeMultiplier={1.1}>

@@ -1,8 +1,19 @@
 import { range } from "es-toolkit/math";
 
-import { decodeHumidity, decodeTemperature, encodeHumidity, encodeSetpoint } from "@/lib/omnilink/temperature";
+import {
+  decodeHumidity,
+  decodeTemperature,
+  encodeHumidity,
+  encodeSetpoint,
+} from "@/lib/omnilink/temperature";
 
-import { describeBlockedStep, getInitialSetpoint, getSetpointRange, getTemperatureScale, HUMIDITY_SCALE } from "./setpoints";
+import {
+  describeBlockedStep,
+  getInitialSetpoint,
+  getSetpointRange,
+  getTemperatureScale,
+  HUMIDITY_SCALE,
+} from "./setpoints";
 
 const FAHRENHEIT = getTemperatureScale("F");
 const CELSIUS = getTemperatureScale("C");
@@ -14,7 +25,9 @@ test.each([
 ])("every settable value in %s reads back unchanged", (_, scale, valueCount, encodeAndDecode) => {
   const values = range(valueCount).map((index) => scale.minimum + index * scale.step);
 
-  const readValues = values.map((value) => scale.convertFromStored(encodeAndDecode(scale.convertToStored(value))));
+  const readValues = values.map((value) =>
+    scale.convertFromStored(encodeAndDecode(scale.convertToStored(value))),
+  );
 
   expect(values.at(-1)).toBe(scale.maximum);
   expect(readValues).toEqual(values);

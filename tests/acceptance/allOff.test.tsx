@@ -37,7 +37,9 @@ test("Lights switches only the lights that are counted as on", async () => {
 
   await pressControl(user, "button", "Turn off 2 lights");
 
-  expect(installation.commands).toEqual([1, 9].map((number) => ({ type: "setUnitPower", number, value: false })));
+  expect(installation.commands).toEqual(
+    [1, 9].map((number) => ({ type: "setUnitPower", number, value: false })),
+  );
 });
 
 test("Audio switches off the zones that are on", async () => {

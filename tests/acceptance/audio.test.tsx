@@ -57,7 +57,8 @@ test("the now-playing text follows the source", async () => {
 
 test("the now-playing text is not read on another tab", async () => {
   const { user, installation } = await renderTab("Audio");
-  const countMetadataRequests = () => installation.requests.filter(({ type }) => type === "requestAudioMetadata").length;
+  const countMetadataRequests = () =>
+    installation.requests.filter(({ type }) => type === "requestAudioMetadata").length;
   await openTab(user, "Lights");
   const requestCount = countMetadataRequests();
 

@@ -10,7 +10,12 @@ beforeEach(() => jest.useFakeTimers());
 
 /** Opens Climate on one thermostat, "Hall". `temperatures` are in °F. */
 function renderThermostat(temperatures = {}, fields = {}, setup = {}) {
-  const thermostat = createThermostat(1, "Hall", { current: 70, heat: 66, cool: 78, ...temperatures }, fields);
+  const thermostat = createThermostat(
+    1,
+    "Hall",
+    { current: 70, heat: 66, cool: 78, ...temperatures },
+    fields,
+  );
   return renderTab("Climate", { ...setup, objects: { thermostat: [thermostat] } });
 }
 
@@ -22,7 +27,8 @@ async function stepSetpoint(user, direction, name, pressCount = 1) {
 }
 
 const getSetpoint = (name) => screen.getByRole("adjustable", { name: `Hall ${name} setpoint` });
-const getOption = (group, name) => within(screen.getByLabelText(`Hall ${group}`)).getByRole("radio", { name });
+const getOption = (group, name) =>
+  within(screen.getByLabelText(`Hall ${group}`)).getByRole("radio", { name });
 
 describe("setpoints", () => {
   test("acceptance check 9: with cool at 74 °F, heat stops at 72 °F and says why", async () => {
@@ -32,7 +38,9 @@ describe("setpoints", () => {
 
     expect(getSetpoint("heat")).toHaveTextContent("72°");
     expect(screen.getByText("Heat must stay at least 2° below Cool. Raise Cool first.")).toBeOnTheScreen();
-    expect(installation.commands).toEqual([{ type: "setHeatSetpoint", number: 1, value: convertFromFahrenheit(72) }]);
+    expect(installation.commands).toEqual([
+      { type: "setHeatSetpoint", number: 1, value: convertFromFahrenheit(72) },
+    ]);
   });
 
   test("O11: two steps down from 78 °F send raw 129 and show 76 °F", async () => {
@@ -59,7 +67,11 @@ describe("setpoints", () => {
   });
 
   test("the gap applies to the other setpoint's pending value", async () => {
-    const { user } = await renderThermostat({ heat: 70, cool: 73 }, {}, { options: { ignoresCommands: true } });
+    const { user } = await renderThermostat(
+      { heat: 70, cool: 73 },
+      {},
+      { options: { ignoresCommands: true } },
+    );
 
     await stepSetpoint(user, "Decrease", "cool");
     await stepSetpoint(user, "Increase", "heat");
@@ -70,11 +82,14 @@ describe("setpoints", () => {
   test.each([
     ["below the range", { heat: 35 }, "Increase", 40],
     ["inside the gap", { heat: 78, cool: 78 }, "Decrease", 76],
-  ])("a step from a heat setpoint %s sends the nearest valid value", async (_, temperatures, direction, expected) => {
-    const { user, installation } = await renderThermostat(temperatures);
-    await stepSetpoint(user, direction, "heat");
-    expect(installation.commands.map(({ value }) => value)).toEqual([convertFromFahrenheit(expected)]);
-  });
+  ])(
+    "a step from a heat setpoint %s sends the nearest valid value",
+    async (_, temperatures, direction, expected) => {
+      const { user, installation } = await renderThermostat(temperatures);
+      await stepSetpoint(user, direction, "heat");
+      expect(installation.commands.map(({ value }) => value)).toEqual([convertFromFahrenheit(expected)]);
+    },
+  );
 
   test("no step is sent when the other setpoint leaves no valid value", async () => {
     const { user, installation } = await renderThermostat({ heat: 45, cool: 41 });

@@ -61,14 +61,18 @@ test("O13: flags get no slider, no percentage and no share in the count", async 
 
   expect(screen.getAllByText(/^Value \d+$/)).toHaveLength(3);
   expect(screen.getByText("Value 150")).toBeOnTheScreen();
-  expect(screen.getAllByRole("adjustable")).toEqual([screen.getByRole("adjustable", { name: "Kitchen level" })]);
+  expect(screen.getAllByRole("adjustable")).toEqual([
+    screen.getByRole("adjustable", { name: "Kitchen level" }),
+  ]);
   expect(screen.getAllByText(/%/)).toEqual([screen.getByText("80%")]);
   expect(screen.getByText("1 on")).toBeOnTheScreen();
 });
 
 test("a dimmer that is on at an unknown level shows no percentage", async () => {
   await renderTab("Lights", { objects: { unit: [{ number: 1, name: "Den", kind: "dimmer", state: 20 }] } });
-  expect(screen.getByRole("adjustable", { name: "Den level" })).toHaveAccessibilityValue({ text: "Level unknown" });
+  expect(screen.getByRole("adjustable", { name: "Den level" })).toHaveAccessibilityValue({
+    text: "Level unknown",
+  });
 });
 
 test("a status change to one of 511 units renders that row and no other row", async () => {
@@ -105,8 +109,7 @@ describe("while names are loading", () => {
   async function renderLoadingList() {
     const unit = Array.from({ length: 100 }, (_, index) => createDimmer(index + 1, `Spot ${index + 1}`));
     unit.push(createDimmer(200, "Attic", 50));
-    await renderTab("Lights", { objects: { unit }, options: { latencyMs: 100 } });
-    await advanceTime(3_000);
+    await renderTab("Lights", { objects: { unit }, options: { latencyMs: 100 }, dashboardTimeMs: 5_000 });
   }
 
   test("a known unit waits for the names before it", async () => {

@@ -71,7 +71,9 @@ test("an off timer sends its duration", async () => {
   await pressControl(user, "radio", "Off for");
   await pressControl(user, "button", "Turn off for 8 h");
 
-  expect(installation.commands).toEqual([{ type: "setUnitPower", number: 6, value: false, durationSeconds: 28_800 }]);
+  expect(installation.commands).toEqual([
+    { type: "setUnitPower", number: 6, value: false, durationSeconds: 28_800 },
+  ]);
 });
 
 test("Stop timer keeps the unit in its present state", async () => {

@@ -2,7 +2,7 @@ import { Installation, MAXIMUM_FIXTURE, SMALL_FIXTURE } from "@/dev/simulator";
 import { createThermostat } from "@/dev/simulator/fixtures/builders";
 import { MAPLE_STREET_FIXTURE } from "@/dev/simulator/samples/mapleStreet";
 import { openProperty, openTab } from "@/tests/browser/support/navigation";
-import { expect, test } from "@/tests/browser/support/test";
+import { test } from "@/tests/browser/support/test";
 import { captureScreen } from "./support/captureScreen";
 
 const TABS = ["Lights", "Climate", "Audio"] as const;
@@ -11,13 +11,19 @@ async function openInstallation({ app, page }, fixture = MAPLE_STREET_FIXTURE, o
   const installation = new Installation(fixture, options);
   await app.open({ profiles: [await app.serveController(installation)] });
   await openProperty(page);
+  if (fixture !== MAXIMUM_FIXTURE) await page.getByText("Connected", { exact: true }).waitFor();
   return installation;
 }
 
 async function captureTabs(page, state, textsByTab) {
   for (const tab of TABS) {
     await openTab(page, tab);
-    await page.getByText(textsByTab[tab]).or(page.getByLabel(textsByTab[tab])).filter({ visible: true }).last().waitFor();
+    await page
+      .getByText(textsByTab[tab])
+      .or(page.getByLabel(textsByTab[tab]))
+      .filter({ visible: true })
+      .last()
+      .waitFor();
     await captureScreen(page, `${tab.toLowerCase()}-${state}`, { isForDocs: state === "normal" });
   }
 }
@@ -26,15 +32,10 @@ async function pressButton(page, name) {
   await page.getByRole("button", { name, exact: true }).click();
 }
 
-async function waitForNames(page) {
-  await expect(page.getByText(/loading.* \d+%/).filter({ visible: true })).toHaveCount(0);
-}
-
 const LOADED_TEXTS = { Lights: "Kitchen level", Climate: "42% humidity", Audio: "Blue in Green" };
 
 test("controls: normal, then offline", async ({ app, page }) => {
   const installation = await openInstallation({ app, page });
-  await waitForNames(page);
   await captureTabs(page, "normal", LOADED_TEXTS);
   installation.stop();
   await captureTabs(page, "offline", { Lights: "Reconnect", Climate: "Reconnect", Audio: "Reconnect" });
@@ -84,7 +85,6 @@ test("controls: large", async ({ app, page }) => {
 test("lights: sections and sheets", async ({ app, page }) => {
   await openInstallation({ app, page });
   await openTab(page, "Lights");
-  await waitForNames(page);
   await pressButton(page, "Scenes");
   await pressButton(page, "Dinner");
   await page.getByText("Done").waitFor();
@@ -122,7 +122,6 @@ test("climate: reported states", async ({ app, page }) => {
 test("climate: sensors and All off", async ({ app, page }) => {
   await openInstallation({ app, page });
   await openTab(page, "Climate");
-  await waitForNames(page);
   await page.getByText("Outdoor temperature").scrollIntoViewIfNeeded();
   await captureScreen(page, "climate-sensors");
   await pressButton(page, "All off");

@@ -13,7 +13,15 @@ function createProductionLinkFactory(installation) {
 /** Renders the app and opens `tab`. `objects` replaces those object types of `fixture`. Needs fake timers. */
 export async function renderTab(
   tab,
-  { fixture = SMALL_FIXTURE, objects = {}, options = {}, profile = {}, settings = {}, usesProductionLink = false } = {},
+  {
+    fixture = SMALL_FIXTURE,
+    objects = {},
+    options = {},
+    profile = {},
+    settings = {},
+    usesProductionLink = false,
+    dashboardTimeMs = 1_000,
+  } = {},
 ) {
   const installation = new Installation({ ...fixture, objects: { ...fixture.objects, ...objects } }, options);
   const app = await renderApp({
@@ -22,7 +30,7 @@ export async function renderTab(
     settings,
     services: usesProductionLink ? { createControllerLink: createProductionLinkFactory(installation) } : {},
   });
-  await openProperty(app.user);
+  await openProperty(app.user, TEST_PROFILE.name, dashboardTimeMs);
   await openTab(app.user, tab);
   return { ...app, installation };
 }
