@@ -37,6 +37,8 @@ export function UnitList({ onAllOff }: { onAllOff(): void }): ReactNode {
         </View>
       )}
       <FlatList
+        // Search results and the whole list share neither a scroll offset nor row measurements.
+        key={query === "" ? "all" : "search"}
         data={items}
         keyExtractor={String}
         renderItem={({ item, index }) =>

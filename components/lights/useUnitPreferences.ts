@@ -1,5 +1,7 @@
 import { union, without } from "es-toolkit/array";
+import { useUpdateFavorites } from "@/components/favorites/useUpdateFavorites";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
+import { getFavoriteKey, insertFavorite, removeFavorite } from "@/lib/domain/favorites";
 import type { ControllerProfile, Favorite } from "@/lib/domain/profile";
 import type { ControllableUnitKind } from "@/lib/domain/unit";
 import { useAppStores, useShowToast } from "@/lib/stores/hooks";
@@ -18,8 +20,8 @@ export function useUnitPreferences(unitNumber: number): UnitPreferenceControls {
   const profile = useCurrentProfile();
   const { profiles } = useAppStores();
   const showToast = useShowToast();
-  const isThisUnit = (favorite: Favorite): boolean =>
-    favorite.objectType === "unit" && favorite.number === unitNumber;
+  const updateFavorites = useUpdateFavorites();
+  const favorite: Favorite = { objectType: "unit", number: unitNumber };
 
   function saveChanges(getChanges: (profile: ControllerProfile) => ProfileChanges): void {
     profiles
@@ -30,7 +32,7 @@ export function useUnitPreferences(unitNumber: number): UnitPreferenceControls {
 
   return {
     isHidden: profile.hiddenUnitNumbers.includes(unitNumber),
-    isFavorite: profile.favorites.some(isThisUnit),
+    isFavorite: profile.favorites.map(getFavoriteKey).includes(getFavoriteKey(favorite)),
     setKind: (kind) =>
       saveChanges(({ unitKindOverrides }) => ({
         unitKindOverrides: { ...unitKindOverrides, [unitNumber]: kind },
@@ -42,13 +44,8 @@ export function useUnitPreferences(unitNumber: number): UnitPreferenceControls {
           : without(hiddenUnitNumbers, unitNumber),
       })),
     setFavorite: (isFavorite) =>
-      saveChanges(({ favorites }) => {
-        const otherFavorites = favorites.filter((favorite) => !isThisUnit(favorite));
-        return {
-          favorites: isFavorite
-            ? [...otherFavorites, { objectType: "unit", number: unitNumber }]
-            : otherFavorites,
-        };
-      }),
+      void updateFavorites((favorites) =>
+        isFavorite ? insertFavorite(favorites, favorite) : removeFavorite(favorites, favorite),
+      ),
   };
 }

@@ -112,11 +112,13 @@ function AllOffSteps({ action, onClose }: Omit<AllOffSheetProps, "isOpen">): Rea
       <InlineNotice
         tone="error"
         title={`${formatCount(step.failedNames.length, action.noun)} may still be on`}
-        message={
-          step.wasInterrupted ? "The connection ended before this finished." : "The change was not confirmed."
-        }
+        message={step.failedNames.join(", ")}
       />
-      <AppText variant="paragraph">{step.failedNames.join(", ")}</AppText>
+      <AppText variant="paragraph" color="muted">
+        {step.wasInterrupted
+          ? "The connection ended before this finished. Try again once it is back."
+          : "The change was not confirmed. Try again, or check at the property."}
+      </AppText>
       <Button label="Done" variant="tonal" onPress={onClose} className="mt-2" />
     </>
   );
