@@ -1,3 +1,4 @@
+import { subDays } from "date-fns/subDays";
 import { kebabCase } from "es-toolkit/string";
 import { startCameraServer } from "./cameras/cameraServer";
 import { createSampleCameraRouter } from "./cameras/sampleCameraRouter";
@@ -29,7 +30,17 @@ export async function startSampleServers(host: string, firstPort: number): Promi
       host,
       port: firstPort === 0 ? 0 : firstPort + portOffset,
     });
-    profiles.push({ id: kebabCase(name), name, host, port: server.port, keyHex, favorites });
+    profiles.push({
+      id: kebabCase(name),
+      name,
+      host,
+      port: server.port,
+      keyHex,
+      favorites,
+      // The overview checks only the controllers that have connected before.
+      lastConnectedAt: subDays(Date.now(), 2).toISOString(),
+      lastState: installation === null ? "failed" : "ok",
+    });
     if (installation === null) {
       // The unreachable property keeps a port that is known to be free.
       await server.close();

@@ -1,28 +1,60 @@
-import { DrawerContentScrollView, type DrawerContentComponentProps } from "@react-navigation/drawer";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import type { DrawerContentComponentProps } from "@react-navigation/drawer";
+import { useCallback, type ReactNode } from "react";
+import { FlatList, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { DrawerPropertyItem } from "@/components/controllers/DrawerPropertyItem";
 import { AppText } from "@/components/ui/AppText";
 import { BrandIcon } from "@/components/ui/BrandMark";
 import { OptionItem } from "@/components/ui/OptionItem";
+import { useAppStores, useProfiles } from "@/lib/stores/hooks";
 
+/** Properties keep their order of creation here, so that each is always in the same position. */
 export function DrawerContent({ navigation }: DrawerContentComponentProps): ReactNode {
-  function openRoute(routeName: "ControllerList" | "Settings"): void {
-    navigation.closeDrawer();
-    navigation.navigate(routeName);
-  }
+  const insets = useSafeAreaInsets();
+  const profiles = useProfiles();
+  const openProfileId = useStore(useAppStores().sessions.store, (state) => state.openProfileId);
+
+  const openRoute = useCallback(
+    (routeName: string, params?: { profileId: string }) => {
+      navigation.closeDrawer();
+      navigation.navigate(routeName, params);
+    },
+    [navigation],
+  );
+  const openProperty = useCallback((profileId: string) => openRoute("Property", { profileId }), [openRoute]);
 
   return (
-    <DrawerContentScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: "space-between" }}>
-      <View className="flex-row items-center gap-3 p-2.5">
+    <View
+      className="flex-1"
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}
+    >
+      <View className="flex-row items-center gap-3 px-[22px] pb-4 pt-5">
         <BrandIcon size={44} />
-        <AppText role="heading" variant="status">
+        <AppText role="heading" variant="status" maxFontSizeMultiplier={1.3}>
           Porchlight
         </AppText>
       </View>
-      <View>
+      <FlatList
+        data={profiles}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <DrawerPropertyItem profile={item} isOpen={item.id === openProfileId} onOpen={openProperty} />
+        )}
+        windowSize={3}
+        contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 8 }}
+      />
+      <View className="border-t border-divider px-3 py-2">
         <OptionItem icon="home-group" label="All controllers" onPress={() => openRoute("ControllerList")} />
+        {openProfileId !== null && (
+          <OptionItem
+            icon="information-outline"
+            label="Controller details"
+            onPress={() => openRoute("ControllerDetails", { profileId: openProfileId })}
+          />
+        )}
         <OptionItem icon="cog-outline" label="Settings" onPress={() => openRoute("Settings")} />
       </View>
-    </DrawerContentScrollView>
+    </View>
   );
 }

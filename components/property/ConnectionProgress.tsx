@@ -26,6 +26,14 @@ export function ConnectionProgress({ onViewCameras }: { onViewCameras(): void })
   const { errorCode } = connection;
   const errorText = errorCode === null ? null : getConnectionErrorText(errorCode);
   const offersCameras = hasCameras || (errorCode !== null && isUnreachableError(errorCode));
+  const isKeyRejected = errorCode === "keyRejected";
+  const editButton = (
+    <Button
+      label="Edit controller"
+      variant={isKeyRejected ? "primary" : "text"}
+      onPress={() => navigation.navigate("ControllerForm", { profileId: profile.id })}
+    />
+  );
   const camerasButton = offersCameras && (
     <Button label="View cameras" icon="cctv" variant="tonal" onPress={onViewCameras} />
   );
@@ -45,23 +53,21 @@ export function ConnectionProgress({ onViewCameras }: { onViewCameras(): void })
           </MessageTile>
         ) : (
           <MessageTile
-            icon="lan-disconnect"
+            icon={isKeyRejected ? "key-alert-outline" : "lan-disconnect"}
             tone="warning"
             title={errorText.title}
             message={errorText.hint ?? undefined}
           >
             <RetryCountdown connection={connection} className="text-center" />
+            {isKeyRejected && editButton}
             <Button
               label="Reconnect"
+              variant={isKeyRejected ? "tonal" : "primary"}
               isBusy={connection.status === "connecting"}
               onPress={() => session.connect()}
             />
             {camerasButton}
-            <Button
-              label="Edit controller"
-              variant="text"
-              onPress={() => navigation.navigate("ControllerForm", { profileId: profile.id })}
-            />
+            {!isKeyRejected && editButton}
           </MessageTile>
         )}
       </ScreenScrollView>

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -10,7 +11,7 @@ import { useAppStores, useShowToast } from "@/lib/stores/hooks";
 import { describeUnreadableRecords } from "./describeUnreadableRecords";
 
 /** Renders nothing when all stored data was read. */
-export function UnreadableDataNotice(): ReactNode {
+export function UnreadableDataNotice({ className }: { className?: string }): ReactNode {
   const { storedData } = useAppStores();
   const { unreadableRecords, loadStoredData, discardDamagedRecords } = useStore(storedData);
   const showToast = useShowToast();
@@ -34,7 +35,7 @@ export function UnreadableDataNotice(): ReactNode {
   }
 
   return (
-    <Tile className="gap-3">
+    <Tile className={clsx("gap-3", className)}>
       <View accessible role="alert" className="flex-row gap-3">
         <IconBadge icon="database-alert-outline" tone="warning" />
         <View className="flex-1 gap-0.5">

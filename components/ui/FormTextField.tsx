@@ -4,7 +4,7 @@ import { TextField, type TextFieldProps } from "./TextField";
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
-  "ref" | "value" | "errorMessage" | "onBlur"
+  "ref" | "value" | "errorMessage"
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
@@ -18,10 +18,11 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   onNext,
   onChangeText,
+  onBlur,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactNode {
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value, onChange, onBlur: markTouched },
     fieldState,
   } = useController({ control, name });
   return (
@@ -33,7 +34,10 @@ export function FormTextField<Values extends FieldValues, Output>({
       ref={ref}
       value={value}
       errorMessage={fieldState.error?.message}
-      onBlur={onBlur}
+      onBlur={(event) => {
+        markTouched();
+        onBlur?.(event);
+      }}
       onChangeText={(text) => {
         onChange(text);
         onChangeText?.(text);

@@ -9,9 +9,10 @@ interface StatusChipProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  numberOfLines?: number;
 }
 
-export function StatusChip({ label, tone = "neutral", icon }: StatusChipProps): ReactNode {
+export function StatusChip({ label, tone = "neutral", icon, numberOfLines }: StatusChipProps): ReactNode {
   const colors = useThemeColors();
   const { content, container } = TONE_COLORS[tone];
   return (
@@ -20,7 +21,13 @@ export function StatusChip({ label, tone = "neutral", icon }: StatusChipProps): 
       style={{ backgroundColor: colors[container] }}
     >
       {icon && <Icon name={icon} size={14} color={content} />}
-      <AppText variant="chip" color={content} maxFontSizeMultiplier={1.5} className="shrink">
+      <AppText
+        variant="chip"
+        color={content}
+        numberOfLines={numberOfLines}
+        maxFontSizeMultiplier={1.5}
+        className="shrink"
+      >
         {label}
       </AppText>
     </View>

@@ -19,7 +19,7 @@ export function findProfileWithSameKey(
  * is a controller's only identity there: a profile that shares its key has no usable home address.
  */
 export function getConnectionTarget(
-  profile: ControllerProfile,
+  profile: Pick<ControllerProfile, "host" | "port" | "keyHex" | "homeAddress"> & { id: string | undefined },
   profiles: readonly ControllerProfile[],
 ): ConnectionTarget | null {
   if (profile.keyHex === null) return null;

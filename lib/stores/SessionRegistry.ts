@@ -100,8 +100,8 @@ export class SessionRegistry {
     session.store.subscribe(({ connection, systemInformation }, previous) => {
       if (previous.connection.status !== "connecting") return;
       if (connection.status === "connected")
-        recordConnectionResult(this.profiles, profileId, systemInformation);
-      if (connection.status === "failed") recordConnectionResult(this.profiles, profileId, null);
+        void recordConnectionResult(this.profiles, profileId, systemInformation);
+      if (connection.status === "failed") void recordConnectionResult(this.profiles, profileId, null);
     });
     return session;
   }

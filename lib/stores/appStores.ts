@@ -6,6 +6,7 @@ import type { Services } from "@/services/Services";
 import { type ActivityState, createActivityStore } from "./activityStore";
 import { type AppLockState, createAppLockStore } from "./appLockStore";
 import { type CameraState, createCameraStore } from "./cameraStore";
+import { Overview } from "./Overview";
 import { Repository } from "./persistence/Repository";
 import { createProfileStore, type ProfileState } from "./profileStore";
 import { SessionRegistry } from "./SessionRegistry";
@@ -23,6 +24,7 @@ export interface AppStores {
   appLock: StoreApi<AppLockState>;
   toast: StoreApi<ToastState>;
   sessions: SessionRegistry;
+  overview: Overview;
   cameraFeeds: CameraFeedRegistry;
 }
 
@@ -57,11 +59,23 @@ export function createAppStores(services: Services): AppStores {
   });
 
   const sessions = new SessionRegistry(services, profiles, activity);
+  const overview = new Overview(services, profiles, activity, sessions.store);
 
   const cameraFeeds = new CameraFeedRegistry(services);
   cameraFeeds.setSuspended(!activity.getState().isActive);
   activity.subscribe(({ isActive }) => cameraFeeds.setSuspended(!isActive));
   cameras.subscribe((state) => cameraFeeds.removeUnusedFeeds(state.cameras));
 
-  return { sessions, cameraFeeds, profiles, cameras, settings, storedData, activity, appLock, toast };
+  return {
+    sessions,
+    overview,
+    cameraFeeds,
+    profiles,
+    cameras,
+    settings,
+    storedData,
+    activity,
+    appLock,
+    toast,
+  };
 }

@@ -14,6 +14,13 @@ export function useProfiles(): ControllerProfile[] {
   return useStore(useAppStores().profiles, (state) => state.profiles);
 }
 
+export function useProfileIds(): string[] {
+  return useStore(
+    useAppStores().profiles,
+    useShallow((state) => state.profiles.map(({ id }) => id)),
+  );
+}
+
 export function useProfile(profileId: string | undefined): ControllerProfile | undefined {
   return useStore(useAppStores().profiles, (state) => state.profiles.find(({ id }) => id === profileId));
 }

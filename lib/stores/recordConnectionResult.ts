@@ -5,12 +5,12 @@ import type { SystemInformation } from "@/lib/domain/system";
 
 import type { ProfileChanges, ProfileState } from "./profileStore";
 
-/** Stores a profile's last connection state. `systemInformation` is null for a failed login. */
-export function recordConnectionResult(
+/** Stores a profile's last connection state. `systemInformation` is null for a failed login. Never rejects. */
+export async function recordConnectionResult(
   profiles: StoreApi<ProfileState>,
   profileId: string,
   systemInformation: SystemInformation | null,
-): void {
+): Promise<void> {
   const profile = profiles.getState().profiles.find(({ id }) => id === profileId);
   if (systemInformation === null && profile?.lastState === "failed") return;
 
@@ -22,5 +22,5 @@ export function recordConnectionResult(
       }
     : { lastState: "failed" };
   // The user entered none of this, and the next connection writes it again.
-  profiles.getState().updateProfile(profileId, changes).catch(noop);
+  await profiles.getState().updateProfile(profileId, changes).catch(noop);
 }

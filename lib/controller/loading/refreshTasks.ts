@@ -16,7 +16,7 @@ function markCurrent({ cache }: LoadContext, objectType: StatusObjectType, isSum
 }
 
 /** Area properties include the arming state, and only they tell a disarmed area from a disabled one. */
-async function* loadEnabledAreas({ link, cache }: LoadContext): LoadTask {
+export async function* loadEnabledAreas({ link, cache }: Pick<LoadContext, "link" | "cache">): LoadTask {
   const table = cache.tables.area;
   for (let number = 1; number === 1 || number <= (await link.getCapacity("area")); number += 1) {
     yield;

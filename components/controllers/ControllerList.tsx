@@ -1,0 +1,98 @@
+import { union } from "es-toolkit/array";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { RefreshControl, View } from "react-native";
+import Animated, { LinearTransition } from "react-native-reanimated";
+
+import { useAppNavigation } from "@/components/navigation/routes";
+import { UnreadableDataNotice } from "@/components/recovery/UnreadableDataNotice";
+import { Button } from "@/components/ui/Button";
+import { MessageTile } from "@/components/ui/MessageTile";
+import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
+import { SearchField } from "@/components/ui/SearchField";
+import { TILE_GAP } from "@/components/ui/theme/metrics";
+import { useThemeColors } from "@/components/ui/theme/PaletteContext";
+import { matchesSearch } from "@/lib/domain/search";
+import { useAppStores, useProfileIds, useProfiles } from "@/lib/stores/hooks";
+import { useUrgentProfileIds } from "@/lib/stores/overviewHooks";
+
+import { ControllerTile } from "./ControllerTile";
+import { useStableOrder } from "./useStableOrder";
+
+const MIN_SEARCHABLE_PROFILE_COUNT = 7;
+
+export function ControllerList({ onShowOptions }: { onShowOptions(profileId: string): void }): ReactNode {
+  const navigation = useAppNavigation();
+  const colors = useThemeColors();
+  const contentStyle = useScreenContentStyle();
+  const { overview } = useAppStores();
+  const profiles = useProfiles();
+  const [query, setQuery] = useState("");
+  const isSearchable = profiles.length >= MIN_SEARCHABLE_PROFILE_COUNT || query !== "";
+
+  const urgentIds = useUrgentProfileIds();
+  const profileIds = useProfileIds();
+  const latestIds = useMemo(() => union(urgentIds, profileIds), [urgentIds, profileIds]);
+  const { orderedIds, isMoving, scrollProps } = useStableOrder(latestIds);
+  const matches = profiles.filter(({ name, host, port }) => matchesSearch(`${name} ${host}:${port}`, query));
+  const matchesById = new Map(matches.map((profile) => [profile.id, profile]));
+  const rows = orderedIds.flatMap((id) => matchesById.get(id) ?? []);
+
+  const openProperty = useCallback(
+    (profileId: string) => navigation.navigate("Property", { profileId }),
+    [navigation],
+  );
+
+  return (
+    <>
+      {isSearchable && (
+        <View className="w-full max-w-content self-center px-4 pb-2.5">
+          <SearchField label="Search controllers" value={query} onChangeText={setQuery} />
+        </View>
+      )}
+      <View className="flex-1" style={{ pointerEvents: isMoving ? "none" : "auto" }}>
+        <Animated.FlatList
+          {...scrollProps}
+          testID="controller-list"
+          data={rows}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <View style={{ paddingBottom: TILE_GAP }}>
+              <ControllerTile profile={item} onOpen={openProperty} onShowOptions={onShowOptions} />
+            </View>
+          )}
+          itemLayoutAnimation={LinearTransition}
+          windowSize={7}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={contentStyle}
+          refreshControl={
+            // Each row shows its own progress, because a silent property takes 10 s.
+            <RefreshControl
+              refreshing={false}
+              onRefresh={() => overview.refresh()}
+              tintColor={colors.onFill}
+            />
+          }
+          ListHeaderComponent={<UnreadableDataNotice className="mb-2.5" />}
+          ListEmptyComponent={
+            <MessageTile icon="magnify" title="No controller matches" message="Try another name or address.">
+              <Button label="Show all" variant="tonal" onPress={() => setQuery("")} />
+            </MessageTile>
+          }
+          ListFooterComponent={
+            query === "" && profiles.some(({ lastConnectedAt }) => lastConnectedAt !== null) ? (
+              <Button
+                label="Check again"
+                icon="refresh"
+                variant="tonal"
+                isCompact
+                className="mt-1.5 self-center"
+                onPress={() => overview.refresh()}
+              />
+            ) : null
+          }
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { clsx } from "clsx";
+import { memo, type ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { IconBadge } from "@/components/ui/IconBadge";
+import type { ControllerProfile } from "@/lib/domain/profile";
+
+import { usePropertyDescription } from "./usePropertyDescription";
+
+interface DrawerPropertyItemProps {
+  profile: ControllerProfile;
+  isOpen: boolean;
+  onOpen(profileId: string): void;
+}
+
+export const DrawerPropertyItem = memo(function DrawerPropertyItem({
+  profile,
+  isOpen,
+  onOpen,
+}: DrawerPropertyItemProps): ReactNode {
+  const { label, icon, tone, trouble, ageText, isOutdated } = usePropertyDescription(profile);
+  const stateText = [label, trouble?.label].filter(Boolean).join(" · ");
+  return (
+    <Pressable
+      role="button"
+      aria-label={[profile.name, label, trouble?.label, ageText, isOpen && "open"].filter(Boolean).join(", ")}
+      onPress={() => onOpen(profile.id)}
+      className={clsx(
+        "min-h-[60px] flex-row items-center gap-3 rounded-2xl px-2.5 py-2 active:opacity-60",
+        isOpen ? "bg-accentContainer" : "bg-surface",
+      )}
+    >
+      <IconBadge icon={icon} tone={isOutdated ? "neutral" : tone} size="small" />
+      <View className="flex-1">
+        <AppText>{profile.name}</AppText>
+        <View className="flex-row gap-2">
+          <AppText variant="caption" color="muted" numberOfLines={1} className="flex-1">
+            {stateText}
+          </AppText>
+          {ageText !== null && (
+            <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+              {ageText}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {isOpen && <Icon name="check" color="accent" />}
+    </Pressable>
+  );
+});

@@ -1,0 +1,53 @@
+import { noop } from "es-toolkit/function";
+import { range } from "es-toolkit/math";
+
+import type { SystemInformation } from "@/lib/domain/system";
+
+import { ObjectCache } from "../cache/ObjectCache";
+import type { ConnectionTarget } from "../connectionTarget";
+import { hasErrorCode } from "../ControllerError";
+import type { ControllerLink, ControllerLinkFactory, ControllerLinkListener } from "../ControllerLink";
+import { runToCompletion } from "../loading/LoadScheduler";
+import { loadEnabledAreas } from "../loading/refreshTasks";
+import { readStatuses } from "../loading/statusTasks";
+import { openLink, type LoginSchedulers } from "../openLink";
+import { listEntities } from "../sessionState";
+import { findTemperature, type PropertyStatus } from "./overviewResult";
+
+function ignoreRefusal(error: unknown): null {
+  if (hasErrorCode(error, "requestRefused")) return null;
+  throw error;
+}
+
+/** Reads as many thermostats as one reply holds. */
+async function readTemperature(link: ControllerLink, cache: ObjectCache): Promise<number | null> {
+  const lastNumber = Math.min(await link.getCapacity("thermostat"), link.getStatusRangeSize("thermostat"));
+  const numbers = range(1, lastNumber + 1);
+  await runToCompletion(readStatuses(link, "thermostat", numbers));
+  return findTemperature(numbers.map((number) => cache.tables.thermostat.getStatus(number)));
+}
+
+/** Logs in, reads the property's status and closes the session. Rejects with a `ControllerError`. */
+export async function checkProperty(
+  createLink: ControllerLinkFactory,
+  target: ConnectionTarget,
+  signal: AbortSignal,
+  schedulers?: LoginSchedulers,
+): Promise<{ systemInformation: SystemInformation; status: PropertyStatus }> {
+  const cache = new ObjectCache(noop);
+  const listener: ControllerLinkListener = {
+    onStatus: (update) => cache.applyStatusUpdate(update),
+    onTroublesChanged: noop,
+    onDisconnect: noop,
+  };
+  const { link, systemInformation } = await openLink(createLink, target, listener, signal, schedulers);
+  try {
+    await runToCompletion(loadEnabledAreas({ link, cache }));
+    const troubles = await link.requestTroubles().catch(ignoreRefusal);
+    const temperature = await readTemperature(link, cache).catch(ignoreRefusal);
+    const areas = listEntities(cache.tables.area.getSnapshot());
+    return { systemInformation, status: { areas, troubles, temperature } };
+  } finally {
+    link.close();
+  }
+}
