@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 import { Installation, SMALL_FIXTURE } from "@/dev/simulator";
 import { countLogins, createProperties } from "@/tests/support/createProperties";
-import { getPropertyRow, openProperty, openTab } from "@/tests/support/navigation";
+import { getPropertyRow, openProperty } from "@/tests/support/navigation";
 import { advanceTime, renderApp } from "@/tests/support/renderApp";
 import { setAppState } from "@/tests/support/setAppState";
 
@@ -253,10 +253,11 @@ describe("home addresses", () => {
 describe("switching", () => {
   const getGarageSwitch = () => screen.getByRole("switch", { name: /^Garage/ });
 
-  async function renderHouseLights(options = {}) {
-    const properties = await renderProperties(options);
+  async function renderOpenHouse(cabinOptions = {}) {
+    const profile = { favorites: [{ objectType: "unit", number: 4 }] };
+    const properties = await renderProperties({ house: { profile }, cabin: { profile, ...cabinOptions } });
     await openProperty(properties.user, "House");
-    await openTab(properties.user, "Lights");
+    expect(getGarageSwitch()).toBeChecked();
     return properties;
   }
 
@@ -296,7 +297,7 @@ describe("switching", () => {
   });
 
   test("nothing of the previous property shows while the next one connects", async () => {
-    const { user } = await renderHouseLights({ cabin: { isSilent: true } });
+    const { user } = await renderOpenHouse({ isSilent: true });
 
     await switchTo(user, "Cabin");
 
@@ -305,12 +306,11 @@ describe("switching", () => {
   });
 
   test("a pending command and its late reply do not reach the next property", async () => {
-    const { user, house, cabin } = await renderHouseLights();
+    const { user, house, cabin } = await renderOpenHouse();
     house.configure({ latencyMs: 3_000 });
     await user.press(getGarageSwitch());
 
     await switchTo(user, "Cabin");
-    await openTab(user, "Lights", 0);
     expect(getGarageSwitch()).not.toBeBusy();
     await advanceTime(10_000);
 
@@ -320,19 +320,19 @@ describe("switching", () => {
   });
 
   test("an open sheet does not reach the next property", async () => {
-    const { user } = await renderHouseLights();
+    const { user } = await renderOpenHouse();
     const menuButton = getButton("Open menu");
-    await user.press(getButton("Scenes"));
-    expect(screen.getByText("Movie Night")).toBeOnTheScreen();
+    await user.press(getButton("Arm"));
+    expect(screen.getByText("Vacation")).toBeOnTheScreen();
 
     fireEvent.press(menuButton);
     await openProperty(user, "Cabin");
 
-    expect(screen.queryByText("Movie Night", { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByText("Vacation", { includeHiddenElements: true })).toBeNull();
   });
 
   test("switching back reads statuses and no names", async () => {
-    const { user, house } = await renderHouseLights();
+    const { user, house } = await renderOpenHouse();
     await switchTo(user, "Cabin");
     house.requests.length = 0;
 
