@@ -35,7 +35,7 @@ export function SnapshotViewScreen({ route, navigation }: RootScreenProps<"Snaps
     <>
       <FullScreenViewer
         title={cameraName}
-        status={<VideoLabel text={timeText} />}
+        notice={<VideoLabel text={timeText} />}
         zoom={zoom}
         picture={
           <Image

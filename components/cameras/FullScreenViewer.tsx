@@ -18,7 +18,7 @@ import type { Zoom } from "./useZoom";
 interface FullScreenViewerProps {
   title: string;
   /** Beside the title, such as the picture's age. */
-  status: ReactNode;
+  status?: ReactNode;
   zoom: Zoom;
   picture: ReactNode;
   /** Centered over the picture. */

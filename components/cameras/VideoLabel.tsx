@@ -10,7 +10,7 @@ export function VideoLabel({ text, children }: { text: string; children?: ReactN
   return (
     <View className="max-w-full flex-row items-center gap-1.5 rounded-full bg-videoOverlay px-2.5 py-1">
       {children}
-      <AppText variant="chip" color="onFill" numberOfLines={1} maxFontSizeMultiplier={1.5} className="shrink">
+      <AppText variant="chip" color="onFill" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
         {text}
       </AppText>
     </View>

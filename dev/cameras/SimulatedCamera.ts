@@ -35,7 +35,7 @@ export interface SimulatedCameraOptions {
   fault?: (typeof CAMERA_FAULTS)[number];
 }
 
-export interface SimulatedRequest {
+interface SimulatedRequest {
   url: URL;
   authorization: string | undefined;
   /** Aborts when the client closes the connection. */

@@ -1,4 +1,4 @@
-export interface CameraRequestInit {
+interface CameraRequestInit {
   headers: Record<string, string>;
   signal: AbortSignal;
   redirect: "manual";

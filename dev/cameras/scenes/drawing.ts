@@ -37,7 +37,7 @@ export function defineGlow(id: string, color: string): string {
 }
 
 /** A filter that mottles a shape with noise. `frequency` is the SVG baseFrequency, as "x y". */
-export function defineTexture(id: string, frequency: string, strength: number): string {
+function defineTexture(id: string, frequency: string, strength: number): string {
   return `<filter id="${id}" x="0" y="0" width="1" height="1" color-interpolation-filters="sRGB">
     <feTurbulence type="fractalNoise" baseFrequency="${frequency}" numOctaves="4"/>
     <feColorMatrix values="1 0 0 0 0  1 0 0 0 0  1 0 0 0 0  0 0 0 0 1"/>
