@@ -1,4 +1,6 @@
 const { getSentryExpoConfig } = require("@sentry/react-native/metro");
 const { withNativeWind } = require("nativewind/metro");
 
-module.exports = withNativeWind(getSentryExpoConfig(__dirname), { input: "./global.css", inlineRem: 16 });
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+
+module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16 });

@@ -3,6 +3,7 @@ import { parseArgs } from "node:util";
 import { createNodeSession, measureLoading, waitForState } from "@/dev/node/nodeSession";
 import { ControllerError } from "@/lib/controller/ControllerError";
 import type { ControllerSession } from "@/lib/controller/ControllerSession";
+import { connectionSchema, getProfileFormValues } from "@/lib/domain/profileForm";
 
 import { createControllerReport } from "./createControllerReport";
 
@@ -19,10 +20,14 @@ async function readController(session: ControllerSession): Promise<object> {
 
 async function probeController(): Promise<object> {
   const { values } = parseArgs({ options: { host: { type: "string" }, port: { type: "string" } } });
-  const session = createNodeSession(
-    { host: values.host ?? "", port: Number(values.port ?? 4369) },
-    process.env.CONTROLLER_KEY ?? "",
-  );
+  const { data: details, error } = connectionSchema.safeParse({
+    ...getProfileFormValues(undefined),
+    ...values,
+    keyHex: process.env.CONTROLLER_KEY ?? "",
+  });
+  if (error) return { errorCode: "invalidArguments", message: `${error.issues[0]?.message} ${USAGE}` };
+
+  const session = createNodeSession(details, details.keyHex);
   return readController(session).finally(() => session.disconnect());
 }
 
