@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
+import { UrgentAreaBadge } from "@/components/security/UrgentAreaBadge";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import type { PropertyTabParamList } from "./routes";
@@ -51,6 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 )}
               >
                 <Icon name={ICON_BY_TAB[route.name as keyof PropertyTabParamList]} color={color} />
+                {route.name === "Security" && <UrgentAreaBadge />}
               </View>
               <AppText
                 variant="tab"

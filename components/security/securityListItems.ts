@@ -3,6 +3,7 @@ import { groupBy, partition } from "es-toolkit/array";
 import { getGroupPosition, type GroupPosition } from "@/components/ui/ListItem";
 import { listEntities, type SessionState } from "@/lib/controller/sessionState";
 import { isAreaUrgent } from "@/lib/domain/areaSummary";
+import { getObjectName } from "@/lib/domain/objectNames";
 import { matchesSearch } from "@/lib/domain/search";
 import { sortZonesByUrgency } from "@/lib/domain/zoneSummary";
 import { getZoneDetailText, getZoneStatusLabel } from "@/lib/domain/zoneText";
@@ -66,9 +67,9 @@ function listZoneItems(state: SessionState, searchText: string): SecurityListIte
 
   return zonesByAreaNumber.flatMap(([key, areaZones]): SecurityListItem[] => {
     const number = Number(key);
-    const areaName = areasByNumber[number]?.name;
-    const ownTitle = areaNumbers.length > 1 ? `${areaName} zones` : "Zones";
-    const title = areaName === undefined ? "Other zones" : ownTitle;
+    const area = areasByNumber[number];
+    const isOnlyArea = area !== undefined && areaNumbers.length === 1;
+    const title = isOnlyArea ? "Zones" : `${getObjectName("area", number, area?.name)} zones`;
     return [{ kind: "zonesTitle", number, title }, ...createRows("zone", sortZonesByUrgency(areaZones))];
   });
 }

@@ -1,4 +1,5 @@
 import { listEntities, type SessionState } from "@/lib/controller/sessionState";
+import { getAreaLabel, isAreaUrgent } from "@/lib/domain/areaSummary";
 import type { SystemInformation } from "@/lib/domain/system";
 import type { Zone } from "@/lib/domain/zone";
 import type { ZoneCoverage } from "@/lib/domain/zoneSummary";
@@ -21,6 +22,15 @@ export function selectTrippedZoneNames(state: SessionState, areaNumber: number):
     .filter((zone) => zone.latchedAlarm === "tripped")
     .map((zone) => zone.name)
     .join(", ");
+}
+
+/** Each current alarm and entry delay, such as "House: Fire alarm", or "" without any. */
+export function selectUrgentAreaText({ collections }: SessionState): string {
+  if (!collections.area.isCurrent) return "";
+  return listEntities(collections.area)
+    .filter(isAreaUrgent)
+    .map((area) => `${area.name}: ${getAreaLabel(area)}`)
+    .join(". ");
 }
 
 export function selectFamily(state: SessionState): SystemInformation["family"] {

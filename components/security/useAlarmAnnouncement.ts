@@ -2,21 +2,13 @@ import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
 import { playHaptic } from "@/components/ui/haptics";
-import { listEntities, type SessionState } from "@/lib/controller/sessionState";
-import { getAreaLabel, isAreaUrgent } from "@/lib/domain/areaSummary";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
-function selectAnnouncement({ collections }: SessionState): string {
-  if (!collections.area.isCurrent) return "";
-  return listEntities(collections.area)
-    .filter(isAreaUrgent)
-    .map((area) => `${area.name}: ${getAreaLabel(area)}`)
-    .join(". ");
-}
+import { selectUrgentAreaText } from "./securitySelectors";
 
 /** Announces each alarm and entry delay to screen readers, and vibrates. The caller must be outside the tabs. */
 export function useAlarmAnnouncement(): void {
-  const announcement = useSessionState(selectAnnouncement);
+  const announcement = useSessionState(selectUrgentAreaText);
   useEffect(() => {
     if (announcement === "") return;
     AccessibilityInfo.announceForAccessibility(announcement);
