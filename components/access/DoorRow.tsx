@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { ListItem, type GroupPosition } from "@/components/ui/ListItem";
+import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import { useEntity, useIsCurrent, usePendingCommand } from "@/lib/stores/sessionHooks";
 
 import { getLockAppearance } from "./lockAppearance";
@@ -22,10 +23,23 @@ export const DoorRow = memo(function DoorRow({
   const isCurrent = useIsCurrent("accessPoint");
   const pendingCommand = usePendingCommand("setLocked", accessPointNumber);
   const statusText = useLockStatusText(door);
+  const hasLargeText = useIsCompactLayout();
   if (door === undefined) return null;
 
   const shouldLock = pendingCommand?.value ?? door.locked !== true;
   const label = shouldLock ? "Lock" : "Unlock";
+  const button = (
+    <Button
+      label={label}
+      accessibilityLabel={`${label} ${door.name}`}
+      variant="tonal"
+      isCompact
+      isBusy={pendingCommand !== undefined}
+      isDisabled={!isCurrent}
+      onPress={() => onPress(accessPointNumber)}
+      className={hasLargeText ? "mb-3" : undefined}
+    />
+  );
   return (
     <ListItem
       {...getLockAppearance(door.locked)}
@@ -33,17 +47,9 @@ export const DoorRow = memo(function DoorRow({
       subtitle={statusText}
       position={position}
       palette={isCurrent ? "normal" : "greyed"}
-      trailing={
-        <Button
-          label={label}
-          accessibilityLabel={`${label} ${door.name}`}
-          variant="tonal"
-          isCompact
-          isBusy={pendingCommand !== undefined}
-          isDisabled={!isCurrent}
-          onPress={() => onPress(accessPointNumber)}
-        />
-      }
-    />
+      trailing={!hasLargeText && button}
+    >
+      {hasLargeText && button}
+    </ListItem>
   );
 });

@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Tile } from "@/components/ui/Tile";
+import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import { getAreaLabel, getAreaPhase, getPastAreaLabel, isAreaUrgent } from "@/lib/domain/areaSummary";
 import { useEntity, useIsCurrent, usePendingCommand, useSessionState } from "@/lib/stores/sessionHooks";
 
@@ -39,11 +40,12 @@ export const AreaTile = memo(function AreaTile({
   const family = useSessionState(selectFamily);
   const pendingMode = usePendingCommand("setAreaMode", areaNumber)?.value;
   const asOfText = useAsOfText(isCurrent);
+  const hasLargeText = useIsCompactLayout();
   if (area === undefined) return null;
 
   const phase = getAreaPhase(area);
   const mainAction = getMainAreaAction(area, family);
-  const hasSideButton = isCompact && !(isCurrent && isAreaUrgent(area));
+  const hasSideButton = isCompact && !hasLargeText && !(isCurrent && isAreaUrgent(area));
   const getButtonProps = ({ intent, label }: AreaAction): Parameters<typeof Button>[0] => ({
     label,
     accessibilityLabel: isNameShown ? `${label}, ${area.name}` : label,
@@ -54,9 +56,10 @@ export const AreaTile = memo(function AreaTile({
 
   return (
     <Tile palette={getAreaPalette(area, isCurrent)} className="gap-3.5">
-      <View className="flex-row flex-wrap items-center justify-end gap-3">
-        <IconBadge {...getAreaAppearance(area)} size="large" />
-        <View accessible className="grow basis-32">
+      {/* The status takes nearly all spare width, so the button grows only once it wraps. */}
+      <View className="flex-row flex-wrap items-center gap-3">
+        {!hasLargeText && <IconBadge {...getAreaAppearance(area)} size="large" />}
+        <View accessible className="grow-[100] basis-32">
           {isNameShown && (
             <AppText variant="caption" color="muted">
               {area.name}
@@ -76,6 +79,7 @@ export const AreaTile = memo(function AreaTile({
             {...getButtonProps(mainAction)}
             variant={mainAction.intent === "arm" ? "primary" : "tonal"}
             isCompact
+            className="grow"
           />
         )}
       </View>
@@ -91,11 +95,7 @@ export const AreaTile = memo(function AreaTile({
             className="shrink grow basis-36"
           />
           {canChangeArmedMode(area) && (
-            <Button
-              {...getButtonProps(CHANGE_MODE_ACTION)}
-              variant="tonal"
-              className="shrink grow basis-36"
-            />
+            <Button {...getButtonProps(CHANGE_MODE_ACTION)} variant="tonal" className="shrink grow" />
           )}
         </View>
       )}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { SummaryTile } from "@/components/ui/SummaryTile";
+import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import { listEntities } from "@/lib/controller/sessionState";
 import { getAreaLabel, getPastAreaLabel, sortAreasByUrgency } from "@/lib/domain/areaSummary";
 import { getZoneProblemText } from "@/lib/domain/zoneSummary";
@@ -58,6 +59,7 @@ const OtherAreaTile = memo(function OtherAreaTile({ areaNumber, onRequest }: Oth
   const problemText = useSessionState((state) =>
     state.collections.zone.isCurrent ? getZoneProblemText(selectAreaZones(state, areaNumber)) : null,
   );
+  const hasLargeText = useIsCompactLayout();
   if (area === undefined) return null;
 
   const { intent, label } = getMainAreaAction(area, family);
@@ -69,7 +71,7 @@ const OtherAreaTile = memo(function OtherAreaTile({ areaNumber, onRequest }: Oth
       subtitle={problemText === null ? statusText : `${statusText} · ${problemText}`}
       isCurrent={isCurrent}
       isAlarm={area.armState === "alarm"}
-      className="grow basis-[45%]"
+      className={hasLargeText ? "w-full" : "grow basis-[45%]"}
       accessibilityHint={label}
       isDisabled={!isCurrent}
       onPress={() => onRequest({ areaNumber, intent })}

@@ -7,6 +7,7 @@ import { IconBadge } from "./IconBadge";
 import { getPaletteVariables, PaletteContext, usePalette } from "./theme/PaletteContext";
 import type { PaletteName } from "./theme/palettes";
 import type { Tone } from "./theme/tones";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 
 export type GroupPosition = "only" | "first" | "middle" | "last";
 
@@ -52,6 +53,7 @@ export function ListItem({
   accessibilityHint,
   children,
 }: PropsWithChildren<ListItemProps>): ReactNode {
+  const hasLargeText = useIsCompactLayout();
   const summaryClassName = "min-h-[60px] flex-1 flex-row items-center gap-3 py-2.5";
   const summary = (
     <>
@@ -63,8 +65,9 @@ export function ListItem({
             {subtitle}
           </AppText>
         )}
+        {hasLargeText && status && <View className="flex-row pt-1">{status}</View>}
       </View>
-      {status}
+      {!hasLargeText && status}
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );
