@@ -20,7 +20,7 @@ const MAPLE_STREET_FAVORITES: Favorite[] = [
   { objectType: "unit", number: 33 },
   { objectType: "camera", cameraId: "maple-street-camera-1" },
   { objectType: "accessPoint", number: 1 },
-  { objectType: "scene", number: 1 },
+  { objectType: "scene", number: 4 },
   { objectType: "audioZone", number: 1 },
   { objectType: "unit", number: 2 },
 ];

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { ListItem } from "@/components/ui/ListItem";
@@ -17,7 +18,9 @@ export function FirmwareNotice(): ReactNode {
       title="Firmware 3.4 recommended"
       subtitle={`This controller has ${firmware.version}. Your installer can update it.`}
       trailing={
-        <IconButton icon="close" label="Dismiss firmware notice" onPress={() => setIsDismissed(true)} />
+        <View className="-mx-3">
+          <IconButton icon="close" label="Dismiss firmware notice" onPress={() => setIsDismissed(true)} />
+        </View>
       }
     />
   );

@@ -2,9 +2,11 @@ import { isEqual } from "es-toolkit/predicate";
 import { memo, type ReactNode } from "react";
 import { Pressable } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { playHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/Icon";
-import { ListItem, type GroupPosition } from "@/components/ui/ListItem";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItemFrame, type GroupPosition } from "@/components/ui/ListItem";
 import { insertFavorite, removeFavorite } from "@/lib/domain/favorites";
 
 import type { FavoriteOption } from "./useFavoriteOptions";
@@ -25,36 +27,21 @@ export const FavoriteOptionRow = memo(function FavoriteOptionRow({
   const updateFavorites = useUpdateFavorites();
   const changeFavorites = isPinned ? removeFavorite : insertFavorite;
   return (
-    <ListItem
-      icon={icon}
-      tone={isPinned ? "accent" : "neutral"}
-      title={name}
-      position={position}
-      trailing={
-        <StarToggle
-          label={`${name}, ${category}`}
-          isOn={isPinned}
-          onPress={() => void updateFavorites((favorites) => changeFavorites(favorites, favorite))}
-        />
-      }
-    />
+    <ListItemFrame position={position}>
+      <Pressable
+        role="checkbox"
+        aria-label={`${name}, ${category}`}
+        aria-checked={isPinned}
+        onPress={() => {
+          playHaptic("selection");
+          void updateFavorites((favorites) => changeFavorites(favorites, favorite));
+        }}
+        className="min-h-[60px] flex-row items-center gap-3 py-2.5 pr-1 active:opacity-60"
+      >
+        <IconBadge icon={icon} tone={isPinned ? "accent" : "neutral"} size="small" />
+        <AppText className="flex-1">{name}</AppText>
+        <Icon name={isPinned ? "star" : "star-outline"} size={26} color={isPinned ? "accent" : "muted"} />
+      </Pressable>
+    </ListItemFrame>
   );
 }, isEqual);
-
-/** Not a switch, which would read as the power of the light beside it. */
-function StarToggle({ label, isOn, onPress }: { label: string; isOn: boolean; onPress(): void }): ReactNode {
-  return (
-    <Pressable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={isOn}
-      onPress={() => {
-        playHaptic("selection");
-        onPress();
-      }}
-      className="h-11 w-11 items-center justify-center active:opacity-60"
-    >
-      <Icon name={isOn ? "star" : "star-outline"} size={26} color={isOn ? "accent" : "muted"} />
-    </Pressable>
-  );
-}

@@ -35,6 +35,7 @@ export const FavoriteTile = memo(function FavoriteTile({
 });
 
 function AbsentTile({ objectType, number }: ControllerFavorite): ReactNode {
+  const isCurrent = useIsCurrent(objectType);
   const openEditor = useOpenFavoritesEditor();
   const absenceText = useSessionState((state) => getAbsenceText(state, objectType));
   if (absenceText === null) return <SummaryTileSkeleton label="Loading favorite" className="flex-1" />;
@@ -44,7 +45,7 @@ function AbsentTile({ objectType, number }: ControllerFavorite): ReactNode {
       tone="neutral"
       title={getObjectName(objectType, number, undefined)}
       subtitle={absenceText}
-      isCurrent
+      isCurrent={isCurrent}
       accessibilityHint="Edits your favorites"
       onPress={openEditor}
       className="flex-1"

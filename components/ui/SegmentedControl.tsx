@@ -52,7 +52,7 @@ export function SegmentedControl<Value extends string>({
             className="min-h-11 min-w-[52px] grow p-[3px] active:opacity-60"
           >
             <View
-              className="grow items-center justify-center rounded-[13px] px-2 py-1"
+              className="grow items-center justify-center rounded-[13px] px-0.5 py-1"
               style={
                 isSelected && { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` }
               }

@@ -7,44 +7,47 @@ import { test } from "@/tests/browser/support/test";
 import { captureScreen } from "./support/captureScreen";
 
 async function openSamples(app: PreviewApp) {
-  const [{ seed, installations }] = await Promise.all([app.serveSamples(), prepareScenes()]);
+  const [{ seed }] = await Promise.all([app.serveSamples(), prepareScenes()]);
   await app.open(seed);
-  return installations;
 }
 
 async function waitUntilLoaded(page: Page) {
   await page.getByText("Connected", { exact: true }).waitFor({ timeout: 60_000 });
 }
 
-test("dashboard and favorites", async ({ app, page }) => {
-  const installation = (await openSamples(app))["Maple Street"];
+test("dashboard", async ({ app, page }) => {
+  const [{ seed, installations }] = await Promise.all([app.serveSamples(), prepareScenes()]);
+  const installation = installations["Maple Street"];
   installation.updateObject("thermostat", 1, { mode: "heat" });
   installation.updateObject("thermostat", 3, { name: "", type: "unused" });
+  const [profile] = seed.profiles;
+  await app.open({ ...seed, profiles: [{ ...profile, favorites: profile.favorites!.slice(0, 3) }] });
   await openProperty(page);
   await waitUntilLoaded(page);
-  const camera = page.getByRole("button", { name: /^Driveway,/ });
-  await camera.scrollIntoViewIfNeeded();
+  await page.getByRole("button", { name: /^Driveway,/ }).scrollIntoViewIfNeeded();
   await page.getByRole("button", { name: "Driveway, Live" }).waitFor();
-  await page.getByText("Armed Away").last().scrollIntoViewIfNeeded();
   await page.getByTestId("dashboard-list").evaluate((list) => (list.scrollTop = 0));
   await captureScreen(page, "dashboard-normal", { isForDocs: true });
 
+  installation.stop();
+  await page.getByText("Controller unreachable").last().waitFor();
+  await captureScreen(page, "dashboard-offline", { isForDocs: true });
+});
+
+test("favorites", async ({ app, page }) => {
+  await openSamples(app);
+  await openProperty(page);
+  await waitUntilLoaded(page);
   await page.getByRole("switch", { name: /^Living Room/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, "dashboard-favorites");
 
   await page.getByRole("button", { name: "Edit favorites" }).click();
   await captureScreen(page, "favorites-normal", { isForDocs: true });
-  await page.getByRole("button", { name: /^Welcome Home/ }).click();
+  await page.getByRole("button", { name: /^Good Night/ }).click();
   await captureScreen(page, "favorites-menu");
   await page.getByRole("button", { name: "Move up" }).click();
   await page.getByRole("radio", { name: "Add favorites" }).click();
   await captureScreen(page, "favorites-add", { isForDocs: true });
-  await page.getByRole("button", { name: "Back", exact: true }).click();
-
-  installation.stop();
-  await page.getByText("Was armed").last().waitFor();
-  await page.getByTestId("dashboard-list").evaluate((list) => (list.scrollTop = 0));
-  await captureScreen(page, "dashboard-offline", { isForDocs: true });
 });
 
 test("dashboard in alarm", async ({ app, page }) => {

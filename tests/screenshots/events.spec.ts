@@ -16,10 +16,7 @@ test("events", async ({ app, page }) => {
   const installation = new Installation(MAPLE_STREET_FIXTURE);
   await openEvents(app, page, installation);
   await page.getByText("Yesterday").waitFor();
-  await page
-    .getByText(/· loading/)
-    .last()
-    .waitFor({ state: "detached" });
+  await page.getByText("Maple Street · loading").waitFor({ state: "detached" });
   await captureScreen(page, "events-normal", { isForDocs: true });
 
   await page.getByRole("radio", { name: "Security" }).click();
