@@ -27,7 +27,7 @@ export function ControllerIdentity(): ReactNode {
         icon={isUpgradeRecommended ? "update" : "tag-outline"}
         tone={isUpgradeRecommended ? "warning" : "accent"}
         title="Firmware"
-        subtitle={isUpgradeRecommended ? `${version} · 3.4 or later is recommended` : version}
+        subtitle={isUpgradeRecommended ? `${version} (3.4 or later is recommended)` : version}
       />
       <ListItem
         position={homeAddress ? "middle" : "last"}

@@ -1,21 +1,14 @@
 import { memo, useState, type ReactNode } from "react";
 import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
-import { useSendCommand } from "@/components/property/useSendCommand";
-import { playHaptic } from "@/components/ui/haptics";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { getGroupPosition, ListItem, type GroupPosition } from "@/components/ui/ListItem";
 import { Sheet } from "@/components/ui/Sheet";
 import { SkeletonRows } from "@/components/ui/Skeleton";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
-import {
-  useEntity,
-  useEnumeratedNumbers,
-  useIsCurrent,
-  useLoadState,
-  usePendingCommand,
-} from "@/lib/stores/sessionHooks";
+import { useEntity, useEnumeratedNumbers, useIsCurrent, useLoadState } from "@/lib/stores/sessionHooks";
+import { useSceneControl } from "./useSceneControl";
 
 export function ScenesSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }): ReactNode {
   const { name } = useCurrentProfile();
@@ -74,18 +67,14 @@ interface SceneItemProps {
 
 const SceneItem = memo(function SceneItem({ sceneNumber, position }: SceneItemProps): ReactNode {
   const colors = useThemeColors();
-  const sendCommand = useSendCommand();
   const scene = useEntity("scene", sceneNumber);
-  const isCurrent = useIsCurrent("scene");
-  const isPending = usePendingCommand("runScene", sceneNumber) !== undefined;
+  const { isCurrent, isPending, runScene } = useSceneControl(sceneNumber);
   const [isDone, setIsDone] = useState(false);
   if (scene === undefined) return null;
 
-  async function runScene(name: string): Promise<void> {
-    playHaptic("impact");
+  async function runAndReport(name: string): Promise<void> {
     setIsDone(false);
-    const outcome = await sendCommand({ type: "runScene", number: sceneNumber, value: null }, name);
-    setIsDone(outcome === "confirmed");
+    setIsDone(await runScene(name));
   }
 
   return (
@@ -96,7 +85,7 @@ const SceneItem = memo(function SceneItem({ sceneNumber, position }: SceneItemPr
       position={position}
       isDisabled={!isCurrent || isPending}
       accessibilityHint="Runs this scene"
-      onPress={() => void runScene(scene.name)}
+      onPress={() => void runAndReport(scene.name)}
       trailing={
         <View aria-live="polite">
           {isPending && <ActivityIndicator aria-label={`Running ${scene.name}`} color={colors.accent} />}

@@ -1,7 +1,9 @@
 import { convertToWallClockMs, getDayIndex } from "./controllerTime";
 import type { ControllerTime } from "./system";
+import { formatDuration } from "./unitRules";
 
 const MINUTE_MS = 60_000;
+const MINUTES_PER_DAY = 1_440;
 
 // Both clocks are compared in whole minutes, which can differ by this much at the same instant.
 const CLOCK_ROUNDING_MINUTES = 1;
@@ -27,10 +29,8 @@ export function formatDay(time: ControllerTime, controllerNow: ControllerTime | 
 }
 
 function formatOffset(minuteCount: number): string {
-  const hourCount = Math.floor(minuteCount / 60);
-  if (hourCount >= 48) return `${Math.round(hourCount / 24)} days`;
-  const parts = [hourCount > 0 && `${hourCount} h`, minuteCount % 60 > 0 && `${minuteCount % 60} min`];
-  return parts.filter(Boolean).join(" ");
+  const dayCount = minuteCount / MINUTES_PER_DAY;
+  return dayCount >= 2 ? `${Math.round(dayCount)} days` : formatDuration(minuteCount * 60);
 }
 
 export function describeClockOffset(controllerTime: ControllerTime, phoneTime: ControllerTime): string {

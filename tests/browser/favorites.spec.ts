@@ -1,6 +1,7 @@
 import type { Page, WebSocket } from "@playwright/test";
 import { range } from "es-toolkit/math";
 import { CAMERA_RELAY_PATH } from "@/dev/cameras/relayFetch";
+import { prepareScenes } from "@/dev/cameras/sampleCameraRouter";
 import { Installation, SMALL_FIXTURE } from "@/dev/simulator";
 import { expectAccessible } from "./support/expectAccessible";
 import { openProperty } from "./support/navigation";
@@ -76,7 +77,7 @@ test("a favorite is pinned from the search results", async ({ app, page }) => {
 });
 
 test("a camera streams only while it is on screen", async ({ app, page }) => {
-  const { seed } = await app.serveSamples();
+  const [{ seed }] = await Promise.all([app.serveSamples(), prepareScenes()]);
   const [profile] = seed.profiles;
   const lights = range(1, 11).map((number) => ({ objectType: "unit" as const, number }));
   const favorites = [...lights, { objectType: "camera" as const, cameraId: seed.cameras![0].id }];
@@ -86,6 +87,7 @@ test("a camera streams only while it is on screen", async ({ app, page }) => {
     sockets.filter((socket) => socket.url().endsWith(CAMERA_RELAY_PATH) && !socket.isClosed()).length;
   await app.open({ ...seed, profiles: [{ ...profile, favorites }] });
   await openProperty(page);
+  await page.getByText("Connected", { exact: true }).waitFor();
 
   await page.getByRole("button", { name: /^Driveway,/ }).scrollIntoViewIfNeeded();
   await expect(page.getByRole("button", { name: "Driveway, Live" })).toBeVisible();
