@@ -1,15 +1,13 @@
 import type { ReactNode } from "react";
 import type { UseFormReturn } from "react-hook-form";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { FormTextField } from "@/components/ui/FormTextField";
+import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import { parsePastedAddress } from "@/lib/domain/pastedAddress";
 import { DEFAULT_PORT, type ProfileFormOutput, type ProfileFormValues } from "@/lib/domain/profileForm";
 
 export type ProfileForm = UseFormReturn<ProfileFormValues, unknown, ProfileFormOutput>;
-
-// Below this window width, measured at the user's text size, the port goes below the address.
-const MIN_SINGLE_ROW_WIDTH = 350;
 
 const FIELDS_BY_KIND = {
   main: {
@@ -37,8 +35,7 @@ interface AddressFieldsProps {
 
 export function AddressFields({ form, kind, onChange, onNext }: AddressFieldsProps): ReactNode {
   const { hostName, portName, hostLabel, portLabel, placeholder } = FIELDS_BY_KIND[kind];
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const isSingleRow = !useIsCompactLayout();
 
   function copyPastedPort(text: string): void {
     const address = parsePastedAddress(text);

@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import { memo, type ReactNode } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
@@ -8,14 +8,12 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { IconButton } from "@/components/ui/IconButton";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { Tile } from "@/components/ui/Tile";
+import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import type { ControllerProfile } from "@/lib/domain/profile";
 import { formatTemperature } from "@/lib/domain/temperature";
 import { useSettings } from "@/lib/stores/hooks";
 
 import { usePropertyDescription } from "./usePropertyDescription";
-
-// Below this window width, measured at the user's text size, two chips and the age do not fit one line.
-const MIN_SINGLE_LINE_WIDTH = 350;
 
 interface ControllerTileProps {
   profile: ControllerProfile;
@@ -33,8 +31,7 @@ export const ControllerTile = memo(function ControllerTile({
     usePropertyDescription(profile);
   const timeText = lastConnectionText ?? ageText;
   const tempUnit = useSettings((settings) => settings.tempUnit);
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleLine = width / fontScale >= MIN_SINGLE_LINE_WIDTH;
+  const isSingleLine = !useIsCompactLayout();
   const address = `${profile.host}:${profile.port}`;
   const temperatureText = temperature === null ? null : formatTemperature(temperature, tempUnit);
 
@@ -67,9 +64,11 @@ export const ControllerTile = memo(function ControllerTile({
             {temperatureText}
           </AppText>
         </View>
-        <View className={clsx("gap-1.5", isSingleLine && "flex-row items-center justify-between")}>
-          <View className="shrink flex-row gap-1.5">
-            <StatusChip label={label} tone={tone} numberOfLines={1} />
+        <View className={clsx("gap-1.5", isSingleLine && "flex-row items-center")}>
+          <View className={clsx("flex-row gap-1.5", isSingleLine && "flex-1")}>
+            <View className={clsx("flex-row", trouble ? "max-w-[70%]" : "max-w-full")}>
+              <StatusChip label={label} tone={tone} numberOfLines={1} />
+            </View>
             {trouble && <StatusChip {...trouble} numberOfLines={1} />}
           </View>
           <View className="flex-row items-center gap-1">

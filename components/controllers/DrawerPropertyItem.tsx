@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
+import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import type { ControllerProfile } from "@/lib/domain/profile";
 
 import { usePropertyDescription } from "./usePropertyDescription";
@@ -21,7 +22,9 @@ export const DrawerPropertyItem = memo(function DrawerPropertyItem({
   onOpen,
 }: DrawerPropertyItemProps): ReactNode {
   const { label, icon, tone, trouble, ageText, isOutdated } = usePropertyDescription(profile);
-  const stateText = [label, trouble?.label].filter(Boolean).join(" · ");
+  const isCompact = useIsCompactLayout();
+  const isAlarm = tone === "error";
+  const stateText = trouble && !isAlarm ? `${label} · ${trouble.label}` : label;
   return (
     <Pressable
       role="button"
@@ -35,12 +38,12 @@ export const DrawerPropertyItem = memo(function DrawerPropertyItem({
       <IconBadge icon={icon} tone={isOutdated ? "neutral" : tone} size="small" />
       <View className="flex-1">
         <AppText>{profile.name}</AppText>
-        <View className="flex-row gap-2">
-          <AppText variant="caption" color="muted" numberOfLines={1} className="flex-1">
+        <View className={clsx(!isCompact && "flex-row gap-2")}>
+          <AppText variant="caption" color="muted" className={clsx(!isCompact && "flex-1")}>
             {stateText}
           </AppText>
           {ageText !== null && (
-            <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+            <AppText variant="caption" color="muted">
               {ageText}
             </AppText>
           )}

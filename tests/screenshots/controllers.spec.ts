@@ -27,6 +27,7 @@ test("first start and controller form", async ({ app, page }) => {
 
 test("overview", async ({ app, page }) => {
   const { seed, installations } = await app.serveSamples();
+  installations["Harbor Office"].setTrouble("batteryLow", true);
   installations["Pine Studio"].configure({ isSilent: true });
   await page.clock.install();
   await app.open(seed);
