@@ -9,6 +9,9 @@ import { DEFAULT_PORT, type ProfileFormOutput, type ProfileFormValues } from "@/
 
 export type ProfileForm = UseFormReturn<ProfileFormValues, unknown, ProfileFormOutput>;
 
+// The window width at which the port fits beside the address.
+const MIN_SINGLE_ROW_WIDTH = 350;
+
 const FIELDS_BY_KIND = {
   main: {
     hostName: "host",
@@ -35,7 +38,7 @@ interface AddressFieldsProps {
 
 export function AddressFields({ form, kind, onChange, onNext }: AddressFieldsProps): ReactNode {
   const { hostName, portName, hostLabel, portLabel, placeholder } = FIELDS_BY_KIND[kind];
-  const isSingleRow = !useIsCompactLayout();
+  const isSingleRow = !useIsCompactLayout(MIN_SINGLE_ROW_WIDTH);
 
   function copyPastedPort(text: string): void {
     const address = parsePastedAddress(text);

@@ -15,6 +15,9 @@ import { useSettings } from "@/lib/stores/hooks";
 
 import { usePropertyDescription } from "./usePropertyDescription";
 
+// The window width at which two chips and the age fit one line.
+const MIN_SINGLE_LINE_WIDTH = 350;
+
 interface ControllerTileProps {
   profile: ControllerProfile;
   onOpen(profileId: string): void;
@@ -31,7 +34,7 @@ export const ControllerTile = memo(function ControllerTile({
     usePropertyDescription(profile);
   const timeText = lastConnectionText ?? ageText;
   const tempUnit = useSettings((settings) => settings.tempUnit);
-  const isSingleLine = !useIsCompactLayout();
+  const isSingleLine = !useIsCompactLayout(MIN_SINGLE_LINE_WIDTH);
   const address = `${profile.host}:${profile.port}`;
   const temperatureText = temperature === null ? null : formatTemperature(temperature, tempUnit);
 

@@ -4,7 +4,7 @@ import { useWindowDimensions } from "react-native";
 const MIN_REGULAR_WIDTH = 325;
 
 /** True when the text is too large for two columns of it in the window's width. */
-export function useIsCompactLayout(): boolean {
+export function useIsCompactLayout(minRegularWidth = MIN_REGULAR_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < minRegularWidth;
 }
