@@ -37,7 +37,7 @@ export function UnitList({ onAllOff }: { onAllOff(): void }): ReactNode {
         </View>
       )}
       <FlatList
-        // Search results and the whole list share neither a scroll offset nor row measurements.
+        // Starting or clearing a search returns to the top of the list.
         key={query === "" ? "all" : "search"}
         data={items}
         keyExtractor={String}

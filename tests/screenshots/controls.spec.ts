@@ -96,6 +96,9 @@ test("lights: sections and sheets", async ({ app, page }) => {
   await captureScreen(page, "unit-options", { isForDocs: true });
   await page.getByRole("button", { name: /^Hide/ }).click();
   await pressButton(page, "Clear search");
+  // The list mounts its last rows on scroll.
+  await page.getByRole("button", { name: "Options for Hallway" }).hover();
+  await page.mouse.wheel(0, 400);
   await pressButton(page, "Expand hidden");
   await page.getByRole("button", { name: "Options for Pool Pump" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "lights-loads");
