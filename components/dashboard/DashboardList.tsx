@@ -1,5 +1,5 @@
-import { useCallback, useState, type ReactNode } from "react";
-import { FlatList, View, type ViewToken } from "react-native";
+import { useState, type ReactNode } from "react";
+import { FlatList, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
@@ -11,8 +11,7 @@ import { useSessionState } from "@/lib/stores/sessionHooks";
 import { DashboardRowContent } from "./DashboardRowContent";
 import { createClimateRows, createFavoriteRows, type ClimateContent } from "./dashboardRows";
 import { DashboardSummary } from "./DashboardSummary";
-
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 0 };
+import type { PositionListeners } from "./FavoriteCamera";
 
 function selectClimateContent({ collections: { thermostat }, connection }: SessionState): ClimateContent {
   const isRefused = thermostat.loadState === "refused";
@@ -26,13 +25,8 @@ export function DashboardList(): ReactNode {
   const { favorites } = useCurrentProfile();
   const climate = useSessionState(useShallow(selectClimateContent));
   const [isExpanded, setIsExpanded] = useState(false);
-  const [visibleRowKeys, setVisibleRowKeys] = useState<string[]>([]);
-  // FlatList rejects a changed callback.
-  const updateVisibleRows = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
-      setVisibleRowKeys(viewableItems.map(({ key }) => key)),
-    [],
-  );
+  const [positionListeners] = useState<PositionListeners>(() => new Set());
+  const notifyPositionListeners = (): void => positionListeners.forEach((listener) => listener());
   const climateToggle = {
     label: isExpanded ? "Show fewer thermostats" : `Show all ${climate.numbers.length} thermostats`,
     onPress: () => setIsExpanded(!isExpanded),
@@ -50,13 +44,14 @@ export function DashboardList(): ReactNode {
         <View className="pb-2.5">
           <DashboardRowContent
             row={row}
-            isVisible={visibleRowKeys.includes(row.key)}
+            positionListeners={positionListeners}
             climateToggle={climateToggle}
           />
         </View>
       )}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={updateVisibleRows}
+      onScroll={notifyPositionListeners}
+      onContentSizeChange={notifyPositionListeners}
+      onLayout={notifyPositionListeners}
       windowSize={7}
       contentContainerStyle={contentStyle}
     />

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { CameraTile } from "@/components/cameras/CameraTile";
 import { ThermostatTile, ThermostatTileSkeleton } from "@/components/climate/ThermostatTile";
 import { useOutdoorTemperature } from "@/components/climate/useOutdoorTemperature";
 import { FavoriteTile } from "@/components/favorites/FavoriteTile";
@@ -13,15 +12,19 @@ import { SectionTitle } from "@/components/ui/SectionTitle";
 import { getFavoriteKey } from "@/lib/domain/favorites";
 
 import type { DashboardRow } from "./dashboardRows";
+import { FavoriteCamera, type PositionListeners } from "./FavoriteCamera";
 
 interface DashboardRowContentProps {
   row: DashboardRow;
-  /** False while the row is scrolled out of view. */
-  isVisible: boolean;
+  positionListeners: PositionListeners;
   climateToggle: { label: string; onPress(): void };
 }
 
-export function DashboardRowContent({ row, isVisible, climateToggle }: DashboardRowContentProps): ReactNode {
+export function DashboardRowContent({
+  row,
+  positionListeners,
+  climateToggle,
+}: DashboardRowContentProps): ReactNode {
   switch (row.kind) {
     case "climateTitle":
       return <ClimateTitle />;
@@ -57,11 +60,10 @@ export function DashboardRowContent({ row, isVisible, climateToggle }: Dashboard
         <View className="flex-row gap-2.5">
           {row.favorites.map((favorite) =>
             favorite.objectType === "camera" ? (
-              <CameraTile
+              <FavoriteCamera
                 key={getFavoriteKey(favorite)}
                 cameraId={favorite.cameraId}
-                isVisible={isVisible}
-                className="flex-1"
+                positionListeners={positionListeners}
               />
             ) : (
               <FavoriteTile key={getFavoriteKey(favorite)} {...favorite} />
