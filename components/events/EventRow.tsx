@@ -24,7 +24,12 @@ export const EventRow = memo(function EventRow({ event, position, isLumina }: Ev
   const itemProps = { title: event.title, position, ...getEventAppearance(event.details, isLumina) };
 
   if (isCompact)
-    return <ListItem {...itemProps} subtitle={compact([event.subtitle, timeText, typeLabel]).join(" · ")} />;
+    return (
+      <ListItem
+        {...itemProps}
+        subtitle={compact([event.subtitle, `${timeText} · ${typeLabel}`]).join("\n")}
+      />
+    );
   return (
     <ListItem
       {...itemProps}
