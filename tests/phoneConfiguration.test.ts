@@ -4,16 +4,20 @@ import path from "node:path";
 
 const PROJECT_DIRECTORY = path.join(__dirname, "..");
 
-function introspectConfig(environment) {
+function runExpoCommand(executable, commandArguments, environment = {}) {
   const output = execFileSync(
     process.execPath,
-    [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"],
+    [require.resolve(executable), ...commandArguments, "--json"],
     {
       cwd: PROJECT_DIRECTORY,
       env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_DOTENV: "1", ...environment },
     },
   );
   return JSON.parse(output.toString());
+}
+
+function introspectConfig(environment) {
+  return runExpoCommand("expo/bin/cli", ["config", "--type", "introspect"], environment);
 }
 
 let config;
@@ -91,6 +95,25 @@ test("keeps stored data out of backups and device transfers", () => {
     "android:allowBackup": "false",
     "android:dataExtractionRules": "@xml/secure_store_data_extraction_rules",
   });
+});
+
+test("links the iOS module that disables the URL cache and the backup of snapshots", () => {
+  const { modules } = runExpoCommand("expo/bin/autolinking", ["resolve", "--platform", "apple"]);
+
+  expect(modules.find(({ packageName }) => packageName === "private-storage")).toMatchObject({
+    pods: [{ podName: "PrivateStorage" }],
+    appDelegateSubscribers: ["PrivateStorageAppDelegateSubscriber"],
+  });
+});
+
+// On Android the inspector withholds a response until it has read 1 MB, which times out a slow MJPEG stream.
+test("development builds have no network inspector", () => {
+  const { android, ios } = config._internal.modResults;
+
+  expect(android.gradleProperties).toContainEqual(
+    expect.objectContaining({ key: "EX_DEV_CLIENT_NETWORK_INSPECTOR", value: "false" }),
+  );
+  expect(ios.podfileProperties.EX_DEV_CLIENT_NETWORK_INSPECTOR).toBe("false");
 });
 
 test("starts in portrait, which expo-screen-orientation can override", () => {
