@@ -44,6 +44,14 @@ test("hides the screen from screen readers while open", () => {
   expect(screen.queryByText("Screen content")).toBeNull();
 });
 
+test("the dialog stays a native view, which VoiceOver's escape gesture needs", () => {
+  render(<TestScreen />);
+  expect(screen.getByLabelText("Arm House").props).toMatchObject({
+    collapsable: false,
+    accessibilityViewIsModal: true,
+  });
+});
+
 test("closes on a press of the backdrop", () => {
   render(<TestScreen />);
   fireEvent.press(screen.getByRole("button", { name: "Close" }));

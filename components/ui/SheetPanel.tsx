@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, type ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,7 +10,8 @@ import { useThemeColors } from "./theme/PaletteContext";
 
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
 const CONTENT_PADDING = 20;
-// Leaves part of the backdrop pressable above the tallest sheet.
+// Leaves part of the backdrop pressable above the tallest sheet. It must lie inside the sheet's container:
+// when the keyboard shrinks that container, the library ignores a move to position 0.
 const TOP_MARGIN = 44;
 
 export interface SheetContent {
@@ -40,6 +41,7 @@ export function SheetPanel({
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxSheetHeight = useWindowDimensions().height - insets.top - TOP_MARGIN - keyboardHeight;
   const sheetRef = useRef<BottomSheet>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const animatedIndex = useSharedValue(-1);
@@ -53,11 +55,19 @@ export function SheetPanel({
     return () => clearTimeout(timer);
   }, [id, isClosing, onClosed]);
 
+  // A sheet's input and its button are its last children.
+  function scrollToInput(): void {
+    if (keyboardHeight > 0) scrollViewRef.current?.scrollToEnd();
+  }
+
   return (
     <View
       role="dialog"
       aria-label={title}
       aria-modal={!isClosing}
+      // A native View ignores aria-modal, and a flattened one receives no escape gesture.
+      accessibilityViewIsModal={!isClosing}
+      collapsable={false}
       aria-hidden={isClosing}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, { pointerEvents: isClosing ? "none" : "auto" }]}
@@ -68,7 +78,7 @@ export function SheetPanel({
       <View
         pointerEvents="box-none"
         className="w-full max-w-content flex-1 self-center"
-        style={{ marginTop: insets.top + TOP_MARGIN, marginBottom: keyboardHeight }}
+        style={{ marginTop: insets.top, marginBottom: keyboardHeight }}
       >
         <BottomSheet
           ref={sheetRef}
@@ -77,18 +87,21 @@ export function SheetPanel({
           accessibilityLabel={null}
           animatedIndex={animatedIndex}
           animationConfigs={ANIMATION_CONFIG}
+          maxDynamicContentSize={maxSheetHeight}
           enablePanDownToClose
           activeOffsetY={[-10, 10]}
           failOffsetX={[-10, 10]}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
+          // The library undoes any scrolling until the sheet has opened.
+          onChange={scrollToInput}
           onClose={() => (isClosing ? onClosed(id) : onClose())}
         >
           <BottomSheetScrollView
             ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
-            // A sheet's input and its button are its last children.
-            onLayout={() => keyboardHeight > 0 && scrollViewRef.current?.scrollToEnd()}
+            onLayout={scrollToInput}
+            onContentSizeChange={scrollToInput}
             contentContainerStyle={{
               gap: 12,
               paddingHorizontal: CONTENT_PADDING,
