@@ -1,6 +1,7 @@
 import { createDrawerNavigator, getDrawerStatusFromState } from "@react-navigation/drawer";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ControllerListScreen } from "@/app/screens/ControllerListScreen";
 import { PropertyScreen } from "@/app/screens/PropertyScreen";
 import { DrawerContent } from "@/components/navigation/DrawerContent";
@@ -15,6 +16,7 @@ const MAX_DRAWER_WIDTH = 340;
 
 export function MainDrawer(): ReactNode {
   const colors = useThemeColors();
+  const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
   return (
     <Drawer.Navigator
@@ -31,6 +33,8 @@ export function MainDrawer(): ReactNode {
         overlayColor: colors.scrim,
         overlayAccessibilityLabel: "Close menu",
         drawerStyle: {
+          // The status bar's white text needs the scrim behind it, not the drawer's light surface.
+          top: insets.top,
           width: Math.min(windowWidth * DRAWER_WIDTH_FRACTION, MAX_DRAWER_WIDTH),
           borderTopRightRadius: SHEET_RADIUS,
           borderBottomRightRadius: SHEET_RADIUS,

@@ -17,6 +17,9 @@ import { MainDrawer } from "./MainDrawer";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// From iOS 26 a swipe anywhere goes back, which competes with panning a zoomed picture. The edge swipe remains.
+const VIEWER_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactNode {
   const colors = useThemeColors();
   const theme = useMemo<Theme>(
@@ -42,14 +45,14 @@ export function RootNavigator(): ReactNode {
       >
         <Stack.Screen name="Main" component={MainDrawer} />
         <Stack.Screen name="CameraForm" component={CameraFormScreen} />
-        <Stack.Screen name="CameraView" component={CameraViewScreen} />
+        <Stack.Screen name="CameraView" component={CameraViewScreen} options={VIEWER_OPTIONS} />
         <Stack.Screen name="ControllerDetails" component={ControllerDetailsScreen} />
         <Stack.Screen name="ControllerForm" component={ControllerFormScreen} />
         <Stack.Screen name="FavoritesEditor" component={FavoritesEditorScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="SetupHelp" component={SetupHelpScreen} />
         <Stack.Screen name="Snapshots" component={SnapshotsScreen} />
-        <Stack.Screen name="SnapshotView" component={SnapshotViewScreen} />
+        <Stack.Screen name="SnapshotView" component={SnapshotViewScreen} options={VIEWER_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -49,7 +49,8 @@ export function ControllerList({ onShowOptions }: { onShowOptions(profileId: str
           <SearchField label="Search controllers" value={query} onChangeText={setQuery} />
         </View>
       )}
-      <View className="flex-1" style={{ pointerEvents: isMoving ? "none" : "auto" }}>
+      {/* A flattened view would move the native list to another parent whenever pointerEvents changes. */}
+      <View collapsable={false} className="flex-1" style={{ pointerEvents: isMoving ? "none" : "auto" }}>
         <Animated.FlatList
           {...scrollProps}
           testID="controller-list"
@@ -61,6 +62,8 @@ export function ControllerList({ onShowOptions }: { onShowOptions(profileId: str
             </View>
           )}
           itemLayoutAnimation={LinearTransition}
+          // Android's default detaches a row whose animation starts outside the list's bounds.
+          removeClippedSubviews={false}
           windowSize={7}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
@@ -71,6 +74,7 @@ export function ControllerList({ onShowOptions }: { onShowOptions(profileId: str
               refreshing={false}
               onRefresh={() => overview.refresh()}
               tintColor={colors.onFill}
+              colors={[colors.fill]}
             />
           }
           ListHeaderComponent={<UnreadableDataNotice className="mb-2.5" />}

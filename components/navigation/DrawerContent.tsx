@@ -25,10 +25,7 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
   const openProperty = useCallback((profileId: string) => openRoute("Property", { profileId }), [openRoute]);
 
   return (
-    <View
-      className="flex-1"
-      style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}
-    >
+    <View className="flex-1" style={{ paddingBottom: insets.bottom, paddingLeft: insets.left }}>
       <View className="flex-row items-center gap-3 px-[22px] pb-4 pt-5">
         <BrandIcon size={44} />
         <AppText role="heading" variant="status" maxFontSizeMultiplier={1.3}>

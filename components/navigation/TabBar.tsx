@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Platform, Pressable, useWindowDimensions, View, type ViewProps } from "react-native";
 import { UrgentAreaBadge } from "@/components/security/UrgentAreaBadge";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -20,6 +20,10 @@ const ICON_BY_TAB: Record<keyof PropertyTabParamList, IconName> = {
 // Below this window width, "Cameras" fits a seventh of the bar only with tighter letter spacing.
 const NARROW_WINDOW_WIDTH = 360;
 
+// iOS has no trait for "tablist" or "tab", and Android throws for "tabbar".
+const TAB_LIST_ROLE: ViewProps =
+  Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
@@ -27,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       className="border-t border-divider bg-surface"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <View role="tablist" className="w-full max-w-content flex-row self-center px-1">
+      <View {...TAB_LIST_ROLE} collapsable={false} className="w-full max-w-content flex-row self-center px-1">
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? "accent" : "muted";
