@@ -94,7 +94,9 @@ export function ControllerFormScreen({ route, navigation }: RootScreenProps<"Con
         footer={
           <>
             {connectionTest.result && <ConnectionTestNotice result={connectionTest.result} />}
-            {errors.root && <InlineNotice tone="error" title="Not saved" message={errors.root.message} />}
+            {errors.root && (
+              <InlineNotice isAnnounced tone="error" title="Not saved" message={errors.root.message} />
+            )}
             <Button
               label={connectionTest.isRunning ? "Testing…" : "Test connection"}
               icon="lan-connect"

@@ -33,7 +33,12 @@ export function CameraTestReport({
   if (isUndecodable) return <FailureNotice code="formatUnsupported" source={source} />;
   return (
     <View className="gap-2.5">
-      <InlineNotice tone="success" title="The camera works" message={MESSAGE_BY_MODE[result.mode]} />
+      <InlineNotice
+        isAnnounced
+        tone="success"
+        title="The camera works"
+        message={MESSAGE_BY_MODE[result.mode]}
+      />
       <View className="overflow-hidden rounded-tile bg-videoBackground">
         <Image
           accessible
@@ -51,5 +56,5 @@ export function CameraTestReport({
 
 function FailureNotice({ code, source }: { code: CameraErrorCode; source: CameraSource }): ReactNode {
   const { title, cause } = describeCameraError(code, source);
-  return <InlineNotice tone="error" title={title} message={cause} />;
+  return <InlineNotice isAnnounced tone="error" title={title} message={cause} />;
 }

@@ -8,7 +8,7 @@ import { getFirmwareSupport } from "@/lib/domain/firmware";
 export function ConnectionTestNotice({ result }: { result: ConnectionTestResult }): ReactNode {
   if (result.errorCode !== null) {
     const { title, hint } = getConnectionErrorText(result.errorCode);
-    return <InlineNotice tone="error" title={title} message={hint ?? undefined} />;
+    return <InlineNotice isAnnounced tone="error" title={title} message={hint ?? undefined} />;
   }
 
   const { modelName, firmware } = result.systemInformation;
@@ -19,6 +19,7 @@ export function ConnectionTestNotice({ result }: { result: ConnectionTestResult 
   ];
   return (
     <InlineNotice
+      isAnnounced
       tone="success"
       title={result.isMainAddress ? "Connection works" : "Connection works on home Wi-Fi"}
       message={sentences.filter(Boolean).join(" ")}

@@ -7,6 +7,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SkeletonRows } from "@/components/ui/Skeleton";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useEntity, useEnumeratedNumbers, useIsCurrent, useLoadState } from "@/lib/stores/sessionHooks";
 import { useSceneControl } from "./useSceneControl";
 
@@ -70,6 +71,7 @@ const SceneItem = memo(function SceneItem({ sceneNumber, position }: SceneItemPr
   const scene = useEntity("scene", sceneNumber);
   const { isCurrent, isPending, runScene } = useSceneControl(sceneNumber);
   const [isDone, setIsDone] = useState(false);
+  useAnnouncement(isDone ? "Done" : null);
   if (scene === undefined) return null;
 
   async function runAndReport(name: string): Promise<void> {
@@ -87,7 +89,7 @@ const SceneItem = memo(function SceneItem({ sceneNumber, position }: SceneItemPr
       accessibilityHint="Runs this scene"
       onPress={() => void runAndReport(scene.name)}
       trailing={
-        <View aria-live="polite">
+        <View>
           {isPending && <ActivityIndicator aria-label={`Running ${scene.name}`} color={colors.accent} />}
           {isDone && <StatusChip label="Done" tone="success" icon="check" />}
         </View>

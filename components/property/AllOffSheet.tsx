@@ -110,6 +110,7 @@ function AllOffSteps({ action, onClose }: Omit<AllOffSheetProps, "isOpen">): Rea
   return (
     <>
       <InlineNotice
+        isAnnounced
         tone="error"
         title={`${formatCount(step.failedNames.length, action.noun)} may still be on`}
         message={step.failedNames.join(", ")}

@@ -47,6 +47,7 @@ export function ArmForm({ areaNumber, initialMode, attempt }: ArmFormProps): Rea
       <ModePicker family="omni" mode={mode} isDisabled={attempt.isBusy} onChange={setMode} />
       {blockingZones.length > 0 && (
         <InlineNotice
+          isAnnounced
           tone="warning"
           title={joinZoneNames(blockingZones)}
           message={blockingZones.length === 1 ? "is not ready" : "are not ready"}
@@ -100,6 +101,7 @@ function ZoneCheckNotice({ areaNumber, zoneCheck, isBlocked }: ZoneCheckNoticePr
   if (zoneCheck === "failed") {
     return (
       <InlineNotice
+        isAnnounced
         tone="warning"
         title="Zones could not be checked"
         message="A door or window may be open."

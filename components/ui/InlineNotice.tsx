@@ -1,9 +1,11 @@
+import { compact } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { useThemeColors } from "./theme/PaletteContext";
 import { TONE_COLORS } from "./theme/tones";
+import { useAnnouncement } from "./useAnnouncement";
 
 const ICON_BY_TONE = {
   neutral: "help-circle-outline",
@@ -19,6 +21,8 @@ interface InlineNoticeProps {
   title?: string;
   message?: string;
   trailing?: ReactNode;
+  /** The notice is the result of the user's action, so screen readers speak it when it appears. */
+  isAnnounced?: boolean;
 }
 
 export function InlineNotice({
@@ -27,16 +31,18 @@ export function InlineNotice({
   title,
   message,
   trailing,
+  isAnnounced,
 }: InlineNoticeProps): ReactNode {
   const colors = useThemeColors();
   const { content, container } = TONE_COLORS[tone];
+  useAnnouncement(isAnnounced ? compact([title, message]).join(". ") : null);
   return (
     <View
       className="min-h-control flex-row items-center gap-3 rounded-2xl px-3.5 py-2.5"
       style={{ backgroundColor: colors[container] }}
     >
       <Icon name={icon} color={tone === "neutral" ? "accent" : content} />
-      <View accessible role={tone === "error" ? "alert" : undefined} aria-live="polite" className="flex-1">
+      <View accessible role={tone === "error" ? "alert" : undefined} className="flex-1">
         {title !== undefined && (
           <AppText variant="caption" weight="semibold" color={content}>
             {title}
