@@ -1,3 +1,4 @@
+import { minBy } from "es-toolkit/array";
 import { isMatch } from "es-toolkit/compat";
 import * as fc from "fast-check";
 
@@ -50,6 +51,39 @@ test("a device command reaches only its own controller, at most once and within 
         expect(receivedAt - action!.startedAt).toBeLessThanOrEqual(COMMAND_TIMEOUT_MS);
         unsentActions.delete(action!);
       }
+    }
+  }));
+
+test("a mode command reaches only its own controller, at most once and before its action ends", () =>
+  checkEveryScenario(({ properties }) => {
+    for (const property of properties) {
+      const unsentActions = new Set(property.actions);
+      for (const { command, receivedAt } of listReceivedCommands(property)) {
+        if (command.type !== "setAreaMode") continue;
+        const matchingActions = [...unsentActions].filter(
+          (action) =>
+            isMatch(command, action.command) &&
+            action.startedAt <= receivedAt &&
+            receivedAt <= action.finishedAt!,
+        );
+        expect(matchingActions).not.toEqual([]);
+        unsentActions.delete(minBy(matchingActions, (action) => action.finishedAt!)!);
+      }
+    }
+  }));
+
+test("nothing is current or pending without a connection", () =>
+  checkEveryScenario(({ states }) => {
+    for (const state of states.filter(({ connection }) => connection.status !== "connected")) {
+      expect(Object.values(state.collections).filter(({ isCurrent }) => isCurrent)).toEqual([]);
+      expect([state.troubles, state.pendingCommands]).toEqual([null, {}]);
+    }
+  }));
+
+test("no connection is open or being opened in the background", () =>
+  checkEveryScenario(({ states }) => {
+    for (const { connection } of states.filter(({ isInForeground }) => !isInForeground)) {
+      expect(connection).toMatchObject({ status: expect.stringMatching(/closed|failed/), nextRetryAt: null });
     }
   }));
 

@@ -4,6 +4,7 @@ import { MemoryNetwork } from "@/dev/simulator/omnilink/MemoryNetwork";
 import type { ControllerRequest } from "@/dev/simulator/messages";
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
 import { CONNECT_TIMEOUT_MS } from "@/lib/controller/ControllerLink";
+import type { SessionState } from "@/lib/controller/sessionState";
 import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
 import { advanceTime } from "@/tests/support/createSession";
 import { CABIN, createSeededServices, HOUSE, startStores } from "@/tests/support/startStores";
@@ -19,6 +20,7 @@ interface UserAction {
   /** For a security action, the command without its code number. */
   command: Partial<ControllerCommand>;
   startedAt: number;
+  finishedAt?: number;
   /** The values of the target, as `readTarget` gives them, that the controller held during the action. */
   heldValues: unknown[];
   readTarget?: () => unknown;
@@ -54,7 +56,7 @@ function recordAction(property: Property, command: UserAction["command"], send: 
   }[command.type as string];
   const action: UserAction = { command, startedAt: Date.now(), heldValues: [readTarget?.()], readTarget };
   property.actions.push(action);
-  void send().then((outcome) => (action.outcome = outcome));
+  void send().then((outcome) => Object.assign(action, { outcome, finishedAt: Date.now() }));
 }
 
 /** Runs `steps` on the app's stores and the production link, then removes all faults and lets the app recover. */
@@ -79,6 +81,7 @@ export async function runScenario(steps: Steps) {
   sessions.openProperty(openProperty.profile.id);
   await advanceTime(ROUND_TRIP_MS * 4);
 
+  const states: (SessionState & { isInForeground: boolean })[] = [];
   for (const [index, { action, waitMs }] of steps.entries()) {
     const tag = index + 21;
     if (action.kind === "command") {
@@ -94,16 +97,19 @@ export async function runScenario(steps: Steps) {
     else if (action.kind === "controllerFault") CONTROLLER_FAULTS[action.index](openProperty.installation);
     else if (action.kind === "replyFault") network.injectReplyFault(action.fault);
     else if (action.kind === "reset") network.resetConnections();
-    else if (action.kind === "background") [false, true].forEach(activity.getState().setInForeground);
+    else if (action.kind === "background") activity.getState().setInForeground(false);
+    else if (action.kind === "foreground") [false, true].forEach(activity.getState().setInForeground);
     else {
       openProperty = properties[1 - properties.indexOf(openProperty)];
       sessions.openProperty(openProperty.profile.id);
     }
     await advanceTime(waitMs);
+    states.push({ ...getSession().store.getState(), isInForeground: activity.getState().isInForeground });
   }
 
   network.clearReplyFaults();
-  openProperty.installation.configure({ isSilent: false });
+  openProperty.installation.configure({ isSilent: false, refusedObjectTypes: [], refusedRequestTypes: [] });
+  activity.getState().setInForeground(true);
   await advanceTime(CONNECT_TIMEOUT_MS);
   // A session that the controller ends during the handshake is, on the wire, a rejected key. That needs Reconnect.
   if (getSession().store.getState().connection.errorCode === "keyRejected") getSession().connect();
@@ -119,5 +125,13 @@ export async function runScenario(steps: Steps) {
   const remainingTimerCount = jest.getTimerCount();
   jest.clearAllTimers();
 
-  return { properties, openProperty, finalState, remainingConnectionCount, remainingTimerCount, reportError };
+  return {
+    properties,
+    openProperty,
+    states,
+    finalState,
+    remainingConnectionCount,
+    remainingTimerCount,
+    reportError,
+  };
 }

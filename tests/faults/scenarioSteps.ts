@@ -31,6 +31,13 @@ export const CONTROLLER_FAULTS: ((installation: Installation) => void)[] = [
   (installation) => installation.configure({ notificationFormat: "basic", notificationOrder: "beforeReply" }),
   (installation) => installation.configure({ streamWrites: "coalesced", interleavesNotifications: true }),
   (installation) => installation.configure({ executesCommands: false }),
+  (installation) => installation.configure({ refusedRequestTypes: ["requestStatus"] }),
+  (installation) =>
+    installation.configure({ refusedRequestTypes: ["requestNotReadyZones", "enableNotifications"] }),
+  (installation) => installation.configure({ refusedObjectTypes: ["area", "accessPoint"] }),
+  (installation) => installation.configure({ refusedObjectTypes: ["zone", "thermostat"] }),
+  (installation) => installation.configure({ refusedObjectTypes: [], refusedRequestTypes: [] }),
+  (installation) => installation.configure({ maximumStatusRangeSize: 3 }),
 ];
 
 function createIndexArbitrary(items: unknown[]) {
@@ -51,7 +58,12 @@ const actionArbitrary = fc.oneof(
     arbitrary: fc.record({
       kind: fc.constant("setAreaMode" as const),
       mode: fc.constantFrom("off" as const, "away" as const, "night" as const),
-      userCode: fc.constantFrom(USER_CODES.owner, USER_CODES.leadingZero, USER_CODES.invalid),
+      userCode: fc.constantFrom(
+        USER_CODES.owner,
+        USER_CODES.leadingZero,
+        USER_CODES.duress,
+        USER_CODES.invalid,
+      ),
       bypassZoneNumbers: fc.subarray([3, 6]),
     }),
   },
@@ -63,7 +75,7 @@ const actionArbitrary = fc.oneof(
     }),
   },
   {
-    weight: 1,
+    weight: 2,
     arbitrary: fc.record({
       kind: fc.constant("controllerFault" as const),
       index: createIndexArbitrary(CONTROLLER_FAULTS),
@@ -85,7 +97,12 @@ const actionArbitrary = fc.oneof(
   {
     weight: 2,
     arbitrary: fc.record({
-      kind: fc.constantFrom("reset" as const, "background" as const, "switchProperty" as const),
+      kind: fc.constantFrom(
+        "reset" as const,
+        "background" as const,
+        "foreground" as const,
+        "switchProperty" as const,
+      ),
     }),
   },
 );
