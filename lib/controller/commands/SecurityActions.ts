@@ -1,4 +1,4 @@
-import type { AreaMode } from "@/lib/domain/area";
+import type { AreaMode, AreaStatus } from "@/lib/domain/area";
 
 import type { LoadContext } from "../loading/LoadContext";
 import type { Loader } from "../loading/Loader";
@@ -70,12 +70,20 @@ export class SecurityActions {
       return { outcome: codeNumber ?? "codeNotAccepted", unrestoredZoneNumbers: [] };
     }
 
+    // Restoring an open zone can set off the alarm once someone else has armed the area.
+    const initialMode = this.getAreaMode(areaNumber);
+    const canRestore = (): boolean => this.getAreaMode(areaNumber) === initialMode;
+
     // A zone that someone else has bypassed is not this attempt's to restore.
     const zoneNumbers = request.bypassZoneNumbers.filter((number) => !this.isZoneBypassed(number));
     for (const [index, number] of zoneNumbers.entries()) {
       const outcome = await this.runner.send({ type: "setZoneBypass", number, value: true, codeNumber });
       if (outcome !== "confirmed") {
-        const unrestoredZoneNumbers = await this.restoreZones(zoneNumbers.slice(0, index + 1), codeNumber);
+        const unrestoredZoneNumbers = await this.restoreZones(
+          zoneNumbers.slice(0, index + 1),
+          codeNumber,
+          canRestore,
+        );
         return { outcome, failedBypassZoneNumber: number, unrestoredZoneNumbers };
       }
     }
@@ -86,21 +94,30 @@ export class SecurityActions {
       zoneNumbers.length === 0 ? { deadlineAt } : {},
     );
     if (outcome === "refused" || outcome === "notApplied") {
-      return { outcome, unrestoredZoneNumbers: await this.restoreZones(zoneNumbers, codeNumber) };
+      return { outcome, unrestoredZoneNumbers: await this.restoreZones(zoneNumbers, codeNumber, canRestore) };
     }
     // After any other failure the area may be armed, and restoring an open zone would set off the alarm.
     return { outcome, unrestoredZoneNumbers: outcome === "confirmed" ? [] : zoneNumbers };
   }
 
   /** Resolves with the zones that could not be restored. */
-  private async restoreZones(zoneNumbers: number[], codeNumber: number): Promise<number[]> {
+  private async restoreZones(
+    zoneNumbers: number[],
+    codeNumber: number,
+    canRestore: () => boolean,
+  ): Promise<number[]> {
     const unrestoredZoneNumbers: number[] = [];
-    for (const number of zoneNumbers) {
+    for (const [index, number] of zoneNumbers.entries()) {
+      if (!canRestore()) return [...unrestoredZoneNumbers, ...zoneNumbers.slice(index)];
       const outcome = await this.runner.send({ type: "setZoneBypass", number, value: false, codeNumber });
       const isRestored = outcome === "confirmed" || (outcome === "refused" && !this.isZoneBypassed(number));
       if (!isRestored) unrestoredZoneNumbers.push(number);
     }
     return unrestoredZoneNumbers;
+  }
+
+  private getAreaMode(number: number): AreaStatus["mode"] | undefined {
+    return this.context.cache.tables.area.getStatus(number)?.mode;
   }
 
   private isZoneBypassed(number: number): boolean {

@@ -16,6 +16,9 @@ const STATUS_POLL_INTERVAL_MS = 500;
 // Locks and thermostats are separate devices, and have until the command's deadline.
 const SECURITY_CONFIRMATION_TIMEOUT_MS = 2_000;
 
+// At the deadline, an older status does not show that the command had no effect.
+const MAX_STATUS_AGE_MS = 2_000;
+
 /** A thermostat on hold can report a new setpoint and then return to the old one. */
 function canRevert(tables: ObjectTables, command: ControllerCommand): boolean {
   const isSetpoint = command.type === "setHeatSetpoint" || command.type === "setCoolSetpoint";
@@ -70,9 +73,13 @@ export async function executeCommand(
   const isSecurityCommand = objectType === "area" || objectType === "zone";
   const evaluateStatus = (): void => {
     const isApplied = isCommandApplied(cache.tables, command);
-    attempt.getDeadlineResult = () => (isApplied ? "confirmed" : "notApplied");
+    const receivedAt = Date.now();
+    attempt.getDeadlineResult = () => {
+      if (isApplied) return "confirmed";
+      return Date.now() - receivedAt <= MAX_STATUS_AGE_MS ? "notApplied" : "timeout";
+    };
     if (isApplied && !canRevert(cache.tables, command)) attempt.finish("confirmed");
-    if (!isApplied && isSecurityCommand && Date.now() - acknowledgedAt >= SECURITY_CONFIRMATION_TIMEOUT_MS) {
+    if (!isApplied && isSecurityCommand && receivedAt - acknowledgedAt >= SECURITY_CONFIRMATION_TIMEOUT_MS) {
       attempt.finish("notApplied");
     }
   };

@@ -128,3 +128,30 @@ test("sends no command when the code's validation arrives after the time limit",
 
   expect([outcome, installation.commands]).toEqual(["timeout", []]);
 });
+
+describe("after the bypass, the controller acknowledges the arming without arming", () => {
+  async function startArming() {
+    const context = await createLoadedSession({ armingWhenNotReady: "acknowledgeOnly" });
+    [3, 4].forEach((number) => context.installation.openZone(number));
+    const result = context.session.setAreaMode({ ...ARM_AWAY, bypassZoneNumbers: [3] });
+    await advanceTime(200);
+    return { ...context, result };
+  }
+
+  test("the result is unknown when the controller then stops answering", async () => {
+    const { installation, result } = await startArming();
+
+    installation.configure({ isSilent: true });
+
+    expect(await advanceUntilSettled(result)).toEqual({ outcome: "timeout", unrestoredZoneNumbers: [3] });
+  });
+
+  test("the open zone stays bypassed when someone else has armed the area meanwhile", async () => {
+    const { installation, result, getEntity } = await startArming();
+
+    installation.updateObject("area", 1, { mode: "night" });
+    await advanceUntilSettled(result);
+
+    expect(getEntity("zone", 3)?.status).toBe("bypassed");
+  });
+});
