@@ -36,6 +36,7 @@ export function getConnectionErrorText(errorCode: ControllerErrorCode): Connecti
         hint: "Check that the address and port belong to your controller.",
       };
     case "connectionLost":
+    case "replyTimeout":
     case "requestAborted":
       return { title: "Connection lost", hint: null };
   }

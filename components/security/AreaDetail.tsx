@@ -8,7 +8,7 @@ import { getZoneSummaryText, isZoneBlockingArming } from "@/lib/domain/zoneSumma
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
 import {
-  selectAreaZones,
+  selectCurrentAreaZones,
   selectFamily,
   selectTrippedZoneNames,
   selectZoneCoverage,
@@ -25,11 +25,12 @@ export function AreaDetail({ area }: { area: Area }): ReactNode {
 
 function ZoneSummary({ areaNumber }: { areaNumber: number }): ReactNode {
   const text = useSessionState((state) =>
-    getZoneSummaryText(selectAreaZones(state, areaNumber), selectZoneCoverage(state)),
+    getZoneSummaryText(selectCurrentAreaZones(state, areaNumber), selectZoneCoverage(state)),
   );
   const hasOpenZone = useSessionState(
     (state) =>
-      selectZoneCoverage(state) !== "none" && selectAreaZones(state, areaNumber).some(isZoneBlockingArming),
+      selectZoneCoverage(state) !== "none" &&
+      selectCurrentAreaZones(state, areaNumber).some(isZoneBlockingArming),
   );
   return (
     <AppText

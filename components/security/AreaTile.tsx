@@ -39,7 +39,7 @@ export const AreaTile = memo(function AreaTile({
   const isCurrent = useIsCurrent("area");
   const family = useSessionState(selectFamily);
   const pendingMode = usePendingCommand("setAreaMode", areaNumber)?.value;
-  const asOfText = useAsOfText(isCurrent);
+  const asOfText = useAsOfText("area");
   const hasLargeText = useIsCompactLayout();
   if (area === undefined) return null;
 

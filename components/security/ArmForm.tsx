@@ -13,7 +13,7 @@ import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
 import { CodeForm } from "./CodeForm";
 import { ModePicker, type SelectableMode } from "./ModePicker";
 import { requestAreaMode } from "./requestAreaMode";
-import { selectAreaZones, selectIsConnected } from "./securitySelectors";
+import { selectAreaZones, selectCurrentAreaZones, selectIsConnected } from "./securitySelectors";
 import type { CodeAttempt } from "./useCodeAttempt";
 import { useZoneCheck, type ZoneCheck } from "./useZoneCheck";
 
@@ -28,9 +28,7 @@ export function ArmForm({ areaNumber, initialMode, attempt }: ArmFormProps): Rea
   const zoneCheck = useZoneCheck();
   const isConnected = useSessionState(selectIsConnected);
   const blockingZones = useSessionState(
-    useShallow((state) =>
-      state.collections.zone.isCurrent ? selectAreaZones(state, areaNumber).filter(isZoneBlockingArming) : [],
-    ),
+    useShallow((state) => selectCurrentAreaZones(state, areaNumber).filter(isZoneBlockingArming)),
   );
   const [mode, setMode] = useState(initialMode);
   const [approvedZoneNumbers, setApprovedZoneNumbers] = useState<number[]>([]);

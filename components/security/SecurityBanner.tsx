@@ -14,7 +14,7 @@ import { getAreaAppearance } from "./areaAppearance";
 import { AreaPlaceholder } from "./AreaPlaceholder";
 import { AreaSheet } from "./AreaSheet";
 import { AreaTile } from "./AreaTile";
-import { selectAreaZones, selectFamily } from "./securitySelectors";
+import { selectCurrentAreaZones, selectFamily } from "./securitySelectors";
 
 /** The Dashboard's headline: the most urgent area, with the other areas below it. */
 export function SecurityBanner(): ReactNode {
@@ -57,7 +57,7 @@ const OtherAreaTile = memo(function OtherAreaTile({ areaNumber, onRequest }: Oth
   const isCurrent = useIsCurrent("area");
   const family = useSessionState(selectFamily);
   const problemText = useSessionState((state) =>
-    state.collections.zone.isCurrent ? getZoneProblemText(selectAreaZones(state, areaNumber)) : null,
+    getZoneProblemText(selectCurrentAreaZones(state, areaNumber)),
   );
   const hasLargeText = useIsCompactLayout();
   if (area === undefined) return null;

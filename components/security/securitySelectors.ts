@@ -8,6 +8,11 @@ export function selectAreaZones(state: SessionState, areaNumber: number): Zone[]
   return listEntities(state.collections.zone).filter((zone) => zone.areaNumber === areaNumber);
 }
 
+/** Empty while the zones are outdated. */
+export function selectCurrentAreaZones(state: SessionState, areaNumber: number): Zone[] {
+  return state.collections.zone.isCurrent ? selectAreaZones(state, areaNumber) : [];
+}
+
 export function selectZoneCoverage(state: SessionState): ZoneCoverage {
   const { loadState, isSummaryKnown, isCurrent } = state.collections.zone;
   if (loadState === "refused") return "refused";
@@ -17,8 +22,7 @@ export function selectZoneCoverage(state: SessionState): ZoneCoverage {
 
 /** The names of the zones that set off the area's alarm, or "" while none is known. */
 export function selectTrippedZoneNames(state: SessionState, areaNumber: number): string {
-  if (!state.collections.zone.isCurrent) return "";
-  return selectAreaZones(state, areaNumber)
+  return selectCurrentAreaZones(state, areaNumber)
     .filter((zone) => zone.latchedAlarm === "tripped")
     .map((zone) => zone.name)
     .join(", ");

@@ -1,10 +1,12 @@
 import { useCurrentTime } from "@/components/ui/useCurrentTime";
 import { getAsOfText } from "@/lib/domain/asOfText";
-import { useSessionState } from "@/lib/stores/sessionHooks";
+import type { EntityType } from "@/lib/domain/controllerObjects";
+import { useIsCurrent, useSessionState } from "@/lib/stores/sessionHooks";
 
-/** "As of 9:38 AM", or undefined while `isCurrent`. */
-export function useAsOfText(isCurrent: boolean): string | undefined {
-  const lastContactAt = useSessionState((state) => state.lastContactAt);
+/** "As of 9:38 AM", or undefined while the statuses of `objectType` are current. */
+export function useAsOfText(objectType: EntityType): string | undefined {
+  const isCurrent = useIsCurrent(objectType);
+  const lastCurrentAt = useSessionState((state) => state.collections[objectType].lastCurrentAt);
   const nowMs = useCurrentTime(isCurrent ? null : 60_000);
-  return isCurrent ? undefined : getAsOfText(lastContactAt, nowMs);
+  return isCurrent ? undefined : getAsOfText(lastCurrentAt, nowMs);
 }

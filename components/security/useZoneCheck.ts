@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
+import { useIsCurrent, useSession, useSessionState } from "@/lib/stores/sessionHooks";
 
 import { selectIsConnected } from "./securitySelectors";
 
@@ -10,13 +10,14 @@ export type ZoneCheck = "checking" | "succeeded" | "failed";
 export function useZoneCheck(): ZoneCheck {
   const session = useSession();
   const isConnected = useSessionState(selectIsConnected);
+  const isCurrent = useIsCurrent("zone");
   const [zoneCheck, setZoneCheck] = useState<ZoneCheck>("checking");
 
   useEffect(() => {
     if (!isConnected) return;
     let isCancelled = false;
-    void session.refreshZones().then((isCurrent) => {
-      if (!isCancelled) setZoneCheck(isCurrent ? "succeeded" : "failed");
+    void session.refreshZones().then((hasSucceeded) => {
+      if (!isCancelled) setZoneCheck(hasSucceeded ? "succeeded" : "failed");
     });
     return () => {
       isCancelled = true;
@@ -24,5 +25,5 @@ export function useZoneCheck(): ZoneCheck {
     };
   }, [session, isConnected]);
 
-  return zoneCheck;
+  return zoneCheck === "succeeded" && !isCurrent ? "failed" : zoneCheck;
 }

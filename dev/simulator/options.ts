@@ -24,6 +24,8 @@ export interface InstallationOptions {
   ignoresCommands: boolean;
   /** When false, commands are acknowledged and have no effect. */
   executesCommands: boolean;
+  /** Requests about these object types get no reply. */
+  ignoredObjectTypes: ObjectType[];
   refusedObjectTypes: ObjectType[];
   refusedRequestTypes: ControllerRequest["type"][];
 
@@ -59,6 +61,7 @@ export const DEFAULT_OPTIONS: InstallationOptions = {
   isSilent: false,
   ignoresCommands: false,
   executesCommands: true,
+  ignoredObjectTypes: [],
   refusedObjectTypes: [],
   refusedRequestTypes: [],
   streamWrites: "perPacket",

@@ -6,8 +6,10 @@ export type ControllerErrorCode =
   | "keyRejected"
   | "controllerBusy"
   | "firmwareUnsupported"
-  /** After login: the socket closed, the controller ended the session, or a reply timed out. */
+  /** After login: the socket closed or the controller ended the session. */
   | "connectionLost"
+  /** After login: a request got no reply, which ends the session. */
+  | "replyTimeout"
   /** The controller sent data that violates the protocol. */
   | "protocolViolation"
   /** The controller answered a request with a negative acknowledgement. */

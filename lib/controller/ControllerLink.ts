@@ -52,6 +52,7 @@ export interface AudioMetadataField {
  *
  * After `login`, each method costs one round trip unless it says otherwise. Requests are written
  * in call order, one at a time. A request without a reply after `REPLY_TIMEOUT_MS` ends the session.
+ * No promise resolves after the session has ended, even if its reply arrived just before.
  * Promises reject with `ControllerError`, or with `RangeError` for an invalid argument, which is never sent.
  */
 export interface ControllerLink {
@@ -72,12 +73,11 @@ export interface ControllerLink {
     afterNumber: number,
   ): Promise<PropertiesByType[Type] | null>;
 
-  /** The largest range that one `requestStatus` call covers. It shrinks after a refused range. */
+  /** The largest range that one `requestStatus` call covers. */
   getStatusRangeSize(objectType: StatusObjectType): number;
   /**
    * Requests `firstNumber` to `lastNumber` inclusive, or as long a prefix as one reply holds, and resolves
-   * with the last number covered. After a refusal of several objects it resolves with `firstNumber - 1`, and
-   * later calls request half that range; it rejects only when a single object is refused.
+   * with the last number covered.
    */
   requestStatus(objectType: StatusObjectType, firstNumber: number, lastNumber: number): Promise<number>;
 

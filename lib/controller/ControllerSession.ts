@@ -16,6 +16,7 @@ import { ConnectionManager, type ConnectionOptions } from "./ConnectionManager";
 import type { DeviceCommand } from "./ControllerCommand";
 import { ControllerError } from "./ControllerError";
 import { EventLogReader } from "./events/EventLogReader";
+import { FailingRequests } from "./FailingRequests";
 import { Loader } from "./loading/Loader";
 import type { VisibleScreen } from "./loading/taskOrder";
 import type { OpenedLink } from "./openLink";
@@ -34,6 +35,7 @@ interface ActiveConnection {
 export class ControllerSession {
   readonly store: StoreApi<SessionState>;
   private readonly cache = new ObjectCache((collections) => this.store.setState({ collections }));
+  private readonly failingRequests = new FailingRequests();
   private readonly eventLogReader: EventLogReader;
   private readonly connectionManager: ConnectionManager;
   private active: ActiveConnection | null = null;
@@ -82,7 +84,7 @@ export class ControllerSession {
     if (this.active === null) return false;
     try {
       await this.active.loader.refreshZones();
-      return this.cache.tables.zone.flags.isSummaryKnown;
+      return true;
     } catch (error) {
       if (error instanceof ControllerError) return false;
       throw error;
@@ -118,7 +120,7 @@ export class ControllerSession {
   }
 
   private handleOpen({ link, systemInformation }: OpenedLink): void {
-    const context = { link, cache: this.cache, store: this.store };
+    const context = { link: this.failingRequests.guardLink(link), cache: this.cache, store: this.store };
     const loader = new Loader(context, {
       visibleScreen: this.visibleScreen,
       getFavorites: () => this.favorites,
@@ -139,7 +141,7 @@ export class ControllerSession {
     active?.loader.stop();
     active?.runner.stop();
     this.eventLogReader.cancelRequests();
-    this.cache.markDisconnected();
+    this.cache.markDisconnected(this.lastStatusAt);
     this.store.setState({
       lastContactAt: this.lastStatusAt,
       troubles: null,

@@ -29,8 +29,10 @@ export interface Collection<Entity> {
    * every thermostat with a temperature, every unit that is on.
    */
   isSummaryKnown: boolean;
-  /** False while the statuses date from an earlier connection. */
+  /** False while the statuses date from an earlier connection, or the controller refuses to refresh them. */
   isCurrent: boolean;
+  /** While not `isCurrent`, the time of the statuses in epoch milliseconds. Null when it is unknown. */
+  lastCurrentAt: number | null;
 }
 
 export type Collections = { [Type in EntityType]: Collection<EntityByType[Type]> };
@@ -71,6 +73,7 @@ export function createEmptyCollection<Entity>(): Collection<Entity> {
     enumeratedThroughNumber: 0,
     isSummaryKnown: false,
     isCurrent: false,
+    lastCurrentAt: null,
   };
 }
 

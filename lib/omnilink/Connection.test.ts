@@ -107,3 +107,15 @@ test("a listener that closes the link receives nothing more", async () => {
 
   expect(listener.onStatus).toHaveBeenCalledTimes(1);
 });
+
+test("rejects a request whose reply arrives together with the end of the session", async () => {
+  const { link, controller } = await createLoggedInLink();
+  const request = link.requestTroubles();
+
+  controller.sendBytes(
+    controller.encodeReply(createFrame(MessageType.troubles)),
+    Uint8Array.of(0, 0, PacketType.controllerSessionTerminated, 0),
+  );
+
+  await expect(request).rejects.toMatchObject({ code: "connectionLost" });
+});

@@ -32,7 +32,7 @@ export class Connection {
   private readonly queue = new RequestQueue({
     writePacket: (packet) => this.writePacket(packet),
     onReplyTimeout: () =>
-      this.end(new ControllerError("connectionLost", `No reply within ${REPLY_TIMEOUT_MS} ms`)),
+      this.end(new ControllerError("replyTimeout", `No reply within ${REPLY_TIMEOUT_MS} ms`)),
   });
   private socket: TcpSocket | null = null;
   private sessionCipher: BlockCipher | null = null;

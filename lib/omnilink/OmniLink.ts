@@ -1,7 +1,7 @@
 import { hexToBytes } from "@noble/hashes/utils.js";
 
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
-import { ControllerError, hasErrorCode } from "@/lib/controller/ControllerError";
+import { ControllerError } from "@/lib/controller/ControllerError";
 import {
   type AudioMetadataField,
   CONNECT_TIMEOUT_MS,
@@ -44,7 +44,6 @@ export class OmniLink implements ControllerLink {
   /** Null until the login succeeds. */
   private model: Model | null = null;
   private readonly requestedCapacities = new Map<CapacityObjectType, Promise<number>>();
-  private readonly reducedRangeSizes = new Map<StatusObjectType, number>();
 
   constructor(
     transport: Transport,
@@ -116,7 +115,7 @@ export class OmniLink implements ControllerLink {
   }
 
   getStatusRangeSize(objectType: StatusObjectType): number {
-    return this.reducedRangeSizes.get(objectType) ?? getMaxRecordCount(objectType);
+    return getMaxRecordCount(objectType);
   }
 
   async requestStatus(
@@ -127,25 +126,15 @@ export class OmniLink implements ControllerLink {
     requireObjectNumber("firstNumber", firstNumber);
     requireInteger("lastNumber", lastNumber, firstNumber, MAX_UINT16);
     const objectCount = Math.min(lastNumber - firstNumber + 1, this.getStatusRangeSize(objectType));
-    try {
-      return await this.send(({ family }) =>
-        mapQueryResult(
-          createStatusQuery(objectType, firstNumber, firstNumber + objectCount - 1, family),
-          (update) => {
-            const lastCoveredNumber = Math.max(...update.statuses.map(({ number }) => number));
-            this.notify((listener) => listener.onStatus(update));
-            return lastCoveredNumber;
-          },
-        ),
-      );
-    } catch (error) {
-      if (objectCount === 1 || !hasErrorCode(error, "requestRefused")) throw error;
-      this.reducedRangeSizes.set(
-        objectType,
-        Math.min(Math.floor(objectCount / 2), this.getStatusRangeSize(objectType)),
-      );
-      return firstNumber - 1;
-    }
+    return this.send(({ family }) =>
+      mapQueryResult(
+        createStatusQuery(objectType, firstNumber, firstNumber + objectCount - 1, family),
+        (update) => {
+          this.notify((listener) => listener.onStatus(update));
+          return Math.max(...update.statuses.map(({ number }) => number));
+        },
+      ),
+    );
   }
 
   requestNotReadyZoneNumbers(): Promise<number[]> {
@@ -187,7 +176,10 @@ export class OmniLink implements ControllerLink {
     signal?: AbortSignal,
   ): Promise<Result> {
     if (this.model === null) throw new ControllerError("connectionLost", "The link is not logged in");
-    return this.connection.send(createQuery(this.model), signal);
+    // One chunk can hold the reply and the end of the session, which the caller has then already handled.
+    return this.connection
+      .send(createQuery(this.model), signal)
+      .finally(() => this.connection.throwIfEnded());
   }
 
   private sendPropertiesQuery<Type extends ObjectType>(

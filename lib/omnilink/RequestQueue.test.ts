@@ -122,8 +122,8 @@ test("no reply within 10 s ends the session and drops the queue", async () => {
 
   jest.advanceTimersByTime(10_000);
 
-  expect((await results).map(({ reason }) => reason.code)).toEqual(["connectionLost", "connectionLost"]);
-  expect(listener.onDisconnect.mock.calls).toMatchObject([[{ code: "connectionLost" }]]);
+  expect((await results).map(({ reason }) => reason.code)).toEqual(["replyTimeout", "replyTimeout"]);
+  expect(listener.onDisconnect.mock.calls).toMatchObject([[{ code: "replyTimeout" }]]);
   expect(listSceneNumbers(controller)).toEqual([1]);
 });
 

@@ -17,5 +17,6 @@ export function createConnectFailure(host: string, errorText: string | null): Co
 export function convertToLoginError(error: unknown): ControllerError {
   if (!(error instanceof ControllerError))
     return new ControllerError("unreachable", "The transport threw an exception");
-  return error.code === "connectionLost" ? new ControllerError("unreachable", error.message) : error;
+  const isLost = error.code === "connectionLost" || error.code === "replyTimeout";
+  return isLost ? new ControllerError("unreachable", error.message) : error;
 }

@@ -315,3 +315,14 @@ describe("the code", () => {
     expect(getCodeInput()).toHaveDisplayValue("");
   });
 });
+
+test("the sheet withdraws Ready to arm once the zones are no longer current", async () => {
+  const installation = createHouse();
+  await openArmSheet(installation);
+
+  installation.configure({ refusedObjectTypes: ["zone"] });
+  await advanceTime(50_000);
+
+  expect(screen.queryByText("Ready to arm")).not.toBeOnTheScreen();
+  expect(screen.getByText("Zones could not be checked")).toBeOnTheScreen();
+});

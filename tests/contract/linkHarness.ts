@@ -1,3 +1,5 @@
+import { range } from "es-toolkit/math";
+
 import { createNodeCipher } from "@/dev/node/nodeCipher";
 import { connectNodeSocket } from "@/dev/node/nodeSocket";
 import {
@@ -8,6 +10,8 @@ import {
   SMALL_FIXTURE,
 } from "@/dev/simulator";
 import { startSimulatorServer } from "@/dev/simulator/omnilink/tcpServer";
+import { runToCompletion } from "@/lib/controller/loading/LoadScheduler";
+import { readStatuses } from "@/lib/controller/loading/statusTasks";
 import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
 
 const ADDRESS = { host: "controller.test", port: 4369 };
@@ -115,10 +119,7 @@ export async function readNamedObjects(link, objectType) {
 }
 
 export async function requestStatusRange(link, objectType, lastNumber) {
-  let coveredNumber = 0;
-  while (coveredNumber < lastNumber) {
-    coveredNumber = await link.requestStatus(objectType, coveredNumber + 1, lastNumber);
-  }
+  await runToCompletion(readStatuses(link, objectType, range(1, lastNumber + 1)));
 }
 
 export async function readEventLog(link) {

@@ -43,7 +43,7 @@ describe.each(IN_MEMORY_LINKS)("%s", (_, serve) => {
 
     const outcome = await measureSettlement(sendCommand({ type: "setUnitPower", number: 5, value: true }));
 
-    expect(outcome).toEqual({ elapsedMs: REPLY_TIMEOUT_MS, code: "connectionLost" });
+    expect(outcome).toEqual({ elapsedMs: REPLY_TIMEOUT_MS, code: "replyTimeout" });
     expect(installation.openSessionCount).toBe(0);
   });
 
@@ -66,7 +66,7 @@ describe.each(IN_MEMORY_LINKS)("%s", (_, serve) => {
     const { link } = await connectHarness(serve, { idleSession: "stopReplying" });
     await jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS);
 
-    expect(await measureSettlement(link.requestTroubles())).toMatchObject({ code: "connectionLost" });
+    expect(await measureSettlement(link.requestTroubles())).toMatchObject({ code: "replyTimeout" });
   });
 
   test("reports the end of the exit delay", async () => {
@@ -114,7 +114,7 @@ describe.each(IN_MEMORY_LINKS)("%s", (_, serve) => {
 
 describe("Omni-Link II with network faults", () => {
   test.each([
-    ["lose", { elapsedMs: REPLY_TIMEOUT_MS, code: "connectionLost" }],
+    ["lose", { elapsedMs: REPLY_TIMEOUT_MS, code: "replyTimeout" }],
     ["corrupt", { elapsedMs: 0, code: "protocolViolation" }],
     [{ delayMs: 3000 }, { elapsedMs: 3000 }],
   ])("settles a request whose reply has the fault %j", async (fault, expectedOutcome) => {

@@ -1,5 +1,5 @@
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
-import { ControllerError, hasErrorCode } from "@/lib/controller/ControllerError";
+import { ControllerError } from "@/lib/controller/ControllerError";
 import {
   type AudioMetadataField,
   CONNECT_TIMEOUT_MS,
@@ -29,7 +29,6 @@ type ReplyOfType<Type> = Extract<JsonReply, { type: Type }>;
  */
 class FakeControllerLink implements ControllerLink {
   private readonly session: JsonSession;
-  private readonly reducedRangeSizes = new Map<StatusObjectType, number>();
   private family: SystemInformation["family"] = "omni";
   private capacities: Partial<Model["capacities"]> = {};
 
@@ -106,7 +105,7 @@ class FakeControllerLink implements ControllerLink {
   }
 
   getStatusRangeSize(objectType: StatusObjectType): number {
-    return this.reducedRangeSizes.get(objectType) ?? getMaxRecordCount(objectType);
+    return getMaxRecordCount(objectType);
   }
 
   async requestStatus(
@@ -115,20 +114,14 @@ class FakeControllerLink implements ControllerLink {
     lastNumber: number,
   ): Promise<number> {
     const objectCount = Math.min(lastNumber - firstNumber + 1, this.getStatusRangeSize(objectType));
-    try {
-      const { statuses } = await this.request<"status">({
-        type: "requestStatus",
-        objectType,
-        firstNumber,
-        lastNumber: firstNumber + objectCount - 1,
-        recordLimit: getMaxRecordCount(objectType),
-      });
-      return firstNumber + statuses.length - 1;
-    } catch (error) {
-      if (objectCount <= 1 || !hasErrorCode(error, "requestRefused")) throw error;
-      this.reducedRangeSizes.set(objectType, Math.floor(objectCount / 2));
-      return firstNumber - 1;
-    }
+    const { statuses } = await this.request<"status">({
+      type: "requestStatus",
+      objectType,
+      firstNumber,
+      lastNumber: firstNumber + objectCount - 1,
+      recordLimit: getMaxRecordCount(objectType),
+    });
+    return firstNumber + statuses.length - 1;
   }
 
   async requestNotReadyZoneNumbers(): Promise<number[]> {

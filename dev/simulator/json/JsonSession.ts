@@ -68,9 +68,9 @@ export class JsonSession {
     for (const pending of [this.inFlight, ...this.queue.splice(0)]) pending?.reject(error);
   }
 
-  fail(message: string): void {
+  fail(message: string, code: "connectionLost" | "replyTimeout" = "connectionLost"): void {
     if (this.endError !== null) return;
-    const error = new ControllerError(this.isLoggedIn ? "connectionLost" : "unreachable", message);
+    const error = new ControllerError(this.isLoggedIn ? code : "unreachable", message);
     this.end(error);
     if (this.isLoggedIn) this.listener.onDisconnect(error);
   }
@@ -80,7 +80,10 @@ export class JsonSession {
     this.inFlight = this.queue.shift() ?? null;
     if (this.inFlight === null) return;
     this.inFlight.ignoreAbort();
-    this.replyTimer = setTimeout(() => this.fail(`No reply within ${REPLY_TIMEOUT_MS} ms`), REPLY_TIMEOUT_MS);
+    this.replyTimer = setTimeout(
+      () => this.fail(`No reply within ${REPLY_TIMEOUT_MS} ms`, "replyTimeout"),
+      REPLY_TIMEOUT_MS,
+    );
     this.socket?.send(JSON.stringify(this.inFlight.request));
   }
 

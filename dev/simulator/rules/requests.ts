@@ -72,6 +72,7 @@ function findAudioMetadata(
 /** Answers a request of a logged-in session. Null is no reply. */
 export function answerRequest(state: InstallationState, request: DataRequest): ControllerReply | null {
   const { options } = state;
+  if ("objectType" in request && options.ignoredObjectTypes.includes(request.objectType)) return null;
   if ("objectType" in request && options.refusedObjectTypes.includes(request.objectType)) {
     return { type: "refused" };
   }

@@ -54,8 +54,8 @@ export class ObjectCache {
     this.publish();
   }
 
-  markDisconnected(): void {
-    Object.values(this.tables).forEach((table) => table.setFlags({ isCurrent: false }));
+  markDisconnected(lastContactAt: number | null): void {
+    Object.values(this.tables).forEach((table) => table.markOutdated(lastContactAt));
     this.schedulePublish.cancel();
     this.publish();
   }

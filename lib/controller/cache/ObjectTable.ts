@@ -76,7 +76,9 @@ export class ObjectTable<Type extends ObjectType> {
   /** Whether a properties request for `number` would tell nothing new. */
   isIdentified(number: number): boolean {
     const isEnumerated = number <= this.flags.enumeratedThroughNumber;
+    const isImpossible = number < 1 || number > MAX_OBJECT_NUMBER;
     return (
+      isImpossible ||
       this.propertiesByNumber.has(number) ||
       this.absentNumbers.has(number) ||
       (isEnumerated && !this.canBeUnnamed)
@@ -120,6 +122,11 @@ export class ObjectTable<Type extends ObjectType> {
 
   markAbsent(firstNumber: number, lastNumber: number): void {
     for (let number = firstNumber; number <= lastNumber; number += 1) this.absentNumbers.add(number);
+  }
+
+  /** A table that is already outdated keeps its earlier time. */
+  markOutdated(lastCurrentAt: number | null): void {
+    if (this.flags.isCurrent) this.setFlags({ isCurrent: false, lastCurrentAt });
   }
 
   setFlags(flags: Partial<LoadFlags>): void {

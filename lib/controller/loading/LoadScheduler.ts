@@ -87,7 +87,7 @@ export class LoadScheduler<TaskName extends string> {
       if (!step?.done) return;
     } catch (error) {
       if (!hasErrorCode(error, "requestRefused")) throw error;
-      this.options.onTaskRefused(name);
+      if (!this.isStopped) this.options.onTaskRefused(name);
     }
     this.tasksByName.delete(name);
     if (this.namesToRepeat.delete(name)) this.add([name]);

@@ -8,19 +8,22 @@ import { LoadScheduler, runToCompletion, type LoadTask } from "./LoadScheduler";
 import { readNowPlaying } from "./nowPlayingTask";
 import { identifyObject, identifyReportedObjects } from "./propertiesTasks";
 import { RecheckQueue } from "./RecheckQueue";
-import { loadNames, refreshObjects } from "./refreshTasks";
-import { readAllStatuses } from "./statusTasks";
+import { checkZones, loadNames, loadSummary, recheckAreas, refreshObjects } from "./refreshTasks";
 import {
   getTaskOrder,
-  NAME_TASKS,
+  LOAD_TASKS,
   REFRESH_TASKS,
   type ObjectTaskName,
+  type SummaryObjectType,
   type TaskName,
   type VisibleScreen,
 } from "./taskOrder";
 
 // Notifications can be lost. This leaves 15 s for the refresh itself within the 60 s limit.
 const REFRESH_INTERVAL_MS = 45_000;
+const REFUSAL_RETRY_DELAY_MS = 5_000;
+
+const PERIODIC_TASKS: readonly TaskName[] = ["troubles", ...REFRESH_TASKS, ...LOAD_TASKS];
 
 export interface LoaderOptions {
   visibleScreen: VisibleScreen;
@@ -35,7 +38,7 @@ export class Loader {
   private readonly recheckQueue = new RecheckQueue(() => this.scheduler.add(["recheckObjects"]));
   private readonly refusedTaskNames = new Set<TaskName>();
   private readonly refreshTimer = setInterval(() => this.refreshAll(), REFRESH_INTERVAL_MS);
-  private readonly isReconnect: boolean;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private taskOrder: TaskName[] = [];
   private visibleScreen: VisibleScreen;
 
@@ -43,7 +46,6 @@ export class Loader {
     private readonly context: LoadContext,
     private readonly options: LoaderOptions,
   ) {
-    this.isReconnect = context.cache.tables.area.flags.isSummaryKnown;
     this.visibleScreen = options.visibleScreen;
     this.scheduler = new LoadScheduler<TaskName>({
       createTask: (name) => this.createTask(name),
@@ -55,7 +57,7 @@ export class Loader {
   }
 
   start(): void {
-    this.scheduler.add(["notifications", "recheckAreas", "favorites", ...REFRESH_TASKS, ...NAME_TASKS]);
+    this.scheduler.add(["notifications", "recheckAreas", "favorites", ...PERIODIC_TASKS]);
     this.setVisibleScreen(this.visibleScreen);
   }
 
@@ -63,11 +65,12 @@ export class Loader {
     this.scheduler.stop();
     this.recheckQueue.clear();
     clearInterval(this.refreshTimer);
+    clearTimeout(this.retryTimer);
   }
 
   setVisibleScreen(visibleScreen: VisibleScreen): void {
     this.visibleScreen = visibleScreen;
-    this.taskOrder = getTaskOrder(visibleScreen, this.isReconnect);
+    this.taskOrder = getTaskOrder(visibleScreen);
     if (visibleScreen === "audio") {
       this.context.store.setState({ nowPlayingBySourceNumber: {} });
       this.addTask("nowPlaying");
@@ -84,13 +87,9 @@ export class Loader {
     this.scheduler.add([name]);
   }
 
-  refreshAll(): void {
-    this.scheduler.add([...REFRESH_TASKS, ...NAME_TASKS].filter((name) => !this.scheduler.has(name)));
-  }
-
   /** Reads the zones ahead of all background requests. */
   refreshZones(): Promise<void> {
-    return runToCompletion(refreshObjects(this.context, "zone")).finally(this.pause());
+    return runToCompletion(checkZones(this.context)).finally(this.pause());
   }
 
   /** Starts no background request until the returned function is called. */
@@ -115,7 +114,13 @@ export class Loader {
       this.addTask("nowPlaying");
   }
 
+  private refreshAll(): void {
+    this.scheduler.add(PERIODIC_TASKS.filter((name) => !this.scheduler.has(name)));
+  }
+
   private sendHeartbeat(): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
     const retriedTaskNames = [...this.refusedTaskNames];
     this.refusedTaskNames.clear();
     this.scheduler.add(["recheckAreas", ...retriedTaskNames]);
@@ -123,13 +128,17 @@ export class Loader {
   }
 
   private handleRefusal(name: TaskName): void {
-    this.refusedTaskNames.add(name);
-    if (name === "troubles") this.context.store.setState({ troubles: null });
-    const [action, objectType] = name.split(":") as [string, StatusObjectType];
-    if (action !== "refresh") return;
+    const { cache, store } = this.context;
+    const [action, objectType] = name.split(":") as [string, EntityType];
+    // A controller without a feature refuses its names every time, so they wait for the periodic refresh.
+    if (action === "names") return cache.tables[objectType].setFlags({ loadState: "refused" });
 
-    const table = this.context.cache.tables[objectType];
-    table.setFlags({ isCurrent: !table.hasVisibleStatus });
+    if (action === "refresh") cache.tables[objectType].markOutdated(null);
+    if (name === "troubles") store.setState({ troubles: null });
+    // A refused recheck has left the queue, and a refresh covers its objects.
+    const retriedTaskNames = name === "recheckObjects" ? [name, ...REFRESH_TASKS] : [name];
+    retriedTaskNames.forEach((retriedName) => this.refusedTaskNames.add(retriedName));
+    this.retryTimer ??= setTimeout(() => this.sendHeartbeat(), REFUSAL_RETRY_DELAY_MS);
   }
 
   private async *createTask(name: TaskName): LoadTask {
@@ -138,8 +147,7 @@ export class Loader {
       case "notifications":
         return await context.link.enableNotifications();
       case "recheckAreas":
-        yield* readAllStatuses(context, "area");
-        return yield* identifyReportedObjects(context, "area");
+        return yield* recheckAreas(context);
       case "recheckObjects":
         return yield* this.recheckQueue.readDueStatuses(context.link);
       case "troubles":
@@ -164,6 +172,7 @@ export class Loader {
 function createObjectTask(context: LoadContext, name: ObjectTaskName): LoadTask {
   const [action, objectType] = name.split(":");
   if (action === "names") return loadNames(context, objectType as EntityType);
+  if (action === "summary") return loadSummary(context, objectType as SummaryObjectType);
   if (action === "refresh") return refreshObjects(context, objectType as StatusObjectType);
   return identifyReportedObjects(context, objectType as StatusObjectType);
 }

@@ -1,7 +1,6 @@
 import type { ObjectType } from "@/lib/domain/controllerObjects";
 
 import { MAX_OBJECT_NUMBER, type ObjectTable } from "../cache/ObjectTable";
-import { hasErrorCode } from "../ControllerError";
 import type { LoadContext } from "./LoadContext";
 import type { LoadTask } from "./LoadScheduler";
 
@@ -38,11 +37,11 @@ export async function* identifyReportedObjects(context: LoadContext, objectType:
   }
 }
 
-/** Reads every named object, from where an earlier connection stopped. Returns false after a refusal. */
+/** Reads every named object, from where an earlier connection stopped. */
 export async function* enumerateNamedObjects<Type extends ObjectType>(
   { link, cache }: LoadContext,
   objectType: Type,
-): LoadTask<boolean> {
+): LoadTask {
   const table: ObjectTable<Type> = cache.tables[objectType];
   while (!table.isEnumerationComplete) {
     const lastNumber = table.flags.enumeratedThroughNumber;
@@ -52,15 +51,8 @@ export async function* enumerateNamedObjects<Type extends ObjectType>(
     }
 
     yield;
-    try {
-      const properties = await link.requestNextNamedProperties(objectType, lastNumber);
-      if (properties) table.setProperties(properties);
-      table.setFlags({ enumeratedThroughNumber: properties?.number ?? MAX_OBJECT_NUMBER });
-    } catch (error) {
-      if (!hasErrorCode(error, "requestRefused")) throw error;
-      table.setFlags({ loadState: "refused" });
-      return false;
-    }
+    const properties = await link.requestNextNamedProperties(objectType, lastNumber);
+    if (properties) table.setProperties(properties);
+    table.setFlags({ enumeratedThroughNumber: properties?.number ?? MAX_OBJECT_NUMBER });
   }
-  return true;
 }

@@ -5,15 +5,7 @@ import type { LoadContext } from "./LoadContext";
 import type { LoadTask } from "./LoadScheduler";
 import { enumerateNamedObjects, identifyObject, identifyReportedObjects } from "./propertiesTasks";
 import { readAllStatuses, readKnownStatuses } from "./statusTasks";
-
-// Each refresh task brings one type up to date. On a first connection it
-// also loads the Dashboard's share of that type, and no other names.
-
-function markCurrent({ cache }: LoadContext, objectType: StatusObjectType, isSummaryLoaded = true): void {
-  const table = cache.tables[objectType];
-  table.setFlags({ isCurrent: true, isSummaryKnown: isSummaryLoaded || table.flags.isSummaryKnown });
-  cache.publish();
-}
+import type { SummaryObjectType } from "./taskOrder";
 
 /** Area properties include the arming state, and only they tell a disarmed area from a disabled one. */
 export async function* loadEnabledAreas({ link, cache }: Pick<LoadContext, "link" | "cache">): LoadTask {
@@ -29,92 +21,93 @@ export async function* loadEnabledAreas({ link, cache }: Pick<LoadContext, "link
   }
 }
 
-async function* refreshAreas(context: LoadContext): LoadTask {
-  const { isSummaryKnown } = context.cache.tables.area.flags;
-  yield* isSummaryKnown ? readKnownStatuses(context, "area") : loadEnabledAreas(context);
-  markCurrent(context, "area");
-}
-
-/** Returns false after a refusal. */
-async function* reportNotReadyZones({ link, cache }: LoadContext): LoadTask<boolean> {
+async function* reportNotReadyZones({ link, cache }: LoadContext): LoadTask {
+  const table = cache.tables.zone;
   yield;
   try {
     const zoneNumbers = await link.requestNotReadyZoneNumbers();
-    zoneNumbers.forEach((number) => cache.tables.zone.markReported(number));
-    return true;
+    zoneNumbers.forEach((number) => table.markReported(number));
   } catch (error) {
-    if (hasErrorCode(error, "requestRefused")) return false;
-    throw error;
+    // Once every name is loaded, the zones' own statuses show which are not ready.
+    if (!hasErrorCode(error, "requestRefused") || !table.isEnumerationComplete) throw error;
   }
 }
 
-async function* refreshZones(context: LoadContext): LoadTask {
-  const { area, zone } = context.cache.tables;
+async function* readZoneSummary(context: LoadContext): LoadTask {
+  const { area } = context.cache.tables;
   const hasAlarm = area.listEntityNumbers().some((number) => area.getEntity(number)?.armState === "alarm");
-  const hasZoneMask = yield* reportNotReadyZones(context);
+  yield* reportNotReadyZones(context);
   // The zone that tripped an alarm may be secure again, so only its own status identifies it.
   yield* hasAlarm ? readAllStatuses(context, "zone") : readKnownStatuses(context, "zone");
   yield* identifyReportedObjects(context, "zone");
-  markCurrent(context, "zone", hasZoneMask || zone.isEnumerationComplete);
 }
 
-async function* refreshThermostats(context: LoadContext): LoadTask {
-  const table = context.cache.tables.thermostat;
-  if (table.flags.isSummaryKnown) {
-    yield* readKnownStatuses(context, "thermostat");
-  } else {
-    const isEnumerated = yield* enumerateNamedObjects(context, "thermostat");
-    if (!isEnumerated && !table.hasVisibleStatus) return;
-    // Properties lack the humidity, and the name filter hides unnamed thermostats.
-    yield* readAllStatuses(context, "thermostat");
-    yield* identifyThermostatsWithTemperature(context);
-  }
-  markCurrent(context, "thermostat");
+async function* readUnitSummary(context: LoadContext): LoadTask {
+  const { isEnumerationComplete } = context.cache.tables.unit;
+  yield* isEnumerationComplete ? readKnownStatuses(context, "unit") : readAllStatuses(context, "unit");
+  yield* identifyReportedObjects(context, "unit");
 }
 
-async function* identifyThermostatsWithTemperature(context: LoadContext): LoadTask {
+async function* loadThermostats(context: LoadContext): LoadTask {
   const table = context.cache.tables.thermostat;
+  yield* enumerateNamedObjects(context, "thermostat");
+  // Properties lack the humidity, and the name filter hides unnamed thermostats.
+  yield* readAllStatuses(context, "thermostat");
   for (const number of table.listUnidentifiedNumbers()) {
     if (table.getStatus(number)?.isResponding) yield* identifyObject(context, "thermostat", number);
   }
 }
 
-async function* refreshUnits(context: LoadContext): LoadTask {
-  const { isEnumerationComplete } = context.cache.tables.unit;
-  yield* isEnumerationComplete ? readKnownStatuses(context, "unit") : readAllStatuses(context, "unit");
-  yield* identifyReportedObjects(context, "unit");
-  markCurrent(context, "unit");
+const SUMMARY_TASK_BY_TYPE: Record<SummaryObjectType, (context: LoadContext) => LoadTask> = {
+  area: loadEnabledAreas,
+  zone: readZoneSummary,
+  thermostat: loadThermostats,
+  unit: readUnitSummary,
+};
+
+/** Loads the Dashboard's share of one type, and no other names. */
+export async function* loadSummary(context: LoadContext, objectType: SummaryObjectType): LoadTask {
+  const table = context.cache.tables[objectType];
+  if (table.flags.isSummaryKnown) return;
+  yield* SUMMARY_TASK_BY_TYPE[objectType](context);
+  table.setFlags({ isSummaryKnown: true });
+  context.cache.publish();
 }
 
+/** Reads again what a screen can show of one type. It sends no request while nothing is loaded. */
 export async function* refreshObjects(context: LoadContext, objectType: StatusObjectType): LoadTask {
-  switch (objectType) {
-    case "area":
-      return yield* refreshAreas(context);
-    case "zone":
-      return yield* refreshZones(context);
-    case "thermostat":
-      return yield* refreshThermostats(context);
-    case "unit":
-      return yield* refreshUnits(context);
-    default:
-      yield* readKnownStatuses(context, objectType);
-      markCurrent(context, objectType, false);
-  }
+  const table = context.cache.tables[objectType];
+  // These two summaries also depend on objects whose properties are not loaded.
+  if (table.flags.isSummaryKnown && objectType === "zone") yield* readZoneSummary(context);
+  else if (table.flags.isSummaryKnown && objectType === "unit") yield* readUnitSummary(context);
+  else yield* readKnownStatuses(context, objectType);
+  table.setFlags({ isCurrent: true });
+  context.cache.publish();
+}
+
+/** The heartbeat. It needs no capacity while the summary is missing, since that request may be the cause. */
+export async function* recheckAreas(context: LoadContext): LoadTask {
+  const { isSummaryKnown } = context.cache.tables.area.flags;
+  yield* isSummaryKnown ? readAllStatuses(context, "area") : readKnownStatuses(context, "area");
+  yield* identifyReportedObjects(context, "area");
+}
+
+/** Reads every zone that can prevent arming, whatever is loaded so far. */
+export async function* checkZones(context: LoadContext): LoadTask {
+  yield* readZoneSummary(context);
+  context.cache.tables.zone.setFlags({ isCurrent: true, isSummaryKnown: true });
+  context.cache.publish();
 }
 
 export async function* loadNames(context: LoadContext, objectType: EntityType): LoadTask {
   const table = context.cache.tables[objectType];
   if (table.flags.loadState === "complete") return;
-  const isEnumerated = yield* enumerateNamedObjects(context, objectType);
-  if (!isEnumerated) return;
+  yield* enumerateNamedObjects(context, objectType);
 
-  // An unnamed zone that is bypassed would otherwise be missing from "All zones secure".
+  // The name filter hides an unnamed area or thermostat, and an unnamed zone that is bypassed.
+  if (objectType === "area" || objectType === "thermostat") yield* loadSummary(context, objectType);
   if (objectType === "zone") yield* readAllStatuses(context, "zone");
   yield* identifyReportedObjects(context, objectType);
-  // Unnamed areas are found only by `loadEnabledAreas`.
-  table.setFlags({
-    loadState: "complete",
-    isSummaryKnown: objectType !== "area" || table.flags.isSummaryKnown,
-  });
+  table.setFlags({ loadState: "complete", isSummaryKnown: true });
   context.cache.publish();
 }

@@ -2,24 +2,34 @@ import { range } from "es-toolkit/math";
 
 import type { StatusObjectType } from "@/lib/domain/controllerObjects";
 
+import { hasErrorCode } from "../ControllerError";
 import type { ControllerLink } from "../ControllerLink";
 import type { LoadContext } from "./LoadContext";
 import type { LoadTask } from "./LoadScheduler";
 
-/** Reads the statuses of `numbers` (ascending) with the fewest range requests. */
+/**
+ * Reads the statuses of `numbers` (ascending) with the fewest range requests. A refusal has no reason code, so
+ * it halves the range for this read only; the refusal of a single object is thrown.
+ */
 export async function* readStatuses(
   link: ControllerLink,
   objectType: StatusObjectType,
   numbers: number[],
 ): LoadTask {
+  let rangeSize = link.getStatusRangeSize(objectType);
   let remainingNumbers = numbers;
   while (remainingNumbers[0] !== undefined) {
     const firstNumber = remainingNumbers[0];
-    const rangeEnd = firstNumber + link.getStatusRangeSize(objectType);
+    const rangeEnd = firstNumber + rangeSize;
     const lastNumber = Math.max(...remainingNumbers.filter((number) => number < rangeEnd));
     yield;
-    const lastCoveredNumber = await link.requestStatus(objectType, firstNumber, lastNumber);
-    remainingNumbers = remainingNumbers.filter((number) => number > lastCoveredNumber);
+    try {
+      const lastCoveredNumber = await link.requestStatus(objectType, firstNumber, lastNumber);
+      remainingNumbers = remainingNumbers.filter((number) => number > lastCoveredNumber);
+    } catch (error) {
+      rangeSize = Math.floor((lastNumber - firstNumber + 1) / 2);
+      if (!hasErrorCode(error, "requestRefused") || rangeSize === 0) throw error;
+    }
   }
 }
 

@@ -1,12 +1,17 @@
-import { uniq } from "es-toolkit/array";
+import { partition, uniq } from "es-toolkit/array";
 
 import type { EntityType, StatusObjectType } from "@/lib/domain/controllerObjects";
 
 export type VisibleScreen =
   "dashboard" | "lights" | "scenes" | "climate" | "security" | "cameras" | "audio" | "events" | "details";
 
+export type SummaryObjectType = "area" | "zone" | "thermostat" | "unit";
+
 export type ObjectTaskName =
-  `refresh:${StatusObjectType}` | `identify:${StatusObjectType}` | `names:${EntityType}`;
+  | `refresh:${StatusObjectType}`
+  | `summary:${SummaryObjectType}`
+  | `identify:${StatusObjectType}`
+  | `names:${EntityType}`;
 
 export type TaskName =
   | ObjectTaskName
@@ -22,15 +27,19 @@ export type TaskName =
 export const REFRESH_TASKS: readonly TaskName[] = [
   "refresh:area",
   "refresh:zone",
-  "troubles",
+  "refresh:accessPoint",
   "refresh:thermostat",
   "refresh:unit",
-  "refresh:accessPoint",
   "refresh:audioZone",
   "refresh:sensor",
 ];
 
-export const NAME_TASKS: readonly TaskName[] = [
+/** Each one sends no request once it has succeeded. */
+export const LOAD_TASKS: readonly TaskName[] = [
+  "summary:area",
+  "summary:zone",
+  "summary:thermostat",
+  "summary:unit",
   "names:accessPoint",
   "names:thermostat",
   "names:sensor",
@@ -44,40 +53,44 @@ export const NAME_TASKS: readonly TaskName[] = [
 
 const TASKS_BY_SCREEN: Record<VisibleScreen, readonly TaskName[]> = {
   dashboard: [],
-  // Enumerating the units can take a minute, which the security state must not wait for.
-  lights: ["refresh:zone", "troubles", "names:unit", "refresh:unit"],
+  // Enumerating the units can take minutes, which the open zones must not wait for.
+  lights: ["refresh:unit", "summary:zone", "names:unit"],
   scenes: ["names:scene"],
-  climate: ["refresh:thermostat", "names:thermostat", "refresh:sensor", "names:sensor"],
-  security: ["refresh:zone", "troubles", "refresh:accessPoint", "names:accessPoint", "names:zone"],
+  climate: ["refresh:thermostat", "summary:thermostat", "names:thermostat", "names:sensor"],
+  security: ["summary:zone", "names:accessPoint", "names:zone"],
   cameras: [],
   audio: ["refresh:audioZone", "names:audioZone", "names:audioSource", "nowPlaying"],
   events: ["events"],
-  details: ["clock", "troubles"],
+  details: ["clock"],
 };
 
-/** The arming state, then the visible screen, then the Dashboard, then the remaining names. */
-export function getTaskOrder(visibleScreen: VisibleScreen, isReconnect: boolean): TaskName[] {
-  // A change between the first area status and the start of notifications is found by a second read.
-  // After a reconnect that read yields to the types that are still marked as outdated.
-  const earlyRecheck: TaskName[] = isReconnect ? [] : ["recheckAreas"];
-  // Outdated rows are disabled, so after a reconnect they precede the rows that are still missing.
-  const outdatedRows: TaskName[] = isReconnect && visibleScreen === "lights" ? ["refresh:unit"] : [];
+/**
+ * The arming state, then the statuses already shown, then what the visible screen lacks, then the
+ * Dashboard, then the remaining names. Loading can take minutes, so no refresh waits for it.
+ */
+export function getTaskOrder(visibleScreen: VisibleScreen): TaskName[] {
+  const [screenRefreshTasks, screenLoadTasks] = partition(TASKS_BY_SCREEN[visibleScreen], (name) =>
+    REFRESH_TASKS.includes(name),
+  );
   return uniq<TaskName>([
     "refresh:area",
+    "summary:area",
     "notifications",
-    ...earlyRecheck,
     "identify:area",
     "identify:zone",
     "recheckObjects",
-    ...outdatedRows,
-    ...TASKS_BY_SCREEN[visibleScreen],
-    "refresh:zone",
-    "troubles",
-    "favorites",
+    ...screenRefreshTasks,
     ...REFRESH_TASKS,
+    // This second read finds a change between the first area status and the start of notifications.
     "recheckAreas",
+    "troubles",
+    ...screenLoadTasks,
+    "summary:zone",
+    "favorites",
+    "summary:thermostat",
+    "summary:unit",
     "identify:unit",
     "identify:thermostat",
-    ...NAME_TASKS,
+    ...LOAD_TASKS,
   ]);
 }
