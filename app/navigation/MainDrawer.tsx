@@ -8,6 +8,7 @@ import { DrawerContent } from "@/components/navigation/DrawerContent";
 import type { DrawerParamList } from "@/components/navigation/routes";
 import { SCREEN_PADDING, SHEET_RADIUS } from "@/components/ui/theme/metrics";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
+import { RouteVisibilityProvider } from "./RouteVisibilityProvider";
 
 const Drawer = createDrawerNavigator<DrawerParamList>();
 
@@ -24,6 +25,9 @@ export function MainDrawer(): ReactNode {
         <View className="flex-1" aria-hidden={getDrawerStatusFromState(props.state) === "closed"}>
           <DrawerContent {...props} />
         </View>
+      )}
+      screenLayout={({ route, children }) => (
+        <RouteVisibilityProvider routeKey={route.key}>{children}</RouteVisibilityProvider>
       )}
       screenOptions={{
         headerShown: false,

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useNavigationState } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { AudioScreen } from "@/app/screens/tabs/AudioScreen";
 import { CamerasScreen } from "@/app/screens/tabs/CamerasScreen";
@@ -10,15 +9,9 @@ import { LightsScreen } from "@/app/screens/tabs/LightsScreen";
 import { SecurityScreen } from "@/app/screens/tabs/SecurityScreen";
 import type { PropertyTabParamList } from "@/components/navigation/routes";
 import { TabBar } from "@/components/navigation/TabBar";
-import { IsTabVisibleContext } from "@/lib/stores/IsTabVisibleContext";
+import { RouteVisibilityProvider } from "./RouteVisibilityProvider";
 
 const Tabs = createBottomTabNavigator<PropertyTabParamList>();
-
-function TabVisibilityProvider({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
-  // Not the focus: a tab under another stack screen shows during the back gesture, and must be current then.
-  const isSelected = useNavigationState((state) => state.routes[state.index]?.key === routeKey);
-  return <IsTabVisibleContext value={isSelected}>{children}</IsTabVisibleContext>;
-}
 
 export function PropertyTabs({
   initialRouteName,
@@ -29,7 +22,7 @@ export function PropertyTabs({
     <Tabs.Navigator
       initialRouteName={initialRouteName}
       screenLayout={({ route, children }) => (
-        <TabVisibilityProvider routeKey={route.key}>{children}</TabVisibilityProvider>
+        <RouteVisibilityProvider routeKey={route.key}>{children}</RouteVisibilityProvider>
       )}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}

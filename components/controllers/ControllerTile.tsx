@@ -31,7 +31,7 @@ export const ControllerTile = memo(function ControllerTile({
   onShowOptions,
 }: ControllerTileProps): ReactNode {
   const { label, icon, tone, trouble, temperature, ageText, lastConnectionText, isOutdated, isChecking } =
-    usePropertyDescription(profile);
+    usePropertyDescription(profile, (description) => description);
   const timeText = lastConnectionText ?? ageText;
   const tempUnit = useSettings((settings) => settings.tempUnit);
   const isSingleLine = !useIsCompactLayout(MIN_SINGLE_LINE_WIDTH);

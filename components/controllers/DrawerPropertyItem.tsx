@@ -1,4 +1,5 @@
 import { clsx } from "clsx";
+import { pick } from "es-toolkit/object";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
@@ -21,7 +22,9 @@ export const DrawerPropertyItem = memo(function DrawerPropertyItem({
   isOpen,
   onOpen,
 }: DrawerPropertyItemProps): ReactNode {
-  const { label, icon, tone, trouble, ageText, isOutdated } = usePropertyDescription(profile);
+  const { label, icon, tone, trouble, ageText, isOutdated } = usePropertyDescription(profile, (description) =>
+    pick(description, ["label", "icon", "tone", "trouble", "ageText", "isOutdated"]),
+  );
   const isCompact = useIsCompactLayout();
   const isAlarm = tone === "error";
   const stateText = trouble && !isAlarm ? `${label} · ${trouble.label}` : label;

@@ -1,19 +1,19 @@
 import { use, useEffect, useState } from "react";
-import { IsTabVisibleContext } from "@/lib/stores/IsTabVisibleContext";
+import { IsVisibleContext } from "@/lib/stores/IsVisibleContext";
 
 /**
- * Returns the time in epoch milliseconds and renders the caller again every `intervalMs` while its tab shows.
+ * Returns the time in epoch milliseconds and renders the caller again every `intervalMs` while its route shows.
  * Null stops the timer.
  */
 export function useCurrentTime(intervalMs: number | null): number {
-  const isTabVisible = use(IsTabVisibleContext);
+  const isVisible = use(IsVisibleContext);
   const [currentTimeMs, setCurrentTimeMs] = useState(Date.now);
   useEffect(() => {
-    if (!isTabVisible || intervalMs === null) return;
+    if (!isVisible || intervalMs === null) return;
     const updateTime = (): void => setCurrentTimeMs(Date.now());
     const timer = setInterval(updateTime, intervalMs);
     updateTime();
     return () => clearInterval(timer);
-  }, [intervalMs, isTabVisible]);
+  }, [intervalMs, isVisible]);
   return currentTimeMs;
 }

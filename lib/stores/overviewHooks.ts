@@ -4,11 +4,6 @@ import { useShallow } from "zustand/react/shallow";
 import { compareUrgencies, getUrgency } from "@/lib/controller/overview/overviewResult";
 
 import { useAppStores, useProfiles } from "./hooks";
-import type { OverviewEntry } from "./Overview";
-
-export function useOverviewEntry(profileId: string): OverviewEntry | undefined {
-  return useStore(useAppStores().overview.store, (state) => state.entriesByProfileId[profileId]);
-}
 
 /** The profiles that need attention, most urgent first. */
 export function useUrgentProfileIds(): string[] {

@@ -8,7 +8,7 @@ import type { ControllerSession } from "@/lib/controller/ControllerSession";
 import { listEnumeratedNumbers, type Collections, type SessionState } from "@/lib/controller/sessionState";
 import type { EntityByType, EntityType } from "@/lib/domain/controllerObjects";
 
-import { IsTabVisibleContext } from "./IsTabVisibleContext";
+import { IsVisibleContext } from "./IsVisibleContext";
 
 export const SessionContext = createContext<ControllerSession | null>(null);
 
@@ -24,7 +24,7 @@ export function useSession(): ControllerSession {
 /** `selector` must return a stored object or a primitive; wrap any other selector in `useShallow`. */
 export function useSessionState<Selection>(selector: (state: SessionState) => Selection): Selection {
   const { store } = useSession();
-  const subscribe = use(IsTabVisibleContext) ? store.subscribe : subscribeToNothing;
+  const subscribe = use(IsVisibleContext) ? store.subscribe : subscribeToNothing;
   return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
 
