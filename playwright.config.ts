@@ -53,5 +53,6 @@ export default defineConfig({
       testMatch: "*.spec.ts",
       use: { deviceScaleFactor: 2 },
     },
+    { name: "benchmark", testDir: "benchmarks/browser", workers: 1 },
   ],
 });
