@@ -79,7 +79,9 @@ function OpenDoorSheet({ accessPointNumber, onClose }: DoorSheetProps<number>): 
       <AppText variant="paragraph" color="muted">
         {isUnlocking ? explanation : "Make sure that the door is closed."}
       </AppText>
-      {!isCurrent && <InlineNotice tone="warning" icon="lan-disconnect" title="The controller is offline" />}
+      {!isCurrent && (
+        <InlineNotice tone="warning" icon="lan-disconnect" title="This door’s state is not up to date" />
+      )}
       {isCurrent && door.locked === !isUnlocking && (
         <InlineNotice
           tone="accent"

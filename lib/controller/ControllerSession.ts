@@ -143,7 +143,6 @@ export class ControllerSession {
     this.eventLogReader.cancelRequests();
     this.cache.markDisconnected(this.lastStatusAt);
     this.store.setState({
-      lastContactAt: this.lastStatusAt,
       troubles: null,
       clock: null,
       nowPlayingBySourceNumber: {},

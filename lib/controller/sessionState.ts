@@ -51,8 +51,6 @@ export interface SessionState {
   connection: Connection;
   /** Null until the first successful login. */
   systemInformation: SystemInformation | null;
-  /** When the controller last sent a status before the connection ended, in epoch milliseconds. */
-  lastContactAt: number | null;
   collections: Collections;
   /** Null until read on the current connection. */
   troubles: Trouble[] | null;
@@ -81,7 +79,6 @@ export function createInitialSessionState(collections: Collections): SessionStat
   return {
     connection: { status: "closed", errorCode: null, nextRetryAt: null },
     systemInformation: null,
-    lastContactAt: null,
     collections,
     troubles: null,
     clock: null,

@@ -169,3 +169,14 @@ test("a lost connection ends the live status", async () => {
 
   expect(getEntry()).toMatchObject({ state: "idle", result: { status: null, errorCode: "connectionLost" } });
 });
+
+test("a refused area refresh ends the live status", async () => {
+  const { sessions, installations, getEntry } = await startOverview([{}]);
+  sessions.openProperty("property-0");
+  await advanceTime(1_000);
+
+  installations[0].configure({ refusedObjectTypes: ["area"] });
+  await advanceTime(60_000);
+
+  expect(getEntry()?.state).toBe("idle");
+});

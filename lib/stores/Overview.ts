@@ -130,7 +130,7 @@ export class Overview {
   }
 
   private applySessionState(profileId: string, target: ConnectionTarget, sessionState: SessionState): void {
-    const { connection, lastContactAt } = sessionState;
+    const { connection, collections } = sessionState;
     const status = getSessionStatus(sessionState);
     const { result = null, state } = this.getEntry(profileId) ?? {};
 
@@ -141,11 +141,11 @@ export class Overview {
     } else if (connection.status === "failed" && connection.errorCode !== null) {
       const failure = { checkedAt: Date.now(), status, errorCode: connection.errorCode };
       this.updateEntry(profileId, target, { state: "idle", result: failure });
-    } else if (connection.status === "closed") {
-      const checkedAt = state === "live" ? lastContactAt : null;
+    } else if (connection.status === "closed" || state === "live") {
+      const checkedAt = state === "live" ? collections.area.lastCurrentAt : null;
       const finalResult = result && { ...result, checkedAt: checkedAt ?? result.checkedAt };
       this.updateEntry(profileId, target, { state: "idle", result: finalResult });
-    } else if (connection.status === "connecting" && state !== "live") {
+    } else if (connection.status === "connecting") {
       this.updateEntry(profileId, target, { state: "checking" });
     }
   }

@@ -15,7 +15,8 @@ async function* identifyUnlessRefused(
   try {
     yield* identifyObject(context, objectType, number);
   } catch (error) {
-    if (!hasErrorCode(error, "requestRefused")) throw error;
+    // Only its properties tell whether a zone is a duress zone, so its record cannot be worded without them.
+    if (!hasErrorCode(error, "requestRefused") || objectType === "zone") throw error;
   }
 }
 

@@ -107,6 +107,16 @@ test("words a duress zone's record neutrally", async () => {
   });
 });
 
+test("lists no record of a zone whose type is refused, since it may be a duress zone", async () => {
+  const { getLog } = await openEventLog({
+    objects: { ...SMALL_FIXTURE.objects, zone: [{ number: 9, category: "duress" }] },
+    events: [{ details: { kind: "zoneTripped", zoneNumber: 9 }, minutesAgo: 0 }],
+    options: { refusedObjectTypes: ["zone"] },
+  });
+
+  expect(getLog()).toMatchObject({ events: [], isRefused: true });
+});
+
 test("a refused read is not an empty log", async () => {
   const { getLog } = await openEventLog({ options: { refusedRequestTypes: ["eventLogPage"] } });
 

@@ -93,6 +93,20 @@ test("reads a door again after the read at the end of its countdown was refused"
   expect(getEntity("accessPoint", 1)?.locked).toBe(true);
 });
 
+test("sends the heartbeat when the controller refuses to report its capacity", async () => {
+  const { installation } = await createLoadedSession({
+    model: "Model 99",
+    refusedRequestTypes: ["requestCapacity"],
+  });
+  const { requestCount } = installation;
+
+  await advanceTime(5_100);
+
+  expect(installation.requests.slice(requestCount)).toContainEqual(
+    expect.objectContaining({ type: "requestStatus", objectType: "area" }),
+  );
+});
+
 describe("a controller that never answers requests about one object type", () => {
   test("loads the other types", async () => {
     const { session, getState } = createSession({ ignoredObjectTypes: ["accessPoint"] });
