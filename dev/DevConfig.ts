@@ -7,6 +7,10 @@ export interface DevConfig {
   storageId: string;
   /** Written when the app has no stored data. */
   seed: StorageSeed;
+  /** The text size setting that the preview emulates, such as 2 for 200 %. */
+  fontScale?: number;
+  /** Makes the preview's list of snapshots never resolve, or reject. */
+  snapshotListFault?: "stall" | "reject";
 }
 
 declare global {

@@ -7,10 +7,18 @@ import { createFakeDeviceServices } from "../fakes/createFakeDeviceServices";
 import { browserAuthenticator } from "./browserAuthenticator";
 import { BrowserStorage } from "./BrowserStorage";
 
-export function createPreviewServices({ bridgeUrl, storageId }: DevConfig): Services {
+const LIST_SNAPSHOTS_BY_FAULT = {
+  stall: () => new Promise<never>(() => {}),
+  reject: () => Promise.reject(new Error("snapshotListFault=reject")),
+};
+
+export function createPreviewServices({ bridgeUrl, storageId, snapshotListFault }: DevConfig): Services {
+  const cameraServices = createFakeCameraServices();
+  if (snapshotListFault)
+    cameraServices.snapshotStorage.listSnapshots = LIST_SNAPSHOTS_BY_FAULT[snapshotListFault];
   return {
     ...createFakeDeviceServices(),
-    ...createFakeCameraServices(),
+    ...cameraServices,
     fetchCamera: createRelayFetch(bridgeUrl),
     createControllerLink: createBridgedControllerLink(bridgeUrl),
     authenticator: browserAuthenticator,

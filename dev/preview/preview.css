@@ -2,3 +2,9 @@
 [role="dialog"] > * > * {
   overflow: clip !important;
 }
+
+/* emulateFontScale.ts sets these variables. */
+[style*="--scaled-size"] {
+  font-size: var(--scaled-size) !important;
+  line-height: var(--scaled-height) !important;
+}

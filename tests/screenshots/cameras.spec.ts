@@ -7,7 +7,7 @@ test("camera grid, full-screen view and snapshots", async ({ app, page }) => {
   await openCamerasTab(app, page);
   await expect(getButton(page, "Driveway, Live")).toBeVisible();
   await expect(getButton(page, "Front Door, Live")).toBeVisible();
-  await captureScreen(page, "cameras-live", { isForDocs: true });
+  await captureScreen(page, "cameras-live");
 
   await getButton(page, "Saved snapshots").click();
   await captureScreen(page, "snapshots-empty");
@@ -22,7 +22,7 @@ test("camera grid, full-screen view and snapshots", async ({ app, page }) => {
   await getButton(page, /^Driveway,/).click();
   const { width, height } = page.viewportSize()!;
   await page.setViewportSize({ width: height, height: width });
-  await captureScreen(page, "camera-view-landscape", { isForDocs: true });
+  await captureScreen(page, "camera-view-landscape");
   await page.setViewportSize({ width, height });
   await getButton(page, "Save snapshot").click();
   await captureScreen(page, "camera-view-saved");

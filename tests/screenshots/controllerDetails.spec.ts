@@ -10,7 +10,7 @@ test("controller details", async ({ app, page }) => {
   await page.getByRole("button", { name: "Open menu" }).click();
   await page.getByRole("button", { name: "Controller details" }).click();
   await page.getByText("1 h behind this phone").waitFor();
-  await captureScreen(page, "details-normal", { isForDocs: true });
+  await captureScreen(page, "details-normal");
 
   installation.setTrouble("acPower", true);
   await page.getByText("No troubles").waitFor({ state: "detached" });

@@ -6,7 +6,7 @@ import { captureScreen } from "./support/captureScreen";
 test("first start and controller form", async ({ app, page }) => {
   const { port } = await app.serveController(new Installation(SMALL_FIXTURE, { firmwareVersion: "3.3" }));
   await app.open();
-  await captureScreen(page, "controllers-empty", { isForDocs: true });
+  await captureScreen(page, "controllers-empty");
 
   await page.getByRole("button", { name: "Add controller" }).click();
   await captureScreen(page, "controller-form-empty");
@@ -22,7 +22,7 @@ test("first start and controller form", async ({ app, page }) => {
   await keyField.fill(DEFAULT_KEY_HEX);
   await page.getByRole("button", { name: "Test connection" }).click();
   await page.getByText("Connection works").waitFor();
-  await captureScreen(page, "controller-form-tested", { isForDocs: true });
+  await captureScreen(page, "controller-form-tested");
 });
 
 test("overview", async ({ app, page }) => {
@@ -37,7 +37,7 @@ test("overview", async ({ app, page }) => {
   installations["Pine Studio"].configure({ isSilent: false });
   await page.reload();
   await expect(page.getByRole("button", { name: /^Options for/ }).first()).toHaveAccessibleName(/Lake Cabin/);
-  await captureScreen(page, "controllers-overview", { isForDocs: true });
+  await captureScreen(page, "controllers-overview");
 
   await page.clock.fastForward("10:00");
   await expect(getPropertyRow(page, "Maple Street")).toHaveAccessibleName(/Was:/);

@@ -24,7 +24,7 @@ async function captureTabs(page, state, textsByTab) {
       .filter({ visible: true })
       .last()
       .waitFor();
-    await captureScreen(page, `${tab.toLowerCase()}-${state}`, { isForDocs: state === "normal" });
+    await captureScreen(page, `${tab.toLowerCase()}-${state}`);
   }
 }
 
@@ -88,12 +88,12 @@ test("lights: sections and sheets", async ({ app, page }) => {
   await pressButton(page, "Scenes");
   await pressButton(page, "Dinner");
   await page.getByText("Done").waitFor();
-  await captureScreen(page, "scenes-normal", { isForDocs: true });
+  await captureScreen(page, "scenes-normal");
   await page.getByRole("button", { name: "Close" }).click({ position: { x: 20, y: 20 } });
 
   await page.getByRole("searchbox").fill("pool");
   await pressButton(page, "Options for Pool Pump");
-  await captureScreen(page, "unit-options", { isForDocs: true });
+  await captureScreen(page, "unit-options");
   await page.getByRole("button", { name: /^Hide/ }).click();
   await pressButton(page, "Clear search");
   // The list mounts its last rows on scroll.
@@ -128,7 +128,7 @@ test("climate: sensors and All off", async ({ app, page }) => {
   await page.getByText("Outdoor temperature").scrollIntoViewIfNeeded();
   await captureScreen(page, "climate-sensors");
   await pressButton(page, "All off");
-  await captureScreen(page, "all-off-confirmation", { isForDocs: true });
+  await captureScreen(page, "all-off-confirmation");
   await pressButton(page, "Turn off 3 thermostats");
   await page.getByText("Turning off 3 of 3").waitFor();
   await captureScreen(page, "all-off-progress");

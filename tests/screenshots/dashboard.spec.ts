@@ -27,11 +27,11 @@ test("dashboard", async ({ app, page }) => {
   await page.getByRole("button", { name: /^Driveway,/ }).scrollIntoViewIfNeeded();
   await page.getByRole("button", { name: "Driveway, Live" }).waitFor();
   await page.getByTestId("dashboard-list").evaluate((list) => (list.scrollTop = 0));
-  await captureScreen(page, "dashboard-normal", { isForDocs: true });
+  await captureScreen(page, "dashboard-normal");
 
   installation.stop();
   await page.getByText("Controller unreachable").last().waitFor();
-  await captureScreen(page, "dashboard-offline", { isForDocs: true });
+  await captureScreen(page, "dashboard-offline");
 });
 
 test("favorites", async ({ app, page }) => {
@@ -42,19 +42,19 @@ test("favorites", async ({ app, page }) => {
   await captureScreen(page, "dashboard-favorites");
 
   await page.getByRole("button", { name: "Edit favorites" }).click();
-  await captureScreen(page, "favorites-normal", { isForDocs: true });
+  await captureScreen(page, "favorites-normal");
   await page.getByRole("button", { name: /^Good Night/ }).click();
   await captureScreen(page, "favorites-menu");
   await page.getByRole("button", { name: "Move up" }).click();
   await page.getByRole("radio", { name: "Add favorites" }).click();
-  await captureScreen(page, "favorites-add", { isForDocs: true });
+  await captureScreen(page, "favorites-add");
 });
 
 test("dashboard in alarm", async ({ app, page }) => {
   await openSamples(app);
   await openProperty(page, "Lake Cabin");
   await waitUntilLoaded(page);
-  await captureScreen(page, "dashboard-alarm", { isForDocs: true });
+  await captureScreen(page, "dashboard-alarm");
 });
 
 test("dashboard while loading", async ({ app, page }) => {

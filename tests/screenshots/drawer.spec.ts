@@ -8,5 +8,5 @@ test("drawer", async ({ app, page }) => {
   await openProperty(page);
   await page.getByRole("button", { name: "Open menu" }).click();
   await expect(getPropertyRow(page)).toHaveAccessibleName(/Armed/);
-  await captureScreen(page, "drawer-open", { isForDocs: true });
+  await captureScreen(page, "drawer-open");
 });

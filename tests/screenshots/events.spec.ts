@@ -17,11 +17,11 @@ test("events", async ({ app, page }) => {
   await openEvents(app, page, installation);
   await page.getByText("Yesterday").waitFor();
   await page.getByText("Maple Street · loading").waitFor({ state: "detached" });
-  await captureScreen(page, "events-normal", { isForDocs: true });
+  await captureScreen(page, "events-normal");
 
   await page.getByRole("radio", { name: "Security" }).click();
   await page.getByText("No older events").waitFor();
-  await captureScreen(page, "events-filtered", { isForDocs: true });
+  await captureScreen(page, "events-filtered");
 
   await page.getByRole("button", { name: "Search" }).click();
   await page.getByRole("searchbox").fill("flood");

@@ -37,10 +37,10 @@ test("security list and its sheets", async ({ app, page }) => {
   installation.executeCommand({ type: "setLocked", number: 2, value: false, durationSeconds: 300 });
   await openSecurity(app, page, installation);
   await page.getByText("12 of 14 secure").waitFor();
-  await captureScreen(page, "security-normal", { isForDocs: true });
+  await captureScreen(page, "security-normal");
 
   await pressButton(page, "Unlock Front Door");
-  await captureScreen(page, "security-unlock", { isForDocs: true });
+  await captureScreen(page, "security-unlock");
   await pressButton(page, "Cancel");
 
   await pressButton(page, /Kitchen Window/);
@@ -51,7 +51,7 @@ test("arming", async ({ app, page }) => {
   await openSecurity(app, page, createDisarmedHouse());
   await pressButton(page, "Arm, House");
   await page.getByLabel("User code").fill("12");
-  await captureScreen(page, "security-arm", { isForDocs: true });
+  await captureScreen(page, "security-arm");
 
   await page.getByLabel("User code").fill(USER_CODES.owner);
   await pressButton(page, "Arm Away");
@@ -87,7 +87,7 @@ test("entry delay, alarm and offline", async ({ app, page }) => {
   installation.setTrouble("acPower", true);
   await page.getByRole("button", { name: "Disarm and silence, House" }).waitFor();
   await page.getByText("Power is out").last().waitFor();
-  await captureScreen(page, "security-alarm", { isForDocs: true });
+  await captureScreen(page, "security-alarm");
 
   installation.stop();
   await page.getByText("Water alarm was on").last().waitFor();

@@ -5,7 +5,7 @@ import { captureScreen } from "./support/captureScreen";
 test("settings and setup help", async ({ app, page }) => {
   await app.open();
   await openSettings(page);
-  await captureScreen(page, "settings-default", { isForDocs: true });
+  await captureScreen(page, "settings-default");
 
   await page.getByRole("button", { name: "Setup help" }).click();
   await captureScreen(page, "setup-help-start");

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { startBridgeServer } from "@/dev/bridge/bridgeServer";
+import type { DevConfig } from "@/dev/DevConfig";
 import type { ProfileSeed, StorageSeed } from "@/dev/fakes/seedStorage";
 import { startSampleServers } from "@/dev/sampleServers";
 import type { Installation } from "@/dev/simulator";
@@ -33,7 +34,7 @@ export class PreviewApp {
   }
 
   /** Starts the app on `seed`, or as a fresh install. Stored data survives `page.reload()`. */
-  async open(seed: StorageSeed = {}) {
+  async open(seed: StorageSeed = {}, overrides: Partial<DevConfig> = {}) {
     const previewUrl = process.env.PREVIEW_URL!;
     const bridge = this.addServer(
       await startBridgeServer({ port: 0, allowedOrigins: [new URL(previewUrl).origin] }),
@@ -42,6 +43,8 @@ export class PreviewApp {
       bridgeUrl: bridge.url,
       storageId: "test",
       seed,
+      fontScale: process.env.TEXT_SCALE ? Number(process.env.TEXT_SCALE) : undefined,
+      ...overrides,
     });
     await this.page.goto(previewUrl);
     await this.page.getByRole("button").first().waitFor();
