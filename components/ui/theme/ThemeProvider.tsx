@@ -1,14 +1,18 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
-import { getPaletteVariables, PaletteContext, usePalette } from "./PaletteContext";
+import { useColorScheme, View } from "react-native";
+import { ColorSchemeContext, getPaletteVariables, PaletteContext } from "./PaletteContext";
+import { PALETTES } from "./palettes";
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const palette = usePalette("normal");
+  const colorScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const palette = PALETTES[colorScheme].normal;
   return (
-    <PaletteContext value={palette}>
-      <View className="flex-1" style={getPaletteVariables(palette)}>
-        {children}
-      </View>
-    </PaletteContext>
+    <ColorSchemeContext value={colorScheme}>
+      <PaletteContext value={palette}>
+        <View className="flex-1" style={getPaletteVariables(palette)}>
+          {children}
+        </View>
+      </PaletteContext>
+    </ColorSchemeContext>
   );
 }

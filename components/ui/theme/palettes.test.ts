@@ -39,6 +39,7 @@ const COMMON_PAIRS = [
 const STATE_TEXT_PAIRS = [
   ...["accent", "success", "warning", "error", "heating", "cooling"].map((text) => [text, "surface"]),
   ["accent", "surfaceVariant"],
+  ["foreground", "surfaceRaised"],
   ["foreground", "accentContainer"],
   ["muted", "accentContainer"],
 ];
