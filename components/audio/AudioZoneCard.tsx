@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { FadeInView } from "@/components/ui/FadeInView";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Tile } from "@/components/ui/Tile";
 import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
@@ -39,10 +40,10 @@ function AudioZoneCardContent({ zone }: { zone: AudioZone }): ReactNode {
         />
       </View>
       {zone.on && (
-        <>
+        <FadeInView style={{ gap: 8 }}>
           <VolumeControl zone={zone} isDisabled={!isCurrent} />
           <SourcePicker zone={zone} isDisabled={!isCurrent} />
-        </>
+        </FadeInView>
       )}
     </Tile>
   );

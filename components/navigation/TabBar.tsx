@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Platform, Pressable, useWindowDimensions, View, type ViewProps } from "react-native";
 import { UrgentAreaBadge } from "@/components/security/UrgentAreaBadge";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
+import { SelectionHighlight } from "@/components/ui/SelectionHighlight";
+import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import type { PropertyTabParamList } from "./routes";
 
 const ICON_BY_TAB: Record<keyof PropertyTabParamList, IconName> = {
@@ -25,6 +26,7 @@ const TAB_LIST_ROLE: ViewProps =
   Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const colors = useThemeColors();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View
@@ -49,12 +51,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               }}
               className="flex-1 items-center gap-0.5 py-2 active:opacity-60"
             >
-              <View
-                className={clsx(
-                  "h-[30px] w-11 items-center justify-center rounded-full",
-                  isSelected ? "bg-accentContainer" : "bg-surface",
-                )}
-              >
+              <View className="h-[30px] w-11 items-center justify-center">
+                <SelectionHighlight
+                  isSelected={isSelected}
+                  style={{ backgroundColor: colors.accentContainer, borderRadius: 15 }}
+                />
                 <Icon name={ICON_BY_TAB[route.name as keyof PropertyTabParamList]} color={color} />
                 {route.name === "Security" && <UrgentAreaBadge />}
               </View>

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { FadeInView } from "@/components/ui/FadeInView";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Tile } from "@/components/ui/Tile";
 import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
@@ -58,7 +59,11 @@ export const AreaTile = memo(function AreaTile({
     <Tile palette={getAreaPalette(area, isCurrent)} className="gap-3.5">
       {/* The status takes nearly all spare width, so the button grows only once it wraps. */}
       <View className="flex-row flex-wrap items-center gap-3">
-        {!hasLargeText && <IconBadge {...getAreaAppearance(area)} size="large" />}
+        {!hasLargeText && (
+          <FadeInView key={phase}>
+            <IconBadge {...getAreaAppearance(area)} size="large" />
+          </FadeInView>
+        )}
         <View accessible className="grow-[100] basis-32">
           {isNameShown && (
             <AppText variant="caption" color="muted">

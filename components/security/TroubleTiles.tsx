@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
+import { FadeInView } from "@/components/ui/FadeInView";
 import type { IconName } from "@/components/ui/Icon";
 import { getGroupPosition, ListItem } from "@/components/ui/ListItem";
 import type { Trouble } from "@/lib/domain/system";
@@ -23,7 +23,7 @@ export function TroubleTiles(): ReactNode {
   const troubles = [...new Set(reportedTroubles)];
   if (troubles.length === 0) return null;
   return (
-    <View>
+    <FadeInView>
       {troubles.map((trouble, index) => (
         <ListItem
           key={trouble}
@@ -34,6 +34,6 @@ export function TroubleTiles(): ReactNode {
           position={getGroupPosition(index, troubles.length)}
         />
       ))}
-    </View>
+    </FadeInView>
   );
 }

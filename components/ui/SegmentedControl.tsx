@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable, View } from "react-native";
 import { AppText } from "./AppText";
 import { playHaptic } from "./haptics";
+import { SelectionHighlight } from "./SelectionHighlight";
 import { useThemeColors } from "./theme/PaletteContext";
 
 interface SegmentedControlProps<Value extends string> {
@@ -51,12 +52,15 @@ export function SegmentedControl<Value extends string>({
             }}
             className="min-h-11 min-w-[52px] grow p-[3px] active:opacity-60"
           >
-            <View
-              className="grow items-center justify-center rounded-[13px] px-0.5 py-1"
-              style={
-                isSelected && { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` }
-              }
-            >
+            <View className="grow items-center justify-center px-1.5 py-1">
+              <SelectionHighlight
+                isSelected={isSelected}
+                style={{
+                  backgroundColor: colors.surfaceRaised,
+                  borderRadius: 13,
+                  boxShadow: `0 1px 3px ${colors.shadow}`,
+                }}
+              />
               <AppText
                 variant="caption"
                 weight={isSelected ? "semibold" : "medium"}
