@@ -1,68 +1,127 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useState, type ReactNode } from "react";
+import { Pressable, View } from "react-native";
 
 import { useAppNavigation } from "@/components/navigation/routes";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { FadeInView } from "@/components/ui/FadeInView";
+import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
+import { IconButton } from "@/components/ui/IconButton";
+import { Sheet } from "@/components/ui/Sheet";
+import { MAX_FIXED_FONT_SCALE } from "@/components/ui/theme/typography";
 import { Tile } from "@/components/ui/Tile";
-import { useCameras } from "@/lib/stores/hooks";
+import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
+import type { ControllerErrorCode } from "@/lib/controller/ControllerError";
+import type { Connection } from "@/lib/controller/sessionState";
 import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
 
-import { getConnectionErrorText, isUnreachableError } from "./connectionErrorText";
+import { getConnectionErrorText } from "./connectionErrorText";
 import { useCurrentProfile } from "./PropertyProvider";
 import { RetryCountdown } from "./RetryCountdown";
 
+interface BannerProps {
+  connection: Connection;
+  errorCode: ControllerErrorCode;
+}
+
 /** Says why the controller is offline, and offers Reconnect. */
 export function ConnectionBanner(): ReactNode {
-  const navigation = useAppNavigation();
-  const session = useSession();
-  const profile = useCurrentProfile();
-  const hasCameras = useCameras(profile.id).length > 0;
   const connection = useSessionState((state) => state.connection);
+  const Banner = useIsCompactLayout() ? CompactBanner : RegularBanner;
   if (connection.errorCode === null) return null;
-
-  const { title, hint } = getConnectionErrorText(connection.errorCode);
   return (
     <View className="w-full max-w-content self-center px-4 pb-2.5">
-      <Tile padding="compact" className="gap-2">
-        <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2">
-          <IconBadge icon="lan-disconnect" tone="warning" />
-          <View className="grow basis-28">
-            <AppText role="alert" weight="semibold">
-              {title}
-            </AppText>
-            <RetryCountdown connection={connection} />
-          </View>
-          <Button
-            label="Reconnect"
-            isCompact
-            isDisabled={connection.status === "connecting"}
-            onPress={() => session.connect()}
-          />
-        </View>
-        {hint !== null && (
-          <AppText variant="caption" color="muted" className="px-1">
-            {hint}
-          </AppText>
-        )}
-        {isUnreachableError(connection.errorCode) && hasCameras && (
-          <Button
-            label="View cameras"
-            variant="tonal"
-            isCompact
-            onPress={() => navigation.navigate("Cameras")}
-          />
-        )}
-        {connection.errorCode === "keyRejected" && (
-          <Button
-            label="Edit controller"
-            variant="tonal"
-            isCompact
-            onPress={() => navigation.navigate("ControllerForm", { profileId: profile.id })}
-          />
-        )}
-      </Tile>
+      <FadeInView>
+        <Banner connection={connection} errorCode={connection.errorCode} />
+      </FadeInView>
     </View>
+  );
+}
+
+function RegularBanner({ connection, errorCode }: BannerProps): ReactNode {
+  const session = useSession();
+  return (
+    <Tile padding="compact" className="gap-2">
+      <View className="flex-row items-center gap-3">
+        <IconBadge icon="lan-disconnect" tone="warning" />
+        <View className="flex-1">
+          <AppText role="alert" weight="semibold">
+            {getConnectionErrorText(errorCode).title}
+          </AppText>
+          <RetryCountdown connection={connection} />
+        </View>
+        <Button
+          label="Reconnect"
+          isCompact
+          isDisabled={connection.status === "connecting"}
+          onPress={() => session.connect()}
+        />
+      </View>
+      <ConnectionAdvice errorCode={errorCode} />
+    </Tile>
+  );
+}
+
+/** The banner does not scroll, so this form keeps to one row and moves the advice to a sheet. */
+function CompactBanner({ connection, errorCode }: BannerProps): ReactNode {
+  const session = useSession();
+  const { name } = useCurrentProfile();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { title, hint } = getConnectionErrorText(errorCode);
+  const closeSheet = (): void => setIsSheetOpen(false);
+  return (
+    <Tile padding="none" className="flex-row items-center gap-2 py-2 pl-4 pr-2">
+      <Pressable
+        role="button"
+        accessibilityHint="Shows what to check"
+        disabled={hint === null}
+        onPress={() => setIsSheetOpen(true)}
+        className="min-h-11 flex-1 flex-row items-center gap-1 active:opacity-60"
+      >
+        <View className="flex-1">
+          <AppText role="alert" variant="label" color="warning" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+            {title}
+          </AppText>
+          <RetryCountdown connection={connection} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} />
+        </View>
+        {hint !== null && <Icon name="help-circle-outline" color="accent" />}
+      </Pressable>
+      <IconButton
+        icon="refresh"
+        label="Reconnect"
+        color="onFill"
+        backgroundColor="fill"
+        isDisabled={connection.status === "connecting"}
+        onPress={() => session.connect()}
+      />
+      <Sheet isOpen={isSheetOpen} title={title} subtitle={name} onClose={closeSheet}>
+        <ConnectionAdvice errorCode={errorCode} />
+        <Button label="Done" variant="tonal" onPress={closeSheet} />
+      </Sheet>
+    </Tile>
+  );
+}
+
+function ConnectionAdvice({ errorCode }: Pick<BannerProps, "errorCode">): ReactNode {
+  const navigation = useAppNavigation();
+  const profileId = useCurrentProfile().id;
+  const { hint } = getConnectionErrorText(errorCode);
+  return (
+    <>
+      {hint !== null && (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      )}
+      {errorCode === "keyRejected" && (
+        <Button
+          label="Edit controller"
+          variant="tonal"
+          isCompact
+          onPress={() => navigation.navigate("ControllerForm", { profileId })}
+        />
+      )}
+    </>
   );
 }

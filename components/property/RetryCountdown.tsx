@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import type { TextProps } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { useCurrentTime } from "@/components/ui/useCurrentTime";
@@ -12,15 +13,12 @@ function getRetryText({ status, nextRetryAt }: Connection, nowMs: number): strin
 
 export function RetryCountdown({
   connection,
-  className,
-}: {
-  connection: Connection;
-  className?: string;
-}): ReactNode {
+  ...textProps
+}: TextProps & { connection: Connection }): ReactNode {
   const text = getRetryText(connection, useCurrentTime(250));
   if (text === null) return null;
   return (
-    <AppText variant="caption" color="muted" className={className}>
+    <AppText variant="caption" color="muted" {...textProps}>
       {text}
     </AppText>
   );

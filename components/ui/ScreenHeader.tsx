@@ -1,9 +1,11 @@
 import { DrawerActions, useNavigation } from "@react-navigation/native";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
+import { MAX_FIXED_FONT_SCALE } from "./theme/typography";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 
 export interface HeaderAction {
   label: string;
@@ -21,15 +23,12 @@ export interface ScreenHeaderProps {
   action?: HeaderAction;
 }
 
-// The header does not scroll, so its text grows less than the content below it.
-const MAX_FONT_SCALE = 1.3;
 // Below this window width, divided by the font scale, an action's label would truncate the title.
 const MIN_LABELLED_ACTION_WIDTH = 350;
 
 export function ScreenHeader({ navigationButton, title, subtitle, action }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_LABELLED_ACTION_WIDTH;
+  const isNarrow = useIsCompactLayout(MIN_LABELLED_ACTION_WIDTH);
   const isMenu = navigationButton === "menu";
   return (
     <View className="min-h-[72px] w-full max-w-content flex-row items-center gap-3 self-center px-4 pb-3 pt-2">
@@ -48,7 +47,7 @@ export function ScreenHeader({ navigationButton, title, subtitle, action }: Scre
             variant="screenTitle"
             color="onFill"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {title}
           </AppText>
@@ -76,7 +75,7 @@ export function HeaderSubtitle({ text, indicator }: HeaderSubtitleProps): ReactN
         variant="caption"
         color="onFill"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         className="shrink"
       >
         {text}
@@ -100,7 +99,7 @@ function HeaderActionButton({ label, icon, onPress, isIconOnly, isDisabled }: He
     >
       <Icon name={icon} size={isIconOnly ? 22 : 18} color="onFill" />
       {!isIconOnly && (
-        <AppText variant="label" weight="medium" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="label" weight="medium" color="onFill" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {label}
         </AppText>
       )}

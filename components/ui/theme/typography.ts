@@ -8,6 +8,9 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
+/** Text that does not scroll, such as the header, grows less than the content beside it. */
+export const MAX_FIXED_FONT_SCALE = 1.3;
+
 export const TYPE_SCALE = {
   dial: { fontFamily: FONT_FAMILIES.semibold, fontSize: 50, lineHeight: 60 },
   display: { fontFamily: FONT_FAMILIES.semibold, fontSize: 34, lineHeight: 44 },
