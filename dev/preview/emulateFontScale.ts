@@ -3,18 +3,16 @@ import { Dimensions } from "react-native";
 /** The part of a React fiber that this file reads. */
 interface Fiber {
   return: Fiber | null;
+  stateNode: unknown;
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 }
-
-// react-native-web renders Text and TextInput as an element within this many component levels.
-const WRAPPER_DEPTH = 4;
 
 /** react-native-web drops the two scaling props, so they are read from the components above `element`. */
 function getMaximumScale(element: HTMLElement): number {
   let fiber: Fiber | null | undefined = Object.entries(element).find(([key]) =>
     key.startsWith("__reactFiber"),
   )?.[1];
-  for (let depth = 0; fiber && depth < WRAPPER_DEPTH; depth++, fiber = fiber.return) {
+  for (; fiber && fiber.stateNode !== element.parentElement; fiber = fiber.return) {
     const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
     if (allowFontScaling === false) return 1;
     if (maxFontSizeMultiplier !== undefined) return maxFontSizeMultiplier;
