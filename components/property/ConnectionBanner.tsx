@@ -14,9 +14,10 @@ import { Tile } from "@/components/ui/Tile";
 import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import type { ControllerErrorCode } from "@/lib/controller/ControllerError";
 import type { Connection } from "@/lib/controller/sessionState";
+import { useCameras } from "@/lib/stores/hooks";
 import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
 
-import { getConnectionErrorText } from "./connectionErrorText";
+import { getConnectionErrorText, isUnreachableError } from "./connectionErrorText";
 import { useCurrentProfile } from "./PropertyProvider";
 import { RetryCountdown } from "./RetryCountdown";
 
@@ -97,7 +98,7 @@ function CompactBanner({ connection, errorCode }: BannerProps): ReactNode {
       />
       <Sheet isOpen={isSheetOpen} title={title} subtitle={name} onClose={closeSheet}>
         <ConnectionAdvice errorCode={errorCode} />
-        <Button label="Done" variant="tonal" onPress={closeSheet} />
+        <Button label="Done" onPress={closeSheet} />
       </Sheet>
     </Tile>
   );
@@ -106,6 +107,7 @@ function CompactBanner({ connection, errorCode }: BannerProps): ReactNode {
 function ConnectionAdvice({ errorCode }: Pick<BannerProps, "errorCode">): ReactNode {
   const navigation = useAppNavigation();
   const profileId = useCurrentProfile().id;
+  const hasCameras = useCameras(profileId).length > 0;
   const { hint } = getConnectionErrorText(errorCode);
   return (
     <>
@@ -113,6 +115,14 @@ function ConnectionAdvice({ errorCode }: Pick<BannerProps, "errorCode">): ReactN
         <AppText variant="caption" color="muted">
           {hint}
         </AppText>
+      )}
+      {isUnreachableError(errorCode) && hasCameras && (
+        <Button
+          label="View cameras"
+          variant="tonal"
+          isCompact
+          onPress={() => navigation.navigate("Cameras")}
+        />
       )}
       {errorCode === "keyRejected" && (
         <Button

@@ -52,7 +52,7 @@ export function SegmentedControl<Value extends string>({
             }}
             className="min-h-11 min-w-[52px] grow p-[3px] active:opacity-60"
           >
-            <View className="grow items-center justify-center px-1.5 py-1">
+            <View className="grow items-center justify-center px-0.5 py-1">
               <SelectionHighlight
                 isSelected={isSelected}
                 style={{
