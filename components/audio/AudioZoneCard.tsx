@@ -5,6 +5,7 @@ import { FadeInView } from "@/components/ui/FadeInView";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Tile } from "@/components/ui/Tile";
 import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
+import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
 import type { AudioZone } from "@/lib/domain/audioZone";
 import { useEntity, useSessionState } from "@/lib/stores/sessionHooks";
 import { SourcePicker } from "./SourcePicker";
@@ -21,10 +22,11 @@ function AudioZoneCardContent({ zone }: { zone: AudioZone }): ReactNode {
   const statusText = useSessionState((state) =>
     zone.on ? state.nowPlayingBySourceNumber[zone.source] || "On" : "Off",
   );
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <Tile palette={isCurrent ? "normal" : "greyed"} className="gap-2">
       <View className="flex-row items-center gap-3">
-        <IconBadge icon="speaker" tone={zone.on ? "accent" : "neutral"} />
+        {hasRoomForIcon && <IconBadge icon="speaker" tone={zone.on ? "accent" : "neutral"} />}
         <View accessible className="flex-1">
           <AppText weight="semibold">{zone.name}</AppText>
           <AppText variant="caption" color="muted" numberOfLines={1}>

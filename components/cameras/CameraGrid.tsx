@@ -4,6 +4,7 @@ import { FlatList, View, type ViewToken } from "react-native";
 
 import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
+import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 
 import { CameraTile } from "./CameraTile";
 
@@ -16,9 +17,10 @@ interface CameraGridProps {
   footer: ReactElement;
 }
 
-/** The first camera at full width, and the others in pairs. */
+/** The first camera at full width, and the others in pairs where they fit. */
 export function CameraGrid({ cameraIds, footer }: CameraGridProps): ReactNode {
   const contentStyle = useScreenContentStyle();
+  const columnCount = useIsCompactLayout() ? 1 : 2;
   const [visibleRowIndexes, setVisibleRowIndexes] = useState<(number | null)[]>(INITIAL_VISIBLE_ROW_INDEXES);
   // FlatList rejects a changed callback.
   const updateVisibleRows = useCallback(
@@ -29,7 +31,7 @@ export function CameraGrid({ cameraIds, footer }: CameraGridProps): ReactNode {
 
   return (
     <FlatList
-      data={[cameraIds.slice(0, 1), ...chunk(cameraIds.slice(1), 2)]}
+      data={[cameraIds.slice(0, 1), ...chunk(cameraIds.slice(1), columnCount)]}
       keyExtractor={(_, index) => String(index)}
       extraData={visibleRowIndexes}
       viewabilityConfig={VIEWABILITY_CONFIG}

@@ -8,6 +8,7 @@ import { AppText } from "@/components/ui/AppText";
 import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
 import { Tile } from "@/components/ui/Tile";
+import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import type { SavedSnapshot } from "@/lib/camera/SnapshotStorage";
 import { useCamera } from "@/lib/stores/hooks";
 
@@ -15,9 +16,10 @@ import { formatSnapshotTime } from "./snapshotTime";
 
 export function SnapshotGrid({ snapshots }: { snapshots: SavedSnapshot[] }): ReactNode {
   const contentStyle = useScreenContentStyle();
+  const columnCount = useIsCompactLayout() ? 1 : 2;
   return (
     <FlatList
-      data={chunk(snapshots, 2)}
+      data={chunk(snapshots, columnCount)}
       keyExtractor={(_, index) => String(index)}
       contentContainerStyle={[contentStyle, { gap: TILE_GAP }]}
       renderItem={({ item: row }) => (
@@ -25,7 +27,7 @@ export function SnapshotGrid({ snapshots }: { snapshots: SavedSnapshot[] }): Rea
           {row.map((snapshot) => (
             <SnapshotTile key={`${snapshot.cameraId}/${snapshot.capturedAt}`} snapshot={snapshot} />
           ))}
-          {row.length === 1 && <View className="flex-1" />}
+          {row.length < columnCount && <View className="flex-1" />}
         </View>
       )}
     />

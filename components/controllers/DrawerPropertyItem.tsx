@@ -1,12 +1,14 @@
 import { clsx } from "clsx";
+import { compact } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
+import { lowerFirst } from "es-toolkit/string";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
+import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
 import type { ControllerProfile } from "@/lib/domain/profile";
 
 import { usePropertyDescription } from "./usePropertyDescription";
@@ -25,9 +27,8 @@ export const DrawerPropertyItem = memo(function DrawerPropertyItem({
   const { label, icon, tone, trouble, ageText, isOutdated } = usePropertyDescription(profile, (description) =>
     pick(description, ["label", "icon", "tone", "trouble", "ageText", "isOutdated"]),
   );
-  const isCompact = useIsCompactLayout();
+  const hasRoomForIcon = useHasRoomForIcon();
   const isAlarm = tone === "error";
-  const stateText = trouble && !isAlarm ? `${label} · ${trouble.label}` : label;
   return (
     <Pressable
       role="button"
@@ -38,19 +39,12 @@ export const DrawerPropertyItem = memo(function DrawerPropertyItem({
         isOpen ? "bg-accentContainer" : "bg-surface",
       )}
     >
-      <IconBadge icon={icon} tone={isOutdated ? "neutral" : tone} size="small" />
+      {hasRoomForIcon && <IconBadge icon={icon} tone={isOutdated ? "neutral" : tone} size="small" />}
       <View className="flex-1">
         <AppText>{profile.name}</AppText>
-        <View className={clsx(!isCompact && "flex-row gap-2")}>
-          <AppText variant="caption" color="muted" className={clsx(!isCompact && "flex-1")}>
-            {stateText}
-          </AppText>
-          {ageText !== null && (
-            <AppText variant="caption" color="muted">
-              {ageText}
-            </AppText>
-          )}
-        </View>
+        <AppText variant="caption" color={isAlarm && !isOutdated ? "error" : "muted"}>
+          {compact([label, !isAlarm && trouble?.label, ageText && lowerFirst(ageText)]).join(" · ")}
+        </AppText>
       </View>
       {isOpen && <Icon name="check" color="accent" />}
     </Pressable>

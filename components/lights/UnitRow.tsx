@@ -8,6 +8,7 @@ import { IconSwitch } from "@/components/ui/IconSwitch";
 import { ListItemFrame, type GroupPosition } from "@/components/ui/ListItem";
 import { PercentSlider } from "@/components/ui/PercentSlider";
 import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
+import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
 import type { Unit } from "@/lib/domain/unit";
 import { useEntity } from "@/lib/stores/sessionHooks";
 import { getUnitIcon, getUnitTone } from "./unitAppearance";
@@ -33,6 +34,7 @@ function UnitRowContent({
   const control = useUnitControl(unit);
   const [dragLevel, setDragLevel] = useState<number | null>(null);
   const { kind, isPending, isCurrent } = control;
+  const hasRoomForIcon = useHasRoomForIcon();
   const isDimmer = kind === "dimmer";
   const openSheet = (): void => onOpenSheet(unit.number);
   const badgeProps = { icon: getUnitIcon(unit, kind), tone: getUnitTone(unit, kind), size: "small" } as const;
@@ -47,9 +49,8 @@ function UnitRowContent({
   return (
     <ListItemFrame position={position} palette={isCurrent ? "normal" : "greyed"}>
       <View className={clsx("-ml-1 -mr-3.5 flex-row items-center", isDimmer && "pt-2")}>
-        {isDimmer ? (
-          <IconSwitch {...switchProps} {...badgeProps} />
-        ) : (
+        {isDimmer && <IconSwitch {...switchProps} {...badgeProps} />}
+        {!isDimmer && hasRoomForIcon && (
           <View className="w-11 items-center">
             <IconBadge {...badgeProps} />
           </View>

@@ -7,6 +7,7 @@ import { DrawerPropertyItem } from "@/components/controllers/DrawerPropertyItem"
 import { AppText } from "@/components/ui/AppText";
 import { BrandIcon } from "@/components/ui/BrandMark";
 import { OptionItem } from "@/components/ui/OptionItem";
+import { MAX_FIXED_FONT_SCALE } from "@/components/ui/theme/typography";
 import { useAppStores, useProfiles } from "@/lib/stores/hooks";
 
 /** Properties keep their order of creation here, so that each is always in the same position. */
@@ -28,7 +29,7 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
     <View className="flex-1" style={{ paddingBottom: insets.bottom, paddingLeft: insets.left }}>
       <View className="flex-row items-center gap-3 px-[22px] pb-4 pt-5">
         <BrandIcon size={44} />
-        <AppText role="heading" variant="status" maxFontSizeMultiplier={1.3}>
+        <AppText role="heading" variant="status" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           Porchlight
         </AppText>
       </View>
@@ -42,15 +43,26 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
         contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 8 }}
       />
       <View className="border-t border-divider px-3 py-2">
-        <OptionItem icon="home-group" label="All controllers" onPress={() => openRoute("ControllerList")} />
+        <OptionItem
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          icon="home-group"
+          label="All controllers"
+          onPress={() => openRoute("ControllerList")}
+        />
         {openProfileId !== null && (
           <OptionItem
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             icon="information-outline"
             label="Controller details"
             onPress={() => openRoute("ControllerDetails", { profileId: openProfileId })}
           />
         )}
-        <OptionItem icon="cog-outline" label="Settings" onPress={() => openRoute("Settings")} />
+        <OptionItem
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          icon="cog-outline"
+          label="Settings"
+          onPress={() => openRoute("Settings")}
+        />
       </View>
     </View>
   );

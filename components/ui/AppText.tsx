@@ -15,13 +15,14 @@ export function AppText({
   variant = "body",
   color = "foreground",
   weight,
+  maxFontSizeMultiplier = 2,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const colors = useThemeColors();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         TYPE_SCALE[variant],

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { compact } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -6,6 +7,7 @@ import { Icon, type IconName } from "./Icon";
 import { useThemeColors } from "./theme/PaletteContext";
 import { TONE_COLORS } from "./theme/tones";
 import { useAnnouncement } from "./useAnnouncement";
+import { useHasRoomForIcon } from "./useIsCompactLayout";
 
 const ICON_BY_TONE = {
   neutral: "help-circle-outline",
@@ -34,15 +36,23 @@ export function InlineNotice({
   isAnnounced,
 }: InlineNoticeProps): ReactNode {
   const colors = useThemeColors();
+  const hasRoomForIcon = useHasRoomForIcon();
   const { content, container } = TONE_COLORS[tone];
   useAnnouncement(isAnnounced ? compact([title, message]).join(". ") : null);
   return (
     <View
-      className="min-h-control flex-row items-center gap-3 rounded-2xl px-3.5 py-2.5"
+      className={clsx(
+        "min-h-control gap-3 rounded-2xl px-3.5 py-2.5",
+        hasRoomForIcon ? "flex-row items-center" : "items-start",
+      )}
       style={{ backgroundColor: colors[container] }}
     >
-      <Icon name={icon} color={tone === "neutral" ? "accent" : content} />
-      <View accessible role={tone === "error" ? "alert" : undefined} className="flex-1">
+      {hasRoomForIcon && <Icon name={icon} color={tone === "neutral" ? "accent" : content} />}
+      <View
+        accessible
+        role={tone === "error" ? "alert" : undefined}
+        className={hasRoomForIcon ? "flex-1" : "self-stretch"}
+      >
         {title !== undefined && (
           <AppText variant="caption" weight="semibold" color={content}>
             {title}

@@ -7,7 +7,7 @@ import { IconBadge } from "./IconBadge";
 import { getPaletteVariables, PaletteContext, usePalette } from "./theme/PaletteContext";
 import type { PaletteName } from "./theme/palettes";
 import type { Tone } from "./theme/tones";
-import { useIsCompactLayout } from "./useIsCompactLayout";
+import { useHasRoomForIcon, useIsCompactLayout } from "./useIsCompactLayout";
 
 export type GroupPosition = "only" | "first" | "middle" | "last";
 
@@ -54,10 +54,11 @@ export function ListItem({
   children,
 }: PropsWithChildren<ListItemProps>): ReactNode {
   const hasLargeText = useIsCompactLayout();
+  const hasRoomForIcon = useHasRoomForIcon();
   const summaryClassName = "min-h-[60px] flex-1 flex-row items-center gap-3 py-2.5";
   const summary = (
     <>
-      {icon && <IconBadge icon={icon} tone={tone} size="small" />}
+      {icon && hasRoomForIcon && <IconBadge icon={icon} tone={tone} size="small" />}
       <View className="flex-1">
         <AppText>{title}</AppText>
         {subtitle !== undefined && (

@@ -5,6 +5,7 @@ import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import type { Tone } from "./theme/tones";
+import { useHasRoomForIcon } from "./useIsCompactLayout";
 
 export interface OptionItemProps {
   label: string;
@@ -15,6 +16,7 @@ export interface OptionItemProps {
   isSelected?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  maxFontSizeMultiplier?: number;
   onPress(): void;
 }
 
@@ -27,8 +29,10 @@ export function OptionItem({
   isSelected,
   isDestructive,
   isDisabled,
+  maxFontSizeMultiplier,
   onPress,
 }: OptionItemProps): ReactNode {
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <Pressable
       role={isSelected === undefined ? "button" : "radio"}
@@ -41,9 +45,11 @@ export function OptionItem({
         isDisabled && "opacity-50",
       )}
     >
-      {icon && <IconBadge icon={icon} tone={isDestructive ? "error" : tone} size="small" />}
+      {icon && hasRoomForIcon && <IconBadge icon={icon} tone={isDestructive ? "error" : tone} size="small" />}
       <View className="flex-1">
-        <AppText color={isDestructive ? "error" : "foreground"}>{label}</AppText>
+        <AppText color={isDestructive ? "error" : "foreground"} maxFontSizeMultiplier={maxFontSizeMultiplier}>
+          {label}
+        </AppText>
         {description !== undefined && (
           <AppText variant="caption" color="muted">
             {description}
