@@ -8,14 +8,14 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { IconButton } from "@/components/ui/IconButton";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { Tile } from "@/components/ui/Tile";
-import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
+import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import type { ControllerProfile } from "@/lib/domain/profile";
 import { formatTemperature } from "@/lib/domain/temperature";
 import { useSettings } from "@/lib/stores/hooks";
 
 import { usePropertyDescription } from "./usePropertyDescription";
 
-// The window width at which two chips and the age fit one line.
+// The window width at which two chips fit one line, and the age fits beside the address.
 const MIN_SINGLE_LINE_WIDTH = 350;
 
 interface ControllerTileProps {
@@ -24,7 +24,7 @@ interface ControllerTileProps {
   onShowOptions(profileId: string): void;
 }
 
-/** Its height does not depend on the status, so an arriving result moves no other row. */
+/** In a regular window its height does not depend on the status, so an arriving result moves no other row. */
 export const ControllerTile = memo(function ControllerTile({
   profile,
   onOpen,
@@ -35,8 +35,20 @@ export const ControllerTile = memo(function ControllerTile({
   const timeText = lastConnectionText ?? ageText;
   const tempUnit = useSettings((settings) => settings.tempUnit);
   const isSingleLine = !useIsCompactLayout(MIN_SINGLE_LINE_WIDTH);
+  const hasRoomForIcon = useHasRoomForIcon();
   const address = `${profile.host}:${profile.port}`;
   const temperatureText = temperature === null ? null : formatTemperature(temperature, tempUnit);
+  // `lastConnectionText` is too long for the address line, and never appears with a trouble chip.
+  const isTimeBesideAddress = isSingleLine && lastConnectionText === null;
+  const chipLineCount = isSingleLine ? 1 : undefined;
+  const timeLabel = (
+    <View className="flex-row items-center gap-1">
+      {isChecking && <Icon name="sync" size={14} />}
+      <AppText variant="chip" weight="regular" color="muted" className="shrink">
+        {timeText}
+      </AppText>
+    </View>
+  );
 
   return (
     <Tile palette={isOutdated ? "greyed" : "normal"} padding="none">
@@ -49,37 +61,38 @@ export const ControllerTile = memo(function ControllerTile({
         onLongPress={() => onShowOptions(profile.id)}
         className="gap-2.5 p-4 active:opacity-60"
       >
-        <View className="flex-row items-center gap-3 pr-8">
-          <IconBadge icon={icon} tone={tone} />
-          <View className="flex-1">
-            <AppText weight="semibold">{profile.name}</AppText>
-            <AppText variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
-              {address}
-            </AppText>
-          </View>
-          <AppText
-            weight="medium"
-            color="muted"
-            maxFontSizeMultiplier={1.2}
-            numberOfLines={1}
-            className="-ml-2 w-12 text-right"
-          >
-            {temperatureText}
-          </AppText>
-        </View>
-        <View className={clsx("gap-1.5", isSingleLine && "flex-row items-center")}>
-          <View className={clsx("flex-row gap-1.5", isSingleLine && "flex-1")}>
-            <View className={clsx("flex-row", trouble ? "max-w-[70%]" : "max-w-full")}>
-              <StatusChip label={label} tone={tone} numberOfLines={1} />
+        <View className="flex-row items-start gap-3 pr-7">
+          {hasRoomForIcon && <IconBadge icon={icon} tone={tone} />}
+          <View className="flex-1 pt-0.5">
+            <View className="flex-row gap-2">
+              <AppText weight="semibold" className="flex-1">
+                {profile.name}
+              </AppText>
+              {isSingleLine && (
+                <AppText color="muted" className="min-w-8 text-right">
+                  {temperatureText}
+                </AppText>
+              )}
             </View>
-            {trouble && <StatusChip {...trouble} numberOfLines={1} />}
+            <View className="flex-row items-center gap-2">
+              <AppText
+                variant="caption"
+                color="muted"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+                className="flex-1"
+              >
+                {address}
+              </AppText>
+              {isTimeBesideAddress && timeLabel}
+            </View>
           </View>
-          <View className="flex-row items-center gap-1">
-            {isChecking && <Icon name="sync" size={14} />}
-            <AppText variant="chip" weight="regular" color="muted" numberOfLines={1}>
-              {timeText ?? "\u00a0"}
-            </AppText>
-          </View>
+        </View>
+        <View className={clsx("flex-row items-center gap-1.5", !isSingleLine && "flex-wrap")}>
+          <StatusChip label={label} tone={tone} numberOfLines={chipLineCount} />
+          {trouble && <StatusChip {...trouble} numberOfLines={chipLineCount} />}
+          {!isSingleLine && temperatureText !== null && <StatusChip label={temperatureText} />}
+          {!isTimeBesideAddress && <View className={isSingleLine ? "ml-auto" : "w-full"}>{timeLabel}</View>}
         </View>
       </Pressable>
       <View className="absolute right-1 top-4">
