@@ -7,6 +7,7 @@ import { PropertyFrame } from "@/components/property/PropertyFrame";
 import { useVisibleScreen } from "@/components/property/useVisibleScreen";
 import { SearchField } from "@/components/ui/SearchField";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useHeaderSearch } from "@/components/ui/useHeaderSearch";
 import { EVENT_TYPE_LABELS, type EventFilter } from "@/lib/domain/eventList";
 
 const FILTER_OPTIONS: { value: EventFilter; label: string }[] = [
@@ -19,22 +20,12 @@ const FILTER_OPTIONS: { value: EventFilter; label: string }[] = [
 export function EventsScreen(): ReactNode {
   useVisibleScreen("events");
   const [filter, setFilter] = useState<EventFilter>("all");
-  // Null while the search field is closed.
-  const [searchText, setSearchText] = useState<string | null>(null);
-  const isSearchOpen = searchText !== null;
+  const { searchText, setSearchText, searchAction } = useHeaderSearch();
 
   return (
-    <PropertyFrame
-      title="Events"
-      action={{
-        label: isSearchOpen ? "Close search" : "Search",
-        icon: isSearchOpen ? "close" : "magnify",
-        isIconOnly: true,
-        onPress: () => setSearchText(isSearchOpen ? null : ""),
-      }}
-    >
+    <PropertyFrame title="Events" action={searchAction}>
       <View className="w-full max-w-content gap-2.5 self-center px-4 pb-2.5">
-        {isSearchOpen && (
+        {searchText !== null && (
           <SearchField label="Search events" value={searchText} onChangeText={setSearchText} autoFocus />
         )}
         <View className="rounded-tile bg-surface p-1">
