@@ -53,7 +53,7 @@ export function SetupHelpScreen(): ReactNode {
           <HelpStep
             number={2}
             title="Use your public address"
-            text="In Porchlight, enter the router's public IP address as the host. If that address changes, set up dynamic DNS on the router and enter that name."
+            text="Enter the router's public IP address in Porchlight's Address field. If that address changes, set up dynamic DNS on the router and enter that name."
           />
           <HelpStep
             number={3}

@@ -23,8 +23,13 @@ export function SnapshotsScreen({ route }: RootScreenProps<"Snapshots">): ReactN
         <ScreenScrollView>
           {snapshots === "loading" && <SkeletonTile label="Loading snapshots" rowCount={3} />}
           {snapshots === "failed" && (
-            <MessageTile icon="image-broken-variant" tone="error" title="Can't read the snapshots">
-              <Button label="Try again" variant="tonal" onPress={reload} />
+            <MessageTile
+              icon="image-broken-variant"
+              tone="error"
+              title="Couldn't load the snapshots"
+              message="This phone's storage did not answer."
+            >
+              <Button label="Try again" onPress={reload} />
             </MessageTile>
           )}
           {Array.isArray(snapshots) && (

@@ -47,7 +47,7 @@ export function DashboardRowContent({
         <ListItem
           icon="thermometer-alert"
           tone="warning"
-          title="Thermostats could not be read"
+          title="Couldn't load the thermostats"
           subtitle="The controller refused the request."
         />
       );

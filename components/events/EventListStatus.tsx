@@ -68,7 +68,7 @@ function RefusalMessage(): ReactNode {
     <MessageTile
       icon="alert-circle-outline"
       tone="error"
-      title="Events could not be read"
+      title="Couldn't load the events"
       message="The controller refused the request."
     >
       <Button label="Try again" onPress={() => session.refreshEvents()} />

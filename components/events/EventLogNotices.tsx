@@ -17,7 +17,7 @@ export function EventLogNotices(): ReactNode {
       {isRefused && (
         <InlineNotice
           tone="error"
-          title="Some events could not be read"
+          title="Couldn't load all events"
           message="The controller refused the request."
           trailing={
             <Button label="Try again" variant="tonal" isCompact onPress={() => session.refreshEvents()} />

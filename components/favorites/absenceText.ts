@@ -8,6 +8,6 @@ export function getAbsenceText(
 ): string | null {
   const { loadState } = collections[objectType];
   if (loadState === "complete") return "No longer on the controller";
-  if (loadState === "refused") return "Could not be read";
+  if (loadState === "refused") return "Unavailable";
   return connection.errorCode === null ? null : "Offline";
 }

@@ -19,7 +19,7 @@ export function SecurityListNotice({ notice }: { notice: SecurityNotice }): Reac
         <MessageTile
           icon="alert-circle-outline"
           tone="error"
-          title="Zones could not be loaded"
+          title="Couldn't load the zones"
           message="The controller refused to list them. Check the keypad for open doors and windows."
         />
       );

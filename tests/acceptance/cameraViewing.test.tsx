@@ -148,7 +148,7 @@ describe("snapshots", () => {
     jest.spyOn(storage, "listSnapshots").mockRejectedValue(new Error("read failed"));
     await pressButton("Saved snapshots");
 
-    expect(screen.getByText("Can't read the snapshots")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't load the snapshots")).toBeOnTheScreen();
   });
 
   test("Share hands the snapshot to the share sheet", async () => {

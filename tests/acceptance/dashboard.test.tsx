@@ -141,7 +141,7 @@ test("a property without thermostats has no Climate section", async () => {
 test("refused thermostats are an error, not an absence", async () => {
   await openDashboard({ refusedObjectTypes: ["thermostat"] });
 
-  expect(screen.getByText("Thermostats could not be read")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn't load the thermostats")).toBeOnTheScreen();
 });
 
 test("a long list of thermostats is shortened until it is expanded", async () => {
