@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 
-import { SnapshotGrid } from "@/components/cameras/SnapshotGrid";
+import { SnapshotGrid, SnapshotGridSkeleton } from "@/components/cameras/SnapshotGrid";
 import { useSavedSnapshots } from "@/components/cameras/useSavedSnapshots";
 import type { RootScreenProps } from "@/components/navigation/routes";
 import { Button } from "@/components/ui/Button";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
-import { SkeletonTile } from "@/components/ui/Skeleton";
 import { useProfile } from "@/lib/stores/hooks";
 
 export function SnapshotsScreen({ route }: RootScreenProps<"Snapshots">): ReactNode {
@@ -21,7 +20,7 @@ export function SnapshotsScreen({ route }: RootScreenProps<"Snapshots">): ReactN
         <SnapshotGrid snapshots={snapshots} />
       ) : (
         <ScreenScrollView>
-          {snapshots === "loading" && <SkeletonTile label="Loading snapshots" rowCount={3} />}
+          {snapshots === "loading" && <SnapshotGridSkeleton />}
           {snapshots === "failed" && (
             <MessageTile
               icon="image-broken-variant"

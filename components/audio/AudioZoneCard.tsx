@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { FadeInView } from "@/components/ui/FadeInView";
 import { IconBadge } from "@/components/ui/IconBadge";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { Tile } from "@/components/ui/Tile";
 import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
 import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
@@ -48,5 +49,23 @@ function AudioZoneCardContent({ zone }: { zone: AudioZone }): ReactNode {
         </FadeInView>
       )}
     </Tile>
+  );
+}
+
+/** Three cards with the size of a zone that is off. */
+export function AudioZoneSkeletons(): ReactNode {
+  return (
+    <View accessible role="progressbar" aria-label="Loading audio zones" className="gap-2.5">
+      {[0, 1, 2].map((index) => (
+        <Tile key={index} className="flex-row items-center gap-3">
+          <Skeleton width={44} height={44} />
+          <View className="flex-1 gap-2">
+            <Skeleton width="60%" />
+            <Skeleton width="30%" height={10} />
+          </View>
+          <Skeleton width={52} height={32} />
+        </Tile>
+      ))}
+    </View>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
-import { SkeletonTile } from "@/components/ui/Skeleton";
 import { useEnumeratedNumbers, useLoadState } from "@/lib/stores/sessionHooks";
-import { AudioZoneCard } from "./AudioZoneCard";
+import { AudioZoneCard, AudioZoneSkeletons } from "./AudioZoneCard";
 
 export function AudioZoneList(): ReactNode {
   const loadState = useLoadState("audioZone");
@@ -13,7 +12,7 @@ export function AudioZoneList(): ReactNode {
       {zoneNumbers.map((number) => (
         <AudioZoneCard key={number} zoneNumber={number} />
       ))}
-      {loadState === "loading" && <SkeletonTile label="Loading audio zones" rowCount={3} />}
+      {loadState === "loading" && <AudioZoneSkeletons />}
       {loadState !== "loading" && zoneNumbers.length === 0 && (
         <MessageTile
           icon="speaker-off"

@@ -60,11 +60,11 @@ function LiveTile({
           accessibilityHint="Opens the full-screen view"
           onPress={() => navigation.navigate("CameraView", { cameraId: camera.id })}
           onLongPress={openForm}
-          className="grow active:bg-scrim"
+          className={clsx("grow active:bg-scrim", ageLabel === null ? "bg-videoOverlay" : "bg-transparent")}
         >
           <View className="w-full" style={{ aspectRatio: ASPECT_RATIO_BY_SIZE[size] }} />
           <View className="absolute inset-0 items-center justify-center">
-            {ageLabel === null && <ActivityIndicator aria-hidden color={colors.muted} />}
+            {ageLabel === null && <ActivityIndicator aria-hidden color={colors.onFill} />}
           </View>
           <View className="absolute inset-2.5 justify-between">
             <View className="items-end">

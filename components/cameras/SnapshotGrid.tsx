@@ -6,6 +6,7 @@ import { FlatList, View } from "react-native";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { AppText } from "@/components/ui/AppText";
 import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
 import { Tile } from "@/components/ui/Tile";
 import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
@@ -13,6 +14,8 @@ import type { SavedSnapshot } from "@/lib/camera/SnapshotStorage";
 import { useCamera } from "@/lib/stores/hooks";
 
 import { formatSnapshotTime } from "./snapshotTime";
+
+const PICTURE_ASPECT_RATIO = 3 / 2;
 
 export function SnapshotGrid({ snapshots }: { snapshots: SavedSnapshot[] }): ReactNode {
   const contentStyle = useScreenContentStyle();
@@ -47,7 +50,7 @@ function SnapshotTile({ snapshot }: { snapshot: SavedSnapshot }): ReactNode {
         accessibilityLabel=""
         source={{ uri: snapshot.uri }}
         cachePolicy="memory"
-        style={{ width: "100%", aspectRatio: 3 / 2 }}
+        style={{ width: "100%", aspectRatio: PICTURE_ASPECT_RATIO }}
       />
       <View className="px-3 pb-2.5 pt-2">
         <AppText variant="label" numberOfLines={1}>
@@ -58,5 +61,23 @@ function SnapshotTile({ snapshot }: { snapshot: SavedSnapshot }): ReactNode {
         </AppText>
       </View>
     </Tile>
+  );
+}
+
+/** Has the size of the grid's first row. */
+export function SnapshotGridSkeleton(): ReactNode {
+  const columnCount = useIsCompactLayout() ? 1 : 2;
+  return (
+    <View accessible role="progressbar" aria-label="Loading snapshots" className="flex-row gap-2.5">
+      {Array.from({ length: columnCount }, (_, index) => (
+        <Tile key={index} padding="none" className="flex-1 overflow-hidden">
+          <View className="bg-divider" style={{ aspectRatio: PICTURE_ASPECT_RATIO }} />
+          <View className="h-14 justify-center gap-2 px-3">
+            <Skeleton width="50%" />
+            <Skeleton width="75%" height={10} />
+          </View>
+        </Tile>
+      ))}
+    </View>
   );
 }

@@ -25,7 +25,7 @@ export function SecurityBanner(): ReactNode {
     ),
   );
   const areAllAreasKnown = useSessionState((state) => state.collections.area.isSummaryKnown);
-  if (headlineNumber === undefined) return <AreaPlaceholder />;
+  if (headlineNumber === undefined) return <AreaPlaceholder isCompact />;
 
   return (
     <View className="gap-2.5">

@@ -34,7 +34,7 @@ export function SecurityList({ searchText }: { searchText: string }): ReactNode 
   const renderContent = (item: SecurityListItem): ReactNode => {
     switch (item.kind) {
       case "areaPlaceholder":
-        return <AreaPlaceholder />;
+        return <AreaPlaceholder isCompact={false} />;
       case "area":
         return (
           <AreaTile
