@@ -18,6 +18,7 @@ import { DIAL_ASPECT_RATIO, ThermostatDial } from "./ThermostatDial";
 const DIAL_WIDTH = 124;
 const DIAL_HEIGHT = DIAL_WIDTH / DIAL_ASPECT_RATIO;
 const TILE_CLASS_NAME = "min-h-[140px] items-center justify-center gap-1.5 px-2 py-3";
+const WIDE_TILE_CLASS_NAME = "flex-row items-center gap-4 px-4 py-3";
 
 interface Caption {
   text: string;
@@ -37,12 +38,15 @@ function getCaption(thermostat: Thermostat, unit: TemperatureUnit): Caption {
 
 interface ThermostatTileProps {
   thermostatNumber: number;
+  /** The tile is alone in its row, so the name goes beside the dial. */
+  isWide: boolean;
   className?: string;
 }
 
 /** The Dashboard's view of one thermostat. It opens the Climate tab. */
 export const ThermostatTile = memo(function ThermostatTile({
   thermostatNumber,
+  isWide,
   className,
 }: ThermostatTileProps): ReactNode {
   const navigation = useAppNavigation();
@@ -62,15 +66,10 @@ export const ThermostatTile = memo(function ThermostatTile({
       palette={isCurrent ? "normal" : "greyed"}
       padding="none"
       onPress={() => navigation.navigate("Climate")}
-      className={clsx(TILE_CLASS_NAME, className)}
+      className={clsx(isWide ? WIDE_TILE_CLASS_NAME : TILE_CLASS_NAME, className)}
     >
       {temperatureText === null ? (
-        <View className="items-center justify-center gap-1.5" style={{ minHeight: DIAL_HEIGHT }}>
-          <IconBadge icon="thermometer-alert" tone="warning" />
-          <AppText variant="chip" color="warning" className="text-center">
-            Not responding
-          </AppText>
-        </View>
+        <IconBadge icon="thermometer-alert" tone="warning" size={isWide ? "small" : "large"} />
       ) : (
         <ThermostatDial width={DIAL_WIDTH} setpoints={getActiveSetpoints(thermostat)}>
           <AppText variant="dialSmall" maxFontSizeMultiplier={1.1}>
@@ -84,9 +83,21 @@ export const ThermostatTile = memo(function ThermostatTile({
           </View>
         </ThermostatDial>
       )}
-      <AppText variant="label" className="text-center">
-        {thermostat.name}
-      </AppText>
+      <View className={isWide ? "flex-1" : "items-center"}>
+        <AppText
+          variant={isWide ? "body" : "label"}
+          weight="semibold"
+          className={isWide ? "text-left" : "text-center"}
+        >
+          {thermostat.name}
+        </AppText>
+        {temperatureText === null && (
+          <AppText variant="caption" color="warning">
+            Not responding
+          </AppText>
+        )}
+      </View>
+      {isWide && <Icon name="chevron-right" />}
     </Tile>
   );
 });

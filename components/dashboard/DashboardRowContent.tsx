@@ -9,6 +9,7 @@ import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { Button } from "@/components/ui/Button";
 import { ListItem } from "@/components/ui/ListItem";
 import { SectionTitle } from "@/components/ui/SectionTitle";
+import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
 import { getFavoriteKey } from "@/lib/domain/favorites";
 
 import type { DashboardRow } from "./dashboardRows";
@@ -25,6 +26,7 @@ export function DashboardRowContent({
   positionListeners,
   climateToggle,
 }: DashboardRowContentProps): ReactNode {
+  const hasRoomForIcon = useHasRoomForIcon();
   switch (row.kind) {
     case "climateTitle":
       return <ClimateTitle />;
@@ -35,7 +37,12 @@ export function DashboardRowContent({
             number === null ? (
               <ThermostatTileSkeleton key={`skeleton:${index}`} className="flex-1" />
             ) : (
-              <ThermostatTile key={number} thermostatNumber={number} className="flex-1" />
+              <ThermostatTile
+                key={number}
+                thermostatNumber={number}
+                isWide={row.numbers.length === 1 && hasRoomForIcon}
+                className="flex-1"
+              />
             ),
           )}
         </View>

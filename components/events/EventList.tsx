@@ -10,6 +10,7 @@ import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
 
 import { DayHeading } from "./DayHeading";
 import { EventListStatus } from "./EventListStatus";
+import { EventLogNotices } from "./EventLogNotices";
 import { EventRow } from "./EventRow";
 import { useEventPaging } from "./useEventPaging";
 
@@ -61,6 +62,7 @@ export function EventList({ filter, searchText }: EventListProps): ReactNode {
           <EventRow event={event} position={position} isLumina={isLumina} />
         </>
       )}
+      ListHeaderComponent={EventLogNotices}
       ListFooterComponent={
         <EventListStatus matchCount={items.length} isFiltered={filter !== "all" || searchText !== ""} />
       }

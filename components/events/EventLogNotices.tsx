@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { InlineNotice } from "@/components/ui/InlineNotice";
@@ -12,8 +13,9 @@ export function EventLogNotices(): ReactNode {
       eventLog.isRefused && eventLog.events.length > 0 && connection.status === "connected",
   );
   const isClockUnset = useSessionState(({ clock }) => clock?.time === null && !clock.isRefused);
+  if (!isRefused && !isClockUnset) return null;
   return (
-    <>
+    <View className="gap-2.5 pb-2.5">
       {isRefused && (
         <InlineNotice
           tone="error"
@@ -32,6 +34,6 @@ export function EventLogNotices(): ReactNode {
           message="Set it at a keypad to give events a time."
         />
       )}
-    </>
+    </View>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Tile } from "@/components/ui/Tile";
+import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
 import { useAppStores, useShowToast } from "@/lib/stores/hooks";
 import { describeUnreadableRecords } from "./describeUnreadableRecords";
 
@@ -16,6 +17,7 @@ export function UnreadableDataNotice({ className }: { className?: string }): Rea
   const { unreadableRecords, loadStoredData, discardDamagedRecords } = useStore(storedData);
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
+  const hasRoomForIcon = useHasRoomForIcon();
   if (unreadableRecords.length === 0) return null;
 
   const unavailable = describeUnreadableRecords(unreadableRecords, "unavailable");
@@ -37,7 +39,7 @@ export function UnreadableDataNotice({ className }: { className?: string }): Rea
   return (
     <Tile className={clsx("gap-3", className)}>
       <View accessible role="alert" className="flex-row gap-3">
-        <IconBadge icon="database-alert-outline" tone="warning" />
+        {hasRoomForIcon && <IconBadge icon="database-alert-outline" tone="warning" />}
         <View className="flex-1 gap-0.5">
           <AppText weight="semibold">{"Some saved data didn't open"}</AppText>
           <AppText variant="caption" color="muted">

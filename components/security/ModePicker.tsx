@@ -72,8 +72,8 @@ export function ModePicker({ family, mode, isDisabled, onChange }: ModePickerPro
         ))}
       </View>
       {family === "omni" && (
-        <View className="flex-row items-center gap-3 px-1">
-          <AppText variant="caption" color="muted" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-3 px-1">
+          <AppText variant="caption" color="muted" className="shrink grow">
             {mode === null ? "Choose a mode" : DESCRIPTION_BY_ARMED_MODE[mode]}
           </AppText>
           {!isExpanded && (
@@ -120,7 +120,7 @@ function ModeOption({ mode, isSelected, isDisabled, onPress }: ModeOptionProps):
       style={{ flexBasis: MIN_OPTION_WIDTH * Math.min(fontScale, 2) }}
     >
       <Icon name={ICON_BY_MODE[mode]} size={24} color={color} />
-      <AppText variant="caption" weight="semibold" color={color}>
+      <AppText variant="caption" weight="semibold" color={color} className="text-center">
         {MODE_LABELS[mode]}
       </AppText>
     </Pressable>

@@ -14,7 +14,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps): ReactNode {
   return (
-    <View className="min-h-11 flex-row items-center gap-2.5 rounded-full bg-surface pl-3.5">
+    <View className="min-h-11 flex-row items-center gap-2.5 rounded-full bg-surface pl-3.5 pr-1">
       <Icon name="magnify" />
       <ThemedTextInput
         role="searchbox"

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { EventList } from "@/components/events/EventList";
-import { EventLogNotices } from "@/components/events/EventLogNotices";
 import { PropertyFrame } from "@/components/property/PropertyFrame";
 import { useVisibleScreen } from "@/components/property/useVisibleScreen";
 import { SearchField } from "@/components/ui/SearchField";
@@ -36,7 +35,6 @@ export function EventsScreen(): ReactNode {
             onChange={setFilter}
           />
         </View>
-        <EventLogNotices />
       </View>
       {/* Each filter starts at the top of its list. */}
       <EventList key={filter} filter={filter} searchText={searchText ?? ""} />
