@@ -1,4 +1,6 @@
+import { prepareScenes } from "@/dev/cameras/sampleCameraRouter";
 import { getButton, getField, openCamerasTab } from "@/tests/browser/support/cameras";
+import { openProperty, openTab } from "@/tests/browser/support/navigation";
 import { expect, test } from "@/tests/browser/support/test";
 
 import { captureScreen } from "./support/captureScreen";
@@ -97,4 +99,30 @@ test("adding a camera", async ({ app, page }) => {
   await expect(page.getByText("The camera works")).toBeVisible();
   await expect(getButton(page, "Save")).toBeInViewport({ ratio: 1 });
   await captureScreen(page, "camera-form-tested");
+});
+
+for (const [state, snapshotListFault, role, name] of [
+  ["loading", "stall", "progressbar", "Loading snapshots"],
+  ["error", "reject", "heading", "Couldn't load the snapshots"],
+] as const) {
+  test(`snapshots: ${state}`, async ({ app, page }) => {
+    const { seed } = await app.serveSamples();
+    await app.open(seed, { snapshotListFault });
+    await openProperty(page);
+    await openTab(page, "Cameras");
+    await getButton(page, "Saved snapshots").click();
+    await page.getByRole(role, { name }).waitFor();
+    await captureScreen(page, `snapshots-${state}`);
+  });
+}
+
+test("cameras of an offline controller", async ({ app, page }) => {
+  const [{ seed, installations }] = await Promise.all([app.serveSamples(), prepareScenes()]);
+  await app.open(seed);
+  await openProperty(page);
+  await openTab(page, "Cameras");
+  installations["Maple Street"].stop();
+  await page.getByText("Offline · Maple Street").waitFor();
+  await expect(getButton(page, "Driveway, Live")).toBeVisible();
+  await captureScreen(page, "cameras-offline");
 });

@@ -23,6 +23,15 @@ test("first start and controller form", async ({ app, page }) => {
   await page.getByRole("button", { name: "Test connection" }).click();
   await page.getByText("Connection works").waitFor();
   await captureScreen(page, "controller-form-tested");
+
+  await keyField.fill("ff".repeat(16));
+  await page.getByRole("button", { name: "Test connection" }).click();
+  await page.getByText("Encryption key rejected").waitFor();
+  await captureScreen(page, "controller-form-test-failed");
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("dialog").waitFor();
+  await captureScreen(page, "controller-form-discard");
 });
 
 test("overview", async ({ app, page }) => {

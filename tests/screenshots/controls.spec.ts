@@ -89,7 +89,7 @@ test("lights: sections and sheets", async ({ app, page }) => {
   await pressButton(page, "Dinner");
   await page.getByText("Done").waitFor();
   await captureScreen(page, "scenes-normal");
-  await page.getByRole("button", { name: "Close" }).click({ position: { x: 20, y: 20 } });
+  await page.getByRole("button", { name: "Close" }).click({ position: { x: 2, y: 2 } });
 
   await page.getByRole("searchbox").fill("pool");
   await pressButton(page, "Options for Pool Pump");
@@ -141,4 +141,22 @@ test("audio: source picker", async ({ app, page }) => {
   await openTab(page, "Audio");
   await pressButton(page, "Kitchen source, Tuner");
   await captureScreen(page, "audio-sources");
+});
+
+test("lights: a command without an answer, All off and a search without a match", async ({ app, page }) => {
+  const installation = await openInstallation({ app, page });
+  await openTab(page, "Lights");
+  await pressButton(page, /^(Turn )?all (lights )?off/i);
+  await captureScreen(page, "lights-all-off");
+  await pressButton(page, "Cancel");
+
+  await page.getByRole("searchbox").fill("attic fan");
+  await captureScreen(page, "lights-no-match");
+
+  installation.configure({ ignoresCommands: true });
+  await page.getByRole("searchbox").fill("garage");
+  await page.getByRole("switch", { name: "Garage", exact: true }).click();
+  await captureScreen(page, "lights-pending");
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "lights-toast");
 });

@@ -74,6 +74,9 @@ test("dashboard of a bare installation with old firmware", async ({ app, page })
   await openProperty(page);
   await waitUntilLoaded(page);
   await captureScreen(page, "dashboard-empty");
+  await page.getByRole("button", { name: /^Add your favorites/ }).click();
+  await page.getByRole("radio", { name: /^On Home/ }).click();
+  await captureScreen(page, "favorites-empty");
 });
 
 test("dashboard with errors", async ({ app, page }) => {
@@ -100,4 +103,15 @@ test("dashboard at every capacity", async ({ app, page }) => {
   await page.getByRole("button", { name: /^Add your favorites/ }).click();
   await page.getByRole("searchbox").fill("wallwash 5");
   await captureScreen(page, "favorites-large");
+});
+
+test("the offline banner of a small phone", async ({ app, page }) => {
+  const installation = new Installation(SMALL_FIXTURE);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ profiles: [await app.serveController(installation)] });
+  await openProperty(page);
+  await waitUntilLoaded(page);
+  installation.stop();
+  await page.getByRole("button", { name: /^Controller unreachable/ }).click();
+  await captureScreen(page, "dashboard-offline-advice");
 });
