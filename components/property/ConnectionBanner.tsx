@@ -75,7 +75,8 @@ function CompactBanner({ connection, errorCode }: BannerProps): ReactNode {
     <Tile padding="none" className="flex-row items-center gap-2 py-2 pl-4 pr-2">
       <Pressable
         role="button"
-        accessibilityHint="Shows what to check"
+        aria-label={title}
+        accessibilityHint={hint ?? undefined}
         disabled={hint === null}
         onPress={() => setIsSheetOpen(true)}
         className="min-h-11 flex-1 flex-row items-center gap-1 active:opacity-60"

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
+import { MAX_FIXED_FONT_SCALE } from "./theme/typography";
 import { ThemedTextInput } from "./ThemedTextInput";
 
 interface SearchFieldProps {
@@ -23,6 +24,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         value={value}
         onChangeText={onChangeText}
         autoFocus={autoFocus}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         autoCapitalize="none"
         returnKeyType="search"
       />

@@ -52,6 +52,7 @@ test("camera failures", async ({ app, page }) => {
   ]);
   await expect(page.getByText("Camera login failed")).toBeVisible();
   await expect(getButton(page, "Driveway, Live")).toBeVisible();
+  await getButton(page, /^Workshop/).scrollIntoViewIfNeeded();
   await expect(page.getByText(/^\d s ago$/)).toBeVisible();
   await captureScreen(page, "cameras-failures");
 
