@@ -199,10 +199,12 @@ test("of 64 thermostats, only the first cards are mounted", async () => {
   expect(screen.queryByText("Workroom 064")).toBeNull();
 });
 
-test.each([
-  ["has no", { objects: { thermostat: [] } }],
-  ["refuses", { options: { refusedObjectTypes: ["thermostat"] } }],
-])("a controller that %s thermostats shows No thermostats", async (_, setup) => {
-  await renderTab("Climate", setup);
+test("a controller without thermostats shows No thermostats", async () => {
+  await renderTab("Climate", { objects: { thermostat: [] } });
   expect(screen.getByText("No thermostats")).toBeOnTheScreen();
+});
+
+test("refused thermostats show an error, as on the Dashboard", async () => {
+  await renderTab("Climate", { options: { refusedObjectTypes: ["thermostat"] } });
+  expect(screen.getByRole("heading", { name: "Couldn't load the thermostats" })).toBeOnTheScreen();
 });
