@@ -56,6 +56,13 @@ module.exports = defineConfig([
       ],
       "no-console": "error",
       "no-restricted-globals": ["error", "Buffer", "document", "window"],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ImportDeclaration[source.value=/^es-toolkit(.[a-z]+)?$/]",
+          message: "Metro bundles a whole index. Import one function, as in es-toolkit/array/chunk.",
+        },
+      ],
     },
   },
   {

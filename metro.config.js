@@ -1,4 +1,11 @@
 const { getSentryExpoConfig } = require("@sentry/react-native/metro");
 const { withNativeWind } = require("nativewind/metro");
 
-module.exports = withNativeWind(getSentryExpoConfig(__dirname), { input: "./global.css", inlineRem: 16 });
+const config = getSentryExpoConfig(__dirname);
+
+// Evaluates each module at its first use instead of at start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16 });

@@ -1,5 +1,5 @@
 import type { ErrorEvent, Exception, StackFrame } from "@sentry/react-native";
-import { pick } from "es-toolkit/object";
+import { pick } from "es-toolkit/object/pick";
 import { Platform } from "react-native";
 
 const BUNDLE_FILE_NAMES = ["app:///main.jsbundle", "app:///index.android.bundle"];

@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
 import { type ReactElement, type ReactNode, useCallback, useState } from "react";
 import { FlatList, View, type ViewToken } from "react-native";
 

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { noop } from "es-toolkit/function";
+import { noop } from "es-toolkit/function/noop";
 import { useCallback } from "react";
 
 /** Turns a device mode, such as keep-awake, on while `isEnabled` and the caller's screen has the focus. */

@@ -1,4 +1,4 @@
-import { union } from "es-toolkit/array";
+import { union } from "es-toolkit/array/union";
 import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { RefreshControl, View } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";

@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
-import { compact } from "es-toolkit/array";
-import { pick } from "es-toolkit/object";
-import { lowerFirst } from "es-toolkit/string";
+import { compact } from "es-toolkit/array/compact";
+import { pick } from "es-toolkit/object/pick";
+import { lowerFirst } from "es-toolkit/string/lowerFirst";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 

@@ -1,5 +1,5 @@
-import { uniq } from "es-toolkit/array";
-import { upperFirst } from "es-toolkit/string";
+import { uniq } from "es-toolkit/array/uniq";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 
 import { getConnectionErrorText } from "@/components/property/connectionErrorText";
 import { getAreaAppearance } from "@/components/security/areaAppearance";

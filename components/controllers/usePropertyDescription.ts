@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit/function";
+import { noop } from "es-toolkit/function/noop";
 import { use, useCallback, useSyncExternalStore } from "react";
 
 import type { ControllerProfile } from "@/lib/domain/profile";

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
-import { intersection, union } from "es-toolkit/array";
-import { isEqual } from "es-toolkit/predicate";
+import { intersection } from "es-toolkit/array/intersection";
+import { union } from "es-toolkit/array/union";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useEffect, useState } from "react";
 import type { ScrollViewProps } from "react-native";
 

@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
 
 import { getFavoriteKey, groupFavoritesIntoRows } from "@/lib/domain/favorites";
 import type { Favorite } from "@/lib/domain/profile";

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Sortable from "react-native-sortables";

@@ -1,4 +1,4 @@
-import { keyBy } from "es-toolkit/array";
+import { keyBy } from "es-toolkit/array/keyBy";
 import { useState, type ReactNode } from "react";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable, { type SortableGridDragEndParams } from "react-native-sortables";

@@ -1,4 +1,5 @@
-import { union, without } from "es-toolkit/array";
+import { union } from "es-toolkit/array/union";
+import { without } from "es-toolkit/array/without";
 import { useUpdateFavorites } from "@/components/favorites/useUpdateFavorites";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { getFavoriteKey, insertFavorite, removeFavorite } from "@/lib/domain/favorites";

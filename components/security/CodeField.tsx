@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 import type { ReactNode } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 

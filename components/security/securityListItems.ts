@@ -1,4 +1,5 @@
-import { groupBy, partition } from "es-toolkit/array";
+import { groupBy } from "es-toolkit/array/groupBy";
+import { partition } from "es-toolkit/array/partition";
 
 import { getGroupPosition, type GroupPosition } from "@/components/ui/ListItem";
 import { listEntities, type SessionState } from "@/lib/controller/sessionState";

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "./AppText";

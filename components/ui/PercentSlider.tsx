@@ -1,5 +1,5 @@
 import Slider from "@react-native-community/slider";
-import { clamp } from "es-toolkit/math";
+import { clamp } from "es-toolkit/math/clamp";
 import { startTransition, useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Adjustable } from "./Adjustable";

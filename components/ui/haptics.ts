@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit/function";
+import { noop } from "es-toolkit/function/noop";
 import * as Haptics from "expo-haptics";
 
 const FEEDBACK_BY_KIND = {

@@ -1,5 +1,5 @@
-import { clamp } from "es-toolkit/math";
-import { delay } from "es-toolkit/promise";
+import { clamp } from "es-toolkit/math/clamp";
+import { delay } from "es-toolkit/promise/delay";
 import { createStore } from "zustand/vanilla";
 
 import type { CameraMode } from "@/lib/domain/camera";

@@ -98,5 +98,7 @@ export function listEnumeratedNumbers({
 }
 
 export function listEntities<Entity>(collection: Collection<Entity>): Entity[] {
-  return collection.numbers.flatMap((number) => collection.byNumber[number] ?? []);
+  return collection.numbers
+    .map((number) => collection.byNumber[number])
+    .filter((entity) => entity !== undefined);
 }

@@ -1,4 +1,4 @@
-import { deburr } from "es-toolkit/string";
+import { deburr } from "es-toolkit/string/deburr";
 
 /** Phone keyboards type curly apostrophes and accents, which controller names never contain. */
 function normalizeText(text: string): string {

@@ -1,4 +1,4 @@
-import { attemptAsync } from "es-toolkit/util";
+import { attemptAsync } from "es-toolkit/util/attemptAsync";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { AuthenticationResult, DeviceAuthenticator } from "@/services/Services";

@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit/function";
+import { noop } from "es-toolkit/function/noop";
 import { createContext, use, useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
 

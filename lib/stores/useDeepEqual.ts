@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit/predicate";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useRef } from "react";
 
 /** Like zustand's `useShallow`, for a selector that builds nested plain data. */

@@ -1,5 +1,5 @@
-import { memoize } from "es-toolkit/function";
-import { mapKeys } from "es-toolkit/object";
+import { memoize } from "es-toolkit/function/memoize";
+import { mapKeys } from "es-toolkit/object/mapKeys";
 import { vars } from "nativewind";
 import { createContext, use } from "react";
 import { PALETTES, type Palette, type PaletteName } from "./palettes";

@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit/predicate";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import type { ObjectType, PropertiesByType } from "@/lib/domain/controllerObjects";
 import { getObjectName } from "@/lib/domain/objectNames";

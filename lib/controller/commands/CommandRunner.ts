@@ -1,4 +1,4 @@
-import { omit } from "es-toolkit/object";
+import { omit } from "es-toolkit/object/omit";
 
 import type { ControllerCommand } from "../ControllerCommand";
 import type { LoadContext } from "../loading/LoadContext";

@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit/predicate";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import type { StoreApi } from "zustand/vanilla";
 
 import { getControllerNow, getPhoneTime, inferYear } from "@/lib/domain/controllerTime";

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 
 import type { AudioMetadataField, ControllerLink } from "../ControllerLink";
 import type { LoadContext } from "./LoadContext";

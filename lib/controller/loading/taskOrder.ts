@@ -1,4 +1,5 @@
-import { partition, uniq } from "es-toolkit/array";
+import { partition } from "es-toolkit/array/partition";
+import { uniq } from "es-toolkit/array/uniq";
 
 import type { EntityType, StatusObjectType } from "@/lib/domain/controllerObjects";
 

@@ -1,5 +1,5 @@
-import { noop } from "es-toolkit/function";
-import { range } from "es-toolkit/math";
+import { noop } from "es-toolkit/function/noop";
+import { range } from "es-toolkit/math/range";
 
 import type { SystemInformation } from "@/lib/domain/system";
 

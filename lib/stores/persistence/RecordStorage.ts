@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit/util";
+import { attempt } from "es-toolkit/util/attempt";
 import { nanoid } from "nanoid/non-secure";
 import type { ZodType } from "zod";
 

@@ -1,5 +1,6 @@
-import { partition, sortBy } from "es-toolkit/array";
-import { attemptAsync } from "es-toolkit/util";
+import { partition } from "es-toolkit/array/partition";
+import { sortBy } from "es-toolkit/array/sortBy";
+import { attemptAsync } from "es-toolkit/util/attemptAsync";
 import pLimit from "p-limit";
 import type { ZodType } from "zod";
 
