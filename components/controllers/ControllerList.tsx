@@ -1,7 +1,9 @@
+import { intersection } from "es-toolkit/array/intersection";
 import { union } from "es-toolkit/array/union";
 import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { RefreshControl, View } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
+import { useStore } from "zustand";
 
 import { useAppNavigation } from "@/components/navigation/routes";
 import { UnreadableDataNotice } from "@/components/recovery/UnreadableDataNotice";
@@ -12,7 +14,7 @@ import { SearchField } from "@/components/ui/SearchField";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import { matchesSearch } from "@/lib/domain/search";
-import { useAppStores, useProfileIds, useProfiles } from "@/lib/stores/hooks";
+import { useAppStores, useProfileIds } from "@/lib/stores/hooks";
 import { useUrgentProfileIds } from "@/lib/stores/overviewHooks";
 
 import { ControllerTile } from "./ControllerTile";
@@ -24,18 +26,20 @@ export function ControllerList({ onShowOptions }: { onShowOptions(profileId: str
   const navigation = useAppNavigation();
   const colors = useThemeColors();
   const contentStyle = useScreenContentStyle();
-  const { overview } = useAppStores();
-  const profiles = useProfiles();
+  const { overview, profiles } = useAppStores();
+  const profileIds = useProfileIds();
+  const hasConnectedProfile = useStore(profiles, (state) =>
+    state.profiles.some(({ lastConnectedAt }) => lastConnectedAt !== null),
+  );
   const [query, setQuery] = useState("");
-  const isSearchable = profiles.length >= MIN_SEARCHABLE_PROFILE_COUNT || query !== "";
+  const isSearchable = profileIds.length >= MIN_SEARCHABLE_PROFILE_COUNT || query !== "";
 
   const urgentIds = useUrgentProfileIds();
-  const profileIds = useProfileIds();
   const latestIds = useMemo(() => union(urgentIds, profileIds), [urgentIds, profileIds]);
   const { orderedIds, isMoving, scrollProps } = useStableOrder(latestIds);
-  const matches = profiles.filter(({ name, host, port }) => matchesSearch(`${name} ${host}:${port}`, query));
-  const matchesById = new Map(matches.map((profile) => [profile.id, profile]));
-  const rows = orderedIds.flatMap((id) => matchesById.get(id) ?? []);
+  const matchingIds = useProfileIds(
+    ({ name, host, port }) => query === "" || matchesSearch(`${name} ${host}:${port}`, query),
+  );
 
   const openProperty = useCallback(
     (profileId: string) => navigation.navigate("Property", { profileId }),
@@ -54,11 +58,11 @@ export function ControllerList({ onShowOptions }: { onShowOptions(profileId: str
         <Animated.FlatList
           {...scrollProps}
           testID="controller-list"
-          data={rows}
-          keyExtractor={({ id }) => id}
+          data={intersection(orderedIds, matchingIds)}
+          keyExtractor={(id) => id}
           renderItem={({ item }) => (
             <View style={{ paddingBottom: TILE_GAP }}>
-              <ControllerTile profile={item} onOpen={openProperty} onShowOptions={onShowOptions} />
+              <ControllerTile profileId={item} onOpen={openProperty} onShowOptions={onShowOptions} />
             </View>
           )}
           itemLayoutAnimation={LinearTransition}
@@ -84,7 +88,7 @@ export function ControllerList({ onShowOptions }: { onShowOptions(profileId: str
             </MessageTile>
           }
           ListFooterComponent={
-            query === "" && profiles.some(({ lastConnectedAt }) => lastConnectedAt !== null) ? (
+            query === "" && hasConnectedProfile ? (
               <Button
                 label="Check again"
                 icon="refresh"

@@ -11,7 +11,7 @@ import { Tile } from "@/components/ui/Tile";
 import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import type { ControllerProfile } from "@/lib/domain/profile";
 import { formatTemperature } from "@/lib/domain/temperature";
-import { useSettings } from "@/lib/stores/hooks";
+import { useProfile, useSettings } from "@/lib/stores/hooks";
 
 import { usePropertyDescription } from "./usePropertyDescription";
 
@@ -19,17 +19,25 @@ import { usePropertyDescription } from "./usePropertyDescription";
 const MIN_SINGLE_LINE_WIDTH = 350;
 
 interface ControllerTileProps {
-  profile: ControllerProfile;
+  profileId: string;
   onOpen(profileId: string): void;
   onShowOptions(profileId: string): void;
 }
 
-/** In a regular window its height does not depend on the status, so an arriving result moves no other row. */
 export const ControllerTile = memo(function ControllerTile({
+  profileId,
+  ...props
+}: ControllerTileProps): ReactNode {
+  const profile = useProfile(profileId);
+  return profile && <ControllerTileContent profile={profile} {...props} />;
+});
+
+/** In a regular window its height does not depend on the status, so an arriving result moves no other row. */
+function ControllerTileContent({
   profile,
   onOpen,
   onShowOptions,
-}: ControllerTileProps): ReactNode {
+}: Omit<ControllerTileProps, "profileId"> & { profile: ControllerProfile }): ReactNode {
   const { label, icon, tone, trouble, temperature, ageText, lastConnectionText, isOutdated, isChecking } =
     usePropertyDescription(profile, (description) => description);
   const timeText = lastConnectionText ?? ageText;
@@ -104,4 +112,4 @@ export const ControllerTile = memo(function ControllerTile({
       </View>
     </Tile>
   );
-});
+}

@@ -10,20 +10,29 @@ import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
 import type { ControllerProfile } from "@/lib/domain/profile";
+import { useProfile } from "@/lib/stores/hooks";
 
 import { usePropertyDescription } from "./usePropertyDescription";
 
 interface DrawerPropertyItemProps {
-  profile: ControllerProfile;
+  profileId: string;
   isOpen: boolean;
   onOpen(profileId: string): void;
 }
 
 export const DrawerPropertyItem = memo(function DrawerPropertyItem({
+  profileId,
+  ...props
+}: DrawerPropertyItemProps): ReactNode {
+  const profile = useProfile(profileId);
+  return profile && <DrawerPropertyItemContent profile={profile} {...props} />;
+});
+
+function DrawerPropertyItemContent({
   profile,
   isOpen,
   onOpen,
-}: DrawerPropertyItemProps): ReactNode {
+}: Omit<DrawerPropertyItemProps, "profileId"> & { profile: ControllerProfile }): ReactNode {
   const { label, icon, tone, trouble, ageText, isOutdated } = usePropertyDescription(profile, (description) =>
     pick(description, ["label", "icon", "tone", "trouble", "ageText", "isOutdated"]),
   );
@@ -49,4 +58,4 @@ export const DrawerPropertyItem = memo(function DrawerPropertyItem({
       {isOpen && <Icon name="check" color="accent" />}
     </Pressable>
   );
-});
+}

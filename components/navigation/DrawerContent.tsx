@@ -8,12 +8,12 @@ import { AppText } from "@/components/ui/AppText";
 import { BrandIcon } from "@/components/ui/BrandMark";
 import { OptionItem } from "@/components/ui/OptionItem";
 import { MAX_FIXED_FONT_SCALE } from "@/components/ui/theme/typography";
-import { useAppStores, useProfiles } from "@/lib/stores/hooks";
+import { useAppStores, useProfileIds } from "@/lib/stores/hooks";
 
 /** Properties keep their order of creation here, so that each is always in the same position. */
 export function DrawerContent({ navigation }: DrawerContentComponentProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const profiles = useProfiles();
+  const profileIds = useProfileIds();
   const openProfileId = useStore(useAppStores().sessions.store, (state) => state.openProfileId);
 
   const openRoute = useCallback(
@@ -34,10 +34,10 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
         </AppText>
       </View>
       <FlatList
-        data={profiles}
-        keyExtractor={({ id }) => id}
+        data={profileIds}
+        keyExtractor={(id) => id}
         renderItem={({ item }) => (
-          <DrawerPropertyItem profile={item} isOpen={item.id === openProfileId} onOpen={openProperty} />
+          <DrawerPropertyItem profileId={item} isOpen={item === openProfileId} onOpen={openProperty} />
         )}
         windowSize={3}
         contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 8 }}

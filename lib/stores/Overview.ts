@@ -23,6 +23,8 @@ const MAIN_LOGIN_CONCURRENCY = 12;
 const RETRY_LOGIN_CONCURRENCY = 6;
 const HOME_LOGIN_CONCURRENCY = 4;
 
+const TARGET_FIELDS = ["id", "host", "port", "keyHex", "homeAddress"] as const;
+
 export interface OverviewEntry {
   target: ConnectionTarget;
   result: OverviewResult | null;
@@ -32,6 +34,16 @@ export interface OverviewEntry {
 
 export interface OverviewState {
   entriesByProfileId: Partial<Record<string, OverviewEntry>>;
+}
+
+/** False for the update that each check makes to its profile. */
+function haveTargetsChanged(profiles: ControllerProfile[], previousProfiles: ControllerProfile[]): boolean {
+  return (
+    profiles.length !== previousProfiles.length ||
+    profiles.some((profile, index) =>
+      TARGET_FIELDS.some((field) => profile[field] !== previousProfiles[index]?.[field]),
+    )
+  );
 }
 
 /** The last known status of each property, from a short check or from its session. It is never stored. */
@@ -49,7 +61,9 @@ export class Overview {
     private readonly activity: StoreApi<ActivityState>,
     private readonly sessions: StoreApi<SessionRegistryState>,
   ) {
-    profiles.subscribe(() => this.removeInvalidEntries());
+    profiles.subscribe((state, previous) => {
+      if (haveTargetsChanged(state.profiles, previous.profiles)) this.removeInvalidEntries();
+    });
     sessions.subscribe(() => this.subscribeToOpenSession());
     activity.subscribe(({ isActive }) => {
       if (!isActive) [...this.checksByProfileId.keys()].forEach((profileId) => this.cancelCheck(profileId));

@@ -10,14 +10,11 @@ import type { ToastState } from "./toastStore";
 
 export { useAppStores, useServices } from "./AppStoresProvider";
 
-export function useProfiles(): ControllerProfile[] {
-  return useStore(useAppStores().profiles, (state) => state.profiles);
-}
-
-export function useProfileIds(): string[] {
+/** Each connection updates its profile, so a list selects ids and each row selects its own profile. */
+export function useProfileIds(isIncluded: (profile: ControllerProfile) => boolean = () => true): string[] {
   return useStore(
     useAppStores().profiles,
-    useShallow((state) => state.profiles.map(({ id }) => id)),
+    useShallow((state) => state.profiles.filter(isIncluded).map(({ id }) => id)),
   );
 }
 

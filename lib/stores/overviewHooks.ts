@@ -1,26 +1,34 @@
+import { useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { compareUrgencies, getUrgency } from "@/lib/controller/overview/overviewResult";
 
-import { useAppStores, useProfiles } from "./hooks";
+import { useAppStores } from "./hooks";
+import type { OverviewState } from "./Overview";
 
 /** The profiles that need attention, most urgent first. */
 export function useUrgentProfileIds(): string[] {
-  const profiles = useProfiles();
-  return useStore(
-    useAppStores().overview.store,
-    useShallow(({ entriesByProfileId }) =>
-      profiles
-        .map((profile) => ({
-          id: profile.id,
-          urgency: getUrgency(profile, entriesByProfileId[profile.id]?.result ?? null),
-        }))
-        .filter(({ urgency }) => urgency !== "none")
-        .sort((first, second) => compareUrgencies(first.urgency, second.urgency))
-        .map(({ id }) => id),
-    ),
+  const { overview, profiles } = useAppStores();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const unsubscribers = [overview.store.subscribe(listener), profiles.subscribe(listener)];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+    [overview, profiles],
   );
+  const selectUrgentIds = useShallow(({ entriesByProfileId }: OverviewState) =>
+    profiles
+      .getState()
+      .profiles.map((profile) => ({
+        id: profile.id,
+        urgency: getUrgency(profile, entriesByProfileId[profile.id]?.result ?? null),
+      }))
+      .filter(({ urgency }) => urgency !== "none")
+      .sort((first, second) => compareUrgencies(first.urgency, second.urgency))
+      .map(({ id }) => id),
+  );
+  return useSyncExternalStore(subscribe, () => selectUrgentIds(overview.store.getState()));
 }
 
 export function useIsCheckingProperties(): boolean {

@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Installation, MAXIMUM_FIXTURE } from "@/dev/simulator";
+import { createProperties } from "@/tests/support/createProperties";
 import { openProperty, openTab } from "@/tests/support/navigation";
 import { startNotificationStorm } from "@/tests/support/notificationStorm";
 import { advanceTime, renderApp, TEST_PROFILE } from "@/tests/support/renderApp";
@@ -159,3 +160,13 @@ test.each(["Lights", "Security"] as const)(
     expect(listRowNames(texts)).toEqual([]);
   },
 );
+
+test("while 120 properties are checked, the controller list's header renders only when the checks end", async () => {
+  const { profiles, installationsByAddress } = createProperties(Array(120).fill({ latencyMs: 20 }));
+  await renderApp({ profiles, installations: installationsByAddress });
+
+  const texts = await recordRenderedTexts(3_000);
+
+  expect(texts).toContain("120 properties");
+  expect(texts.filter((text) => text === "Controllers")).toHaveLength(1);
+});
