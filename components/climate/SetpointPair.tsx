@@ -9,6 +9,7 @@ import {
   describeBlockedStep,
   describeSetpointGap,
   getInitialSetpoint,
+  getLimitingValue,
   getSetpointRange,
   type SetpointScale,
   type SetpointSide,
@@ -33,15 +34,19 @@ interface SetpointState {
   field: SetpointField;
   /** In display units: the requested value while `isPending`, otherwise the stored one. */
   value: number | null;
+  /** In display units. */
+  storedValue: number | null;
   isPending: boolean;
 }
 
 function useSetpointState(thermostat: Thermostat, field: SetpointField, scale: SetpointScale): SetpointState {
   const pendingCommand = usePendingCommand(CONTROL_BY_FIELD[field].commandType, thermostat.number);
-  const value = pendingCommand?.value ?? thermostat[field];
+  const convertValue = (value: number | null): number | null =>
+    value === null ? null : scale.convertFromStored(value);
   return {
     field,
-    value: value === null ? null : scale.convertFromStored(value),
+    value: convertValue(pendingCommand?.value ?? thermostat[field]),
+    storedValue: convertValue(thermostat[field]),
     isPending: pendingCommand !== undefined,
   };
 }
@@ -68,20 +73,10 @@ export function SetpointPair({
   return (
     <View className="flex-row flex-wrap gap-2.5">
       {hasLower && (
-        <SetpointControl
-          {...sharedProps}
-          {...lower}
-          side="lower"
-          otherValue={hasUpper ? upper.value : null}
-        />
+        <SetpointControl {...sharedProps} {...lower} side="lower" other={hasUpper ? upper : null} />
       )}
       {hasUpper && (
-        <SetpointControl
-          {...sharedProps}
-          {...upper}
-          side="upper"
-          otherValue={hasLower ? lower.value : null}
-        />
+        <SetpointControl {...sharedProps} {...upper} side="upper" other={hasLower ? lower : null} />
       )}
     </View>
   );
@@ -91,7 +86,7 @@ interface SetpointControlProps extends SetpointState {
   thermostat: Thermostat;
   scale: SetpointScale;
   side: SetpointSide;
-  otherValue: number | null;
+  other: SetpointState | null;
 }
 
 function SetpointControl({
@@ -99,12 +94,16 @@ function SetpointControl({
   field,
   value,
   isPending,
-  ...setpoint
+  scale,
+  side,
+  other,
 }: SetpointControlProps): ReactNode {
   const sendCommand = useSendCommand();
   const showToast = useShowToast();
   const isCurrent = useIsCurrent("thermostat");
-  const { scale, side } = setpoint;
+  // The other setpoint's command can still fail, so the gap must hold for its stored value too.
+  const otherValue = other && getLimitingValue(side, [other.value, other.storedValue]);
+  const setpoint = { scale, side, otherValue, isOtherChanging: other !== null && otherValue !== other.value };
   const { commandType, labelColor, emptyText } = CONTROL_BY_FIELD[field];
   const name = scale.names[side];
   const accessibilityLabel = `${thermostat.name} ${name.toLowerCase()} setpoint`;

@@ -58,6 +58,15 @@ export interface Setpoint {
   side: SetpointSide;
   /** The setpoint on the other side. Null when it is disabled or unsupported. */
   otherValue: number | null;
+  /** A pending command would move `otherValue` further away. */
+  isOtherChanging?: boolean;
+}
+
+/** Of the values that the other setpoint may end at, the one that limits `side` most. */
+export function getLimitingValue(side: SetpointSide, otherValues: (number | null)[]): number | null {
+  const values = otherValues.filter((value) => value !== null);
+  if (values.length === 0) return null;
+  return side === "lower" ? Math.min(...values) : Math.max(...values);
 }
 
 /** The values that can be sent. Null when `otherValue` leaves none. */
@@ -74,8 +83,9 @@ export function getInitialSetpoint(setpoint: Setpoint): number | null {
   return range && clamp(setpoint.scale.initialValues[setpoint.side], range.minimum, range.maximum);
 }
 
-export function describeSetpointGap({ scale, side }: Setpoint): string {
+export function describeSetpointGap({ scale, side, isOtherChanging }: Setpoint): string {
   const { lower, upper } = scale.names;
+  if (isOtherChanging) return `${side === "lower" ? upper : lower} is still changing. Try again in a moment.`;
   const distance = `at least ${scale.gap}${scale.symbol}`;
   return side === "lower"
     ? `${lower} must stay ${distance} below ${upper}. Raise ${upper} first.`

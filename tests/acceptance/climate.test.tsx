@@ -79,6 +79,20 @@ describe("setpoints", () => {
     expect(getSetpoint("heat")).toHaveTextContent("70°");
   });
 
+  test("the gap applies to the other setpoint's stored value until its change is confirmed", async () => {
+    const { user } = await renderThermostat(
+      { heat: 70, cool: 72 },
+      {},
+      { options: { ignoresCommands: true } },
+    );
+
+    await stepSetpoint(user, "Increase", "cool");
+    await stepSetpoint(user, "Increase", "heat");
+
+    expect(getSetpoint("heat")).toHaveTextContent("70°");
+    expect(screen.getByText("Cool is still changing. Try again in a moment.")).toBeOnTheScreen();
+  });
+
   test.each([
     ["below the range", { heat: 35 }, "Increase", 40],
     ["inside the gap", { heat: 78, cool: 78 }, "Decrease", 76],
