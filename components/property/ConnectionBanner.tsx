@@ -11,6 +11,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { MAX_FIXED_FONT_SCALE } from "@/components/ui/theme/typography";
 import { Tile } from "@/components/ui/Tile";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import type { ControllerErrorCode } from "@/lib/controller/ControllerError";
 import type { Connection } from "@/lib/controller/sessionState";
@@ -30,6 +31,7 @@ interface BannerProps {
 export function ConnectionBanner(): ReactNode {
   const connection = useSessionState((state) => state.connection);
   const Banner = useIsCompactLayout() ? CompactBanner : RegularBanner;
+  useAnnouncement(connection.errorCode && getConnectionErrorText(connection.errorCode).title);
   if (connection.errorCode === null) return null;
   return (
     <View className="w-full max-w-content self-center px-4 pb-2.5">
