@@ -4,7 +4,7 @@ import { getFavoriteKey, groupFavoritesIntoRows } from "@/lib/domain/favorites";
 import type { Favorite } from "@/lib/domain/profile";
 
 // More thermostats would push the favorites several screens down.
-export const COLLAPSED_THERMOSTAT_COUNT = 6;
+const COLLAPSED_THERMOSTAT_COUNT = 6;
 
 export type DashboardRow = { key: string } & (
   | { kind: "climateTitle" | "climateRefused" | "climateToggle" | "favoritesTitle" | "noFavorites" }

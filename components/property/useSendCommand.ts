@@ -10,7 +10,7 @@ import type { ToastState } from "@/lib/stores/toastStore";
 
 import { useCurrentProfile } from "./PropertyProvider";
 
-export function getCommandFailureText(failure: CommandFailure, objectName: string): string {
+function getCommandFailureText(failure: CommandFailure, objectName: string): string {
   switch (failure) {
     case "offline":
       return `${objectName} was not changed. The controller is offline.`;

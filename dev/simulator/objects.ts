@@ -50,22 +50,22 @@ export interface SimulatedSensor extends SensorProperties {
   reading: number | null;
 }
 
-export interface SimulatedAccessPoint extends NamedObject {
+interface SimulatedAccessPoint extends NamedObject {
   locked: boolean | null;
   timerEndsAt: number | null;
 }
 
-export interface SimulatedAudioSource extends NamedObject {
+interface SimulatedAudioSource extends NamedObject {
   /** Up to 6 now-playing fields. */
   metadata: string[];
   metadataRevision: number;
 }
 
-export interface SimulatedScene extends NamedObject {
+interface SimulatedScene extends NamedObject {
   levelsByUnitNumber: Record<number, number>;
 }
 
-export interface SimulatedUser extends NamedObject {
+interface SimulatedUser extends NamedObject {
   /** 4 digits, or null for an unused code number. */
   code: string | null;
   /** Null is every area. */

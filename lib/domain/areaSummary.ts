@@ -30,7 +30,7 @@ export function getAreaPhase({ armState, remainingEntrySeconds }: AreaStatus): A
   }
 }
 
-export function getModeLabel(mode: AreaStatus["mode"]): string {
+function getModeLabel(mode: AreaStatus["mode"]): string {
   return mode === "unknown" ? "Unknown" : MODE_LABELS[mode];
 }
 

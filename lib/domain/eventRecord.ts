@@ -6,7 +6,7 @@ export type EventActor =
   | { kind: "user"; userNumber: number }
   | { kind: "keyswitch" | "quickArm" | "pcAccess" | "program" | "unspecified" };
 
-export type ZoneEventKind =
+type ZoneEventKind =
   "zoneTripped" | "zoneTrouble" | "zoneTroubleCleared" | "zoneAutoBypassed" | "zoneShutDown";
 
 /** An `areaNumber` of null is every area. A link reports duress alarm records as "undisclosed". */

@@ -30,7 +30,7 @@ function serveJson(installation) {
   return { address: ADDRESS, createLink: createFakeLinkFactory({ [ADDRESS_KEY]: installation }) };
 }
 
-export async function serveTcp(installation) {
+async function serveTcp(installation) {
   const { host, port, close } = await startSimulatorServer(installation);
   cleanups.push(close);
   const createLink = createOmniLinkFactory({

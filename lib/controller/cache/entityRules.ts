@@ -13,7 +13,7 @@ export type EntityOf<Type extends ObjectType> = Type extends keyof EntityByType
   ? EntityByType[Type]
   : NamedObject;
 
-export interface EntityParts<Type extends ObjectType> {
+interface EntityParts<Type extends ObjectType> {
   properties: PropertiesByType[Type];
   status: StatusOf<Type>;
   countdownEndsAt: number | null;
