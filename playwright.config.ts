@@ -53,6 +53,6 @@ export default defineConfig({
       testMatch: "*.spec.ts",
       use: { deviceScaleFactor: 2 },
     },
-    { name: "benchmark", testDir: "benchmarks/browser", workers: 1 },
+    { name: "benchmark", testDir: "benchmarks/browser", workers: 1, timeout: 300_000 },
   ],
 });
