@@ -18,6 +18,8 @@ test.each([
   [{ name: "  Lake   Cabin " }, { name: "Lake Cabin" }],
   [{ keyHex: "00-11-22-33-44-55-66-77\n88-99-AA-BB-CC-DD-EE-FF" }, { keyHex: KEY_HEX }],
   [{ keyHex: " 00:11:22:33:44:55:66:77 – 8899 aabb CCDD eeff\r\n" }, { keyHex: KEY_HEX }],
+  [{ keyHex: "Key 1: 00-11-22-33-44-55-66-77\nKey 2: 88-99-AA-BB-CC-DD-EE-FF" }, { keyHex: KEY_HEX }],
+  [{ keyHex: "Encryption Key: 0011.2233.4455.6677, 8899AABB/CCDDEEFF" }, { keyHex: KEY_HEX }],
   [{ port: "" }, { port: 4369 }],
   [{ port: " 65535 " }, { port: 65535 }],
   [{ host: "cabin.example.net:5000" }, { host: "cabin.example.net", port: 5000 }],

@@ -24,10 +24,11 @@ function getNameComparisonKey(name: string): string {
   return removeInvisibleCharacters(name).normalize().replace(/\s/g, "").toLowerCase();
 }
 
-/** Removes the separators with which keypads and installers write a key. */
+/** Removes the labels and separators with which keypads and installers write a key. */
 export function normalizeKey(text: string): string {
   return removeInvisibleCharacters(text)
-    .replace(/[\s:\u2010-\u2015-]/g, "")
+    .replace(/(encryption\s*)?key\s*(part\s*)?#?[12]?\s*:/gi, "")
+    .replace(/[\s:.,/\u2010-\u2015-]/g, "")
     .toLowerCase();
 }
 
