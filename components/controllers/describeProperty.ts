@@ -6,7 +6,11 @@ import { getAreaAppearance } from "@/components/security/areaAppearance";
 import type { IconName } from "@/components/ui/Icon";
 import type { Tone } from "@/components/ui/theme/tones";
 import type { ControllerErrorCode } from "@/lib/controller/ControllerError";
-import { isResultOutdated, type OverviewResult } from "@/lib/controller/overview/overviewResult";
+import {
+  getResultAgeMs,
+  isResultOutdated,
+  type OverviewResult,
+} from "@/lib/controller/overview/overviewResult";
 import type { Area } from "@/lib/domain/area";
 import { getAreaLabel, getAreaPhase, sortAreasByUrgency } from "@/lib/domain/areaSummary";
 import { formatAge } from "@/lib/domain/formatAge";
@@ -104,7 +108,7 @@ export function describeProperty(
     label: isOutdated ? `Was: ${headline.label}` : headline.label,
     trouble: status && !isLoadingTroubles ? describeTroubles(status.troubles) : null,
     temperature: status?.temperature ?? null,
-    ageText: agingResult && upperFirst(formatAge(nowMs - agingResult.checkedAt)),
+    ageText: agingResult && upperFirst(formatAge(getResultAgeMs(agingResult, nowMs))),
     lastConnectionText: lastConnectedAt && `Connected ${formatAge(nowMs - Date.parse(lastConnectedAt))}`,
     isOutdated,
     isChecking,

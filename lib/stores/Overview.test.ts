@@ -40,6 +40,18 @@ test("refused troubles and thermostats are unknown, and the areas are still repo
   });
 });
 
+test("a result from before the clock was set back is checked again", async () => {
+  const { overview, createControllerLink } = await startOverview([{}]);
+  overview.refresh();
+  await advanceTime(0);
+  jest.setSystemTime(Date.now() - 3_600_000);
+
+  overview.refresh(30_000);
+  await advanceTime(0);
+
+  expect(createControllerLink).toHaveBeenCalledTimes(2);
+});
+
 test("at most 22 connects are pending, counting home addresses", async () => {
   const { overview, createControllerLink } = await startOverview(
     Array.from({ length: 120 }, (_, index) => ({

@@ -6,7 +6,11 @@ import { getConnectionTarget, type ConnectionTarget } from "@/lib/controller/con
 import { ControllerError, isPermanentError } from "@/lib/controller/ControllerError";
 import { checkProperty } from "@/lib/controller/overview/checkProperty";
 import { createLoginLimiter } from "@/lib/controller/overview/createLoginLimiter";
-import { getSessionStatus, type OverviewResult } from "@/lib/controller/overview/overviewResult";
+import {
+  getResultAgeMs,
+  getSessionStatus,
+  type OverviewResult,
+} from "@/lib/controller/overview/overviewResult";
 import type { SessionState } from "@/lib/controller/sessionState";
 import type { ControllerProfile } from "@/lib/domain/profile";
 import type { SystemInformation } from "@/lib/domain/system";
@@ -87,7 +91,7 @@ export class Overview {
     const result = this.getEntry(id)?.result;
     if (!result) return true;
     if (isPermanentError(result.errorCode)) return false;
-    return result.status?.troubles === null || Date.now() - result.checkedAt >= maxAgeMs;
+    return result.status?.troubles === null || getResultAgeMs(result, Date.now()) >= maxAgeMs;
   }
 
   private async runCheck({ id, lastState }: ControllerProfile, target: ConnectionTarget): Promise<void> {

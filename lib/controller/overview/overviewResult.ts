@@ -34,10 +34,16 @@ export function getSessionStatus({ collections, troubles }: SessionState): Prope
   return { areas: listEntities(area), troubles, temperature };
 }
 
+/** Never negative, so that setting the clock back does not make an old result current. */
+export function getResultAgeMs({ checkedAt }: OverviewResult, nowMs: number): number {
+  return Math.abs(nowMs - checkedAt);
+}
+
 /** A result is also outdated once an entry or exit delay that it contains has ended. */
-export function isResultOutdated({ checkedAt, status }: OverviewResult, nowMs: number): boolean {
-  const hasEndedDelay = status?.areas.some((area) => (area.countdownEndsAt ?? Infinity) < nowMs) ?? false;
-  return hasEndedDelay || nowMs - checkedAt > MAX_CURRENT_AGE_MS;
+export function isResultOutdated(result: OverviewResult, nowMs: number): boolean {
+  const hasEndedDelay =
+    result.status?.areas.some((area) => (area.countdownEndsAt ?? Infinity) < nowMs) ?? false;
+  return hasEndedDelay || getResultAgeMs(result, nowMs) > MAX_CURRENT_AGE_MS;
 }
 
 /** Most urgent first. */
