@@ -25,6 +25,11 @@ test.each([
   ["http:// 127.0.0.1 : 81/front door.jpg", "http://127.0.0.1:81/front%20door.jpg"],
   ['"http://cam.test/a.jpg#top"', "http://cam.test/a.jpg"],
   ["\u200bhttp://[::1]:81/?action=stream", "http://[::1]:81/?action=stream"],
+  ["\u2066cam.test/a.jpg\u2069", "http://cam.test/a.jpg"],
+  ["http://http://cam.test/a.jpg", "http://cam.test/a.jpg"],
+  ["cam.test/a.jpg?x=1&amp;y=2", "http://cam.test/a.jpg?x=1&y=2"],
+  ["cam.test/a.jpg?p=1&bypass=1", "http://cam.test/a.jpg?p=1&bypass=1"],
+  ["[::1]:81/a.jpg?to=a@b.test", "http://[::1]:81/a.jpg?to=a@b.test"],
   ["cam.test:81/image@2x.jpg?to=a@b.test", "http://cam.test:81/image@2x.jpg?to=a@b.test"],
 ])("cleans the pasted URL %j", (url, streamUrl) => {
   expect(parseForm({ url }).data).toMatchObject({ streamUrl, username: null, password: null });
@@ -37,6 +42,7 @@ test.each([
   ["query-like", "viewer:a?b=c@cam.test/snap.jpg", "viewer", "a?b=c"],
   ["host-like", "viewer:p@ss.word@cam.test/snap.jpg", "viewer", "p@ss.word"],
   ["email", "http://me@mail.test:a:b@cam.test/snap.jpg", "me@mail.test", "a:b"],
+  ["labeled", "Snapshot URL: http://viewer:secret@cam.test/snap.jpg", "viewer", "secret"],
   ["dotted", "first.last:12/34@cam.test/snap.jpg", "first.last", "12/34"],
 ])("%s user info moves to the login", (_, url, username, password) => {
   expect(parseForm({ url }).data).toMatchObject({
@@ -51,6 +57,13 @@ test.each([
   ["user=viewer&password=a#b&c&cmd=snap", "user", "password"],
   ["cmd%3Dsnap%26usr%3Dviewer%26pwd%3Da%2523b%2526c", "usr", "pwd"],
   ["u=viewer&p=a%23b%26c&cmd=snap", "u", "p"],
+  ["cmd=snap&usr=viewer&p=a%23b%26c", "usr", "p"],
+  ["cmd=snap&amp;user=viewer&amp;pwd=a%23b%26c", "user", "pwd"],
+  ["cmd=snap& user=viewer& pwd=a%23b%26c", "user", "pwd"],
+  ["cmd=snap&user=viewer&pwd=a%23b%26c&", "user", "pwd"],
+  ["cmd=snap&userid=viewer&psw=a%23b%26c", "userid", "psw"],
+  ["cmd=snap&uid=viewer&userPwd=a%23b%26c", "uid", "userPwd"],
+  ["cmd=snap&http-user=viewer&http-password=a%23b%26c", "http-user", "http-password"],
 ])("C8: the login in the query %s moves to the login", (query, username, password) => {
   expect(parseForm({ url: `http://cam.test/cgi?${query}` }).data).toMatchObject({
     streamUrl: "http://cam.test/cgi?cmd=snap",
@@ -58,6 +71,32 @@ test.each([
     password: "a#b&c",
     loginParameterNames: { username, password },
   });
+});
+
+test.each(["auth", "token", "access_token", "apiKey", "_sid"])(
+  "the value of %s moves to the password",
+  (name) => {
+    const token = "a".repeat(300);
+    expect(parseForm({ url: `http://cam.test/cgi?${name}=${token}&cmd=snap` }).data).toMatchObject({
+      streamUrl: "http://cam.test/cgi?cmd=snap",
+      password: token,
+      loginParameterNames: { password: name },
+    });
+  },
+);
+
+test.each([
+  "/user=viewer&password=secret&channel=1",
+  "/user=viewer_password=secret_channel=1",
+  "/snap.jpg;user=viewer;pwd=secret",
+  "/snap.jpg?user=viewer;pwd=secret",
+  "/snap.jpg?usr%3Dviewer%26pwd%3Dsecret&x=1",
+  "/snap.jpg?user=viewer&pwd=secret&password=secret",
+  "/snap.jpg?user=viewer&pwd=secret&token=secret",
+])("rejects the URL path %s, whose password would be stored", (path) => {
+  expect(parseForm({ url: `http://cam.test${path}` }).error.issues).toMatchObject([
+    { path: ["url"], message: expect.stringContaining("can't be stored safely") },
+  ]);
 });
 
 test.each([
@@ -80,7 +119,7 @@ test.each([
   [{ url: "a".repeat(1e6) }, "url", "too long"],
   [{ url: "cam.test", name: "  " }, "name", "Enter a name"],
   [{ url: "cam.test", refreshSec: 31 }, "refreshSec", "1 to 30"],
-  [{ url: "cam.test", password: "a".repeat(129) }, "password", "at most 128"],
+  [{ url: "cam.test", password: "a".repeat(513) }, "password", "at most 512"],
   [{ entryMethod: "brand" }, "brandName", "Choose"],
   [{ entryMethod: "brand", brandName: "Dahua", address: "cam.test", channel: "0" }, "channel", "1 to 999"],
 ] as const)("rejects invalid input %#", (values, field, message) => {

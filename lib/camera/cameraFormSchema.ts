@@ -14,7 +14,8 @@ import { parsePastedUrl } from "./pastedUrl";
 import { encodePercentEscapes } from "./percentEncoding";
 
 const MAX_NAME_LENGTH = 40;
-const MAX_LOGIN_LENGTH = 128;
+/** Long enough for a token. */
+const MAX_LOGIN_LENGTH = 512;
 
 interface FieldProblem {
   field: keyof CameraFormValues;

@@ -1,11 +1,14 @@
 import type { LoginParameterNames } from "@/lib/domain/camera";
+import { removeInvisibleCharacters } from "@/lib/domain/pastedAddress";
 
 import type { CameraLogin } from "./CameraSource";
 import { decodePercentEscapes } from "./percentEncoding";
-import { extractQueryLogin } from "./queryLogin";
+import { extractQueryLogin, hasEmbeddedSecret } from "./queryLogin";
 
 const MAX_URL_LENGTH = 2_000;
 const HTTP_SCHEME_PATTERN = /^(https?)(?::\/*|\/\/)\s*/i;
+/** A label such as "URL: ", or a scheme that was typed before the paste. */
+const URL_PREFIX_PATTERN = /^([\w ]+:\s+|https?:\/\/)(?=https?:\/\/)/i;
 const HOST_AND_PORT_PATTERN = /^([\w.-]+|\[[\da-f:.]+\])(?::(\d*))?$/i;
 
 export interface PastedUrl {
@@ -19,10 +22,7 @@ export interface PastedUrl {
 /** Parses a URL as people paste it. A `problem` is text for the user and never quotes the input. */
 export function parsePastedUrl(input: string): PastedUrl | { problem: string } {
   if (input.length > MAX_URL_LENGTH) return { problem: "This address is too long." };
-  const text = input
-    .replace(/[\r\n\t\u200b-\u200f\u202a-\u202e\ufeff]/g, "")
-    .trim()
-    .replace(/^["'<“](.*)["'>”]$/, "$1");
+  const text = cleanPastedText(input);
   if (text === "") return { problem: "Enter the camera's address." };
   if (/^rtsps?:\//i.test(text)) {
     return { problem: "RTSP streams aren't supported. Use the MJPEG or snapshot URL, or choose the brand." };
@@ -45,18 +45,34 @@ export function parsePastedUrl(input: string): PastedUrl | { problem: string } {
   if (host === undefined || !isUnambiguousHost(host) || !URL.canParse(href)) {
     return { problem: "Enter an IP address or host name, such as 192.168.1.20." };
   }
+  const url = new URL(href);
+  if (hasEmbeddedSecret(url)) {
+    return {
+      problem: "The password in this URL can't be stored safely. Remove it and enter the login below.",
+    };
+  }
   return {
-    url: new URL(href),
+    url,
     hasExplicitPort: Boolean(port),
     login: queryLogin?.login ?? (userInfo === null ? null : parseUserInfo(userInfo)),
     loginParameterNames: queryLogin?.names ?? null,
   };
 }
 
+/** Undoes what copying from a message, a manual or a page's HTML source adds to a URL. */
+function cleanPastedText(input: string): string {
+  return removeInvisibleCharacters(input)
+    .replace(/[\r\n\t]/g, "")
+    .trim()
+    .replace(URL_PREFIX_PATTERN, "")
+    .replace(/^["'<“‘](.*)["'>”’]$/, "$1")
+    .replace(/&amp;(?=[\w.-]+=)/g, "&");
+}
+
 /** The URL standard ends user info at "/", "?" or "#", but people paste these unescaped in passwords. */
 function splitUserInfo(text: string): { userInfo: string | null; location: string } {
   const [textBeforeQuery = ""] = text.split(/\?[\w.-]+=/);
-  const startsWithHost = /^[\w.-]+(:\d+)?(\/|$)/.test(textBeforeQuery);
+  const startsWithHost = /^([\w.-]+|\[[\da-f:.]+\])(:\d+)?(\/|$)/i.test(textBeforeQuery);
   const searchedText = startsWithHost || textBeforeQuery.includes("@") ? textBeforeQuery : text;
   // "name:12/34@host/" is a login and "host:12/image@2x.jpg" a path.
   const patterns = startsWithHost
