@@ -1,9 +1,12 @@
+import { noop } from "es-toolkit/function/noop";
+
 import { CameraError } from "./CameraError";
 import { type OpenResponse, sendCameraRequest } from "./CameraRequest";
 import { type CameraLogin, type CameraSource, getCameraLogin } from "./CameraSource";
 import type { CameraResponse, CameraTransport } from "./CameraTransport";
 import { HttpAuthenticator } from "./HttpAuthenticator";
 import { addQueryLogin } from "./queryLogin";
+import { type FrameListener, readResponseFrames } from "./readResponseFrames";
 import type { SharedLogin } from "./SharedLogin";
 
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
@@ -22,19 +25,27 @@ export class CameraClient {
     private readonly sharedLogin: SharedLogin,
   ) {}
 
-  /** Whether the last `openResponse` sent a login that has never produced a frame. */
+  /** Whether the last `readFrames` sent a login that has never produced a frame. */
   get hasUnconfirmedLogin(): boolean {
     return this.loginState === "sent";
   }
 
-  /** Call for a received frame. A 2xx status is no proof, since some cameras reject a login with one. */
-  confirmLogin(): void {
-    this.loginState = "confirmed";
+  /** Requests the URL once and passes each frame to `onFrame`. Settles as `readResponseFrames` does. */
+  readFrames(signal: AbortSignal, onFrame: FrameListener): Promise<void> {
+    if (this.loginState === "sent") this.loginState = "unsent";
+    const sendRequest = async (acceptLogin: () => void): Promise<void> =>
+      readResponseFrames(await this.openResponse(signal), (jpeg, mode) => {
+        // A 2xx status is no proof, since some cameras reject a login with one.
+        this.loginState = "confirmed";
+        acceptLogin();
+        onFrame(jpeg, mode);
+      });
+    const hasQueryLogin = this.source.loginParameterNames !== null;
+    return hasQueryLogin ? this.sharedLogin.runRequest(sendRequest) : sendRequest(noop);
   }
 
   /** Resolves with a 2xx response, which the caller closes. Rejects with a CameraError. */
-  async openResponse(signal: AbortSignal): Promise<OpenResponse> {
-    if (this.loginState === "sent") this.loginState = "unsent";
+  private async openResponse(signal: AbortSignal): Promise<OpenResponse> {
     let url = new URL(this.source.streamUrl);
     let login = getCameraLogin(this.source);
     let isLoginWithheld = false;
@@ -85,7 +96,7 @@ export class CameraClient {
 
     for (let requestCount = 0; requestCount < MAX_AUTHENTICATION_REQUEST_COUNT; requestCount += 1) {
       const authorization = authenticator.createAuthorization(url);
-      const sendRequest = async (): Promise<OpenResponse | null> => {
+      const sendRequest = async (acceptLogin: () => void): Promise<OpenResponse | null> => {
         const isLoginAttempt = authorization !== null && this.recordLoginAttempt();
         const opened = await sendCameraRequest(this.transport, {
           url,
@@ -93,13 +104,16 @@ export class CameraClient {
           isLoginAttempt,
           signal,
         });
-        if (opened.response.status !== 401) return opened;
+        if (opened.response.status !== 401) {
+          acceptLogin();
+          return opened;
+        }
         opened.close();
         authenticator.handleChallenge(opened.response.headers.get("WWW-Authenticate") ?? "");
         return null;
       };
       const opened = await (authorization === null
-        ? sendRequest()
+        ? sendRequest(noop)
         : this.sharedLogin.runRequest(sendRequest));
       if (opened !== null) {
         authenticator.handleAcceptance();

@@ -28,6 +28,7 @@ export class CameraError extends Error {
   constructor(
     readonly code: CameraErrorCode,
     message: string,
+    readonly isLoginRejection = code === "loginFailed",
   ) {
     super(message);
   }

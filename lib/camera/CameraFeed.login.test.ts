@@ -1,6 +1,6 @@
 import { delay } from "es-toolkit/promise";
 
-import type { RequestHandler } from "@/dev/cameras/SimulatedCamera";
+import { createTextResponse, type RequestHandler } from "@/dev/cameras/SimulatedCamera";
 import { createCamera, DIGEST_LOGIN, TEST_SOURCE, watchCamera } from "@/tests/support/cameraFeeds";
 
 import { describeCameraError } from "./cameraErrorText";
@@ -154,4 +154,49 @@ test("C10: stops after a JSON rejection with status 200", async () => {
   });
   await advanceTime(60_000);
   expect([getErrorCode(), frames, camera.requestCount]).toEqual(["notAnImage", [], 1]);
+});
+
+describe("the channels of a recorder with a query login", () => {
+  const login = { ...DIGEST_LOGIN, scheme: "query" } as const;
+
+  function watchChannels(recorder: { handleRequest: RequestHandler }, password = login.password) {
+    const source = { ...TEST_SOURCE, password, loginParameterNames: QUERY_NAMES };
+    const { registry } = watchCamera(recorder, source);
+    const feeds = [2, 3, 4].map((channel) =>
+      registry.getFeed({ ...source, streamUrl: `http://127.0.0.1/${channel}.jpg` }),
+    );
+    feeds.forEach((feed) => feed.addViewer());
+    return () => feeds.map(({ store }) => store.getState().error?.code ?? store.getState().mode);
+  }
+
+  test("C2: spend one failed login on a wrong password", async () => {
+    const recorder = createCamera({ login });
+    const getOutcomes = watchChannels(recorder, "wrong");
+    await advanceTime(60_000);
+    expect([recorder.failedLoginCount, getOutcomes()]).toEqual([1, Array(3).fill("loginFailed")]);
+  });
+
+  test("all stream with the right password", async () => {
+    const getOutcomes = watchChannels(createCamera({ login, mode: "mjpeg" }));
+    await advanceTime(500);
+    expect(getOutcomes()).toEqual(Array(3).fill("mjpeg"));
+  });
+
+  test("are not halted by a channel that has no camera", async () => {
+    const recorder = createCamera({ login });
+    const getOutcomes = watchChannels({
+      handleRequest: async (request) =>
+        request.url.searchParams.get("channel") === "1"
+          ? createTextResponse(200, '[{"code":1,"error":{"detail":"get config failed"}}]')
+          : recorder.handleRequest(request),
+    });
+    await advanceTime(500);
+    expect(getOutcomes()).toEqual(Array(3).fill("snapshot"));
+  });
+
+  test("all report a silent recorder within 10 s", async () => {
+    const getOutcomes = watchChannels(createCamera({ login, fault: "noResponse" }));
+    await advanceTime(10_000);
+    expect(getOutcomes()).toEqual(Array(3).fill("unreachable"));
+  });
 });

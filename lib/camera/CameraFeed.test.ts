@@ -71,6 +71,27 @@ test("names an unsupported format", async () => {
   expect(getErrorCode()).toBe("formatUnsupported");
 });
 
+test("shows a JPEG that has the Content-Type of another image format", async () => {
+  const jpeg = createSyntheticJpeg({ seed: 1 });
+  const { frames } = watchCamera(createSlowResponse("image/png", [jpeg]));
+  await advanceTime(0);
+  expect(frames).toEqual([jpeg]);
+});
+
+test("names an unsupported image format", async () => {
+  const { getErrorCode } = watchCamera(createSlowResponse("image/png", [Buffer.from("PNG")]));
+  await advanceTime(3_000);
+  expect(getErrorCode()).toBe("formatUnsupported");
+});
+
+test("ignores a preview that is appended to a snapshot", async () => {
+  const chunks = [1, 2].map((seed) => createSyntheticJpeg({ seed }));
+  const headers = { "Content-Type": "image/jpeg", "Content-Length": String(Buffer.concat(chunks).length) };
+  const { feed, frames } = watchCamera({ handleRequest: async () => ({ status: 200, headers, chunks }) });
+  await advanceTime(0);
+  expect([frames, feed.store.getState().mode]).toEqual([[chunks[0]], "snapshot"]);
+});
+
 test("reconnects without an error after the camera ends its stream", async () => {
   const { frames, getErrorCode } = watchCamera(createCamera({ mode: "mjpeg", fault: "disconnect" }));
   await advanceTime(1_000);

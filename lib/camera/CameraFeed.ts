@@ -8,7 +8,6 @@ import { CameraClient } from "./CameraClient";
 import { CameraError } from "./CameraError";
 import type { CameraSource } from "./CameraSource";
 import type { CameraTransport } from "./CameraTransport";
-import { readResponseFrames } from "./readResponseFrames";
 import type { SharedLogin } from "./SharedLogin";
 
 /** Keeps the stream open while the user moves from one viewer to another. */
@@ -134,8 +133,7 @@ export class CameraFeed {
   private async readResponse(signal: AbortSignal): Promise<number> {
     const startedAt = Date.now();
     try {
-      await readResponseFrames(await this.client.openResponse(signal), (jpeg, mode) => {
-        this.client.confirmLogin();
+      await this.client.readFrames(signal, (jpeg, mode) => {
         this.failureCount = 0;
         this.store.setState({ frame: { jpeg, receivedAt: Date.now() }, error: null, ...(mode && { mode }) });
       });

@@ -1,6 +1,8 @@
-import pLimit from "p-limit";
+import { once } from "es-toolkit/function/once";
 
 import { CameraError } from "./CameraError";
+
+type LoginRequest<Result> = (acceptLogin: () => void) => Promise<Result>;
 
 /**
  * One login at one origin. The channels of a recorder share an account, so opening their tiles must
@@ -8,17 +10,35 @@ import { CameraError } from "./CameraError";
  */
 export class SharedLogin {
   private state: "unknown" | "accepted" | "rejected" = "unknown";
-  private readonly runExclusive = pLimit(1);
+  /** The request that is trying the login. Resolves with its error if the origin was unreachable. */
+  private runningAttempt: Promise<CameraError | null> | null = null;
 
   /**
-   * Runs `sendLogin`, one at a time until the login is accepted, and never after it was rejected.
-   * `sendLogin` throws "loginFailed" for a rejection, and resolves with null for an expired nonce.
+   * Runs `sendLogin`, one at a time until one calls `acceptLogin`, and never after one has thrown a
+   * login rejection.
    */
-  async runRequest<Result>(sendLogin: () => Promise<Result | null>): Promise<Result | null> {
-    const attempt = await this.runExclusive(async () =>
-      this.state === "accepted" ? null : { result: await this.recordOutcome(sendLogin) },
-    );
-    return attempt === null ? this.recordOutcome(sendLogin) : attempt.result;
+  async runRequest<Result>(sendLogin: LoginRequest<Result>): Promise<Result> {
+    while (this.runningAttempt !== null) {
+      // Otherwise the channels of a silent recorder would time out one after another.
+      const connectionError = await this.runningAttempt;
+      if (connectionError !== null) throw connectionError;
+    }
+    if (this.state === "rejected") throw new CameraError("loginFailed", "login was rejected for another URL");
+
+    const endAttempt = this.state === "unknown" ? this.startAttempt() : null;
+    const acceptLogin = once(() => {
+      this.state = "accepted";
+      endAttempt?.(null);
+    });
+    try {
+      return await sendLogin(acceptLogin);
+    } catch (error) {
+      if (error instanceof CameraError && error.isLoginRejection) this.state = "rejected";
+      if (error instanceof CameraError && error.code === "unreachable") endAttempt?.(error);
+      throw error;
+    } finally {
+      endAttempt?.(null);
+    }
   }
 
   /** Permits one more attempt. */
@@ -26,15 +46,13 @@ export class SharedLogin {
     if (this.state === "rejected") this.state = "unknown";
   }
 
-  private async recordOutcome<Result>(sendLogin: () => Promise<Result | null>): Promise<Result | null> {
-    if (this.state === "rejected") throw new CameraError("loginFailed", "login was rejected for another URL");
-    try {
-      const result = await sendLogin();
-      if (result !== null) this.state = "accepted";
-      return result;
-    } catch (error) {
-      if (error instanceof CameraError && error.code === "loginFailed") this.state = "rejected";
-      throw error;
-    }
+  /** Returns the function that ends the attempt. Only its first call has an effect. */
+  private startAttempt(): (connectionError: CameraError | null) => void {
+    let resolveAttempt: (connectionError: CameraError | null) => void;
+    this.runningAttempt = new Promise((resolve) => (resolveAttempt = resolve));
+    return once((connectionError: CameraError | null) => {
+      this.runningAttempt = null;
+      resolveAttempt(connectionError);
+    });
   }
 }

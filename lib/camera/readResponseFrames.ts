@@ -6,7 +6,13 @@ import { JpegFrameExtractor } from "./JpegFrameExtractor";
 
 /** How long a response that is not multipart may stay open after one frame and still become a stream. */
 const SECOND_FRAME_TIMEOUT_MS = 2_000;
-const UNSUPPORTED_CONTENT_TYPE_PATTERN = /^video\/(?!.*jpe?g)|^image\/(png|gif|webp|bmp)|mpegurl/i;
+const UNSUPPORTED_VIDEO_TYPE_PATTERN = /^video\/(?!.*jpe?g)|mpegurl/i;
+const UNSUPPORTED_IMAGE_TYPE_PATTERN = /^image\/(png|gif|webp|bmp)/i;
+/** How Reolink (JSON) and Foscam (XML) reject a login with status 200. */
+const LOGIN_REJECTION_PATTERN = /login (required|failed|first)|password wrong|invalid user|<result>-2</i;
+const MAX_REJECTION_BYTE_COUNT = 1_024;
+
+export type FrameListener = (jpeg: Uint8Array, mode: CameraMode | null) => void;
 
 /**
  * Passes each frame to `onFrame`, and closes the response. Resolves after a single snapshot; a stream
@@ -15,11 +21,14 @@ const UNSUPPORTED_CONTENT_TYPE_PATTERN = /^video\/(?!.*jpe?g)|^image\/(png|gif|w
  */
 export async function readResponseFrames(
   { response, close }: OpenResponse,
-  onFrame: (jpeg: Uint8Array, mode: CameraMode | null) => void,
+  onFrame: FrameListener,
 ): Promise<void> {
   const contentType = response.headers.get("Content-Type") ?? "";
   const isMultipart = /^multipart\//i.test(contentType);
+  const contentLength = Number(response.headers.get("Content-Length"));
   const extractor = new JpegFrameExtractor();
+  let bodyStart: Uint8Array | undefined;
+  let receivedByteCount = 0;
   let frameCount = 0;
   let maxPendingByteCount = 0;
   let ending: "complete" | "failed" | "timedOut" = "complete";
@@ -37,8 +46,13 @@ export async function readResponseFrames(
   }
 
   function handleChunk(chunk: Uint8Array): void {
+    bodyStart ??= chunk.slice(0, MAX_REJECTION_BYTE_COUNT);
+    receivedByteCount += chunk.length;
     const frames = extractor.extractFrames(chunk);
     for (const jpeg of frames) {
+      // A JPEG file can end with further images, such as a preview (CIPA DC-007).
+      const isAppendedImage = frameCount === 1 && !isMultipart && receivedByteCount <= contentLength;
+      if (isAppendedImage) continue;
       frameCount += 1;
       onFrame(jpeg, isStream() ? "mjpeg" : null);
     }
@@ -57,16 +71,16 @@ export async function readResponseFrames(
   function assertSnapshotReceived(): void {
     if (frameCount === 1 && !(isMultipart && ending !== "complete")) return;
     if (ending === "timedOut") throw new CameraError("stalled", `no frame in ${CAMERA_TIMEOUT_MS} ms`);
+    if (ending === "complete" && UNSUPPORTED_IMAGE_TYPE_PATTERN.test(contentType)) throw createFormatError();
     if (ending === "failed" || isStream() || extractor.pendingByteCount > 0) {
       throw new CameraError("interrupted", `response ended at frameCount=${frameCount}`);
     }
-    throw new CameraError("notAnImage", "response holds no JPEG");
+    const isLoginRejection = LOGIN_REJECTION_PATTERN.test(new TextDecoder().decode(bodyStart));
+    throw new CameraError("notAnImage", "response holds no JPEG", isLoginRejection);
   }
 
   try {
-    if (UNSUPPORTED_CONTENT_TYPE_PATTERN.test(contentType)) {
-      throw new CameraError("formatUnsupported", "Content-Type is neither JPEG nor MJPEG");
-    }
+    if (UNSUPPORTED_VIDEO_TYPE_PATTERN.test(contentType)) throw createFormatError();
     restartTimeout();
     const reader = response.body?.getReader();
     while (reader !== undefined) {
@@ -79,4 +93,8 @@ export async function readResponseFrames(
     clearTimeout(timeout);
     close();
   }
+}
+
+function createFormatError(): CameraError {
+  return new CameraError("formatUnsupported", "Content-Type is neither JPEG nor MJPEG");
 }
