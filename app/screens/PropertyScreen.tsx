@@ -1,6 +1,5 @@
 import type { DrawerScreenProps } from "@react-navigation/drawer";
-import { useNavigationState } from "@react-navigation/native";
-import { useLayoutEffect, useState, type ReactNode } from "react";
+import { useLayoutEffect, useState, type ReactNode, use } from "react";
 import { PropertyTabs } from "@/app/navigation/PropertyTabs";
 import type { DrawerParamList } from "@/components/navigation/routes";
 import { ConnectionProgress } from "@/components/property/ConnectionProgress";
@@ -10,12 +9,13 @@ import { useAlarmAnnouncement } from "@/components/security/useAlarmAnnouncement
 import { SheetHost } from "@/components/ui/SheetHost";
 import { useAppStores } from "@/lib/stores/hooks";
 import { useSessionState } from "@/lib/stores/sessionHooks";
+import { IsVisibleContext } from "@/lib/stores/IsVisibleContext";
 
 export function PropertyScreen({ route }: DrawerScreenProps<DrawerParamList, "Property">): ReactNode {
   const { profileId } = route.params;
   const { sessions } = useAppStores();
   // The drawer keeps a visited route mounted, but a property that was left must release its resources.
-  const isCurrentDrawerRoute = useNavigationState((state) => state.routes[state.index]?.key === route.key);
+  const isCurrentDrawerRoute = use(IsVisibleContext);
 
   useLayoutEffect(() => {
     if (!isCurrentDrawerRoute) return;

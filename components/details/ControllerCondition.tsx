@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { TroubleTiles } from "@/components/security/TroubleTiles";
 import { ListItem } from "@/components/ui/ListItem";
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import { useSessionState } from "@/lib/stores/sessionHooks";
+import { useSessionState, useIsConnected } from "@/lib/stores/sessionHooks";
 
 import { ControllerClockItem } from "./ControllerClockItem";
 
 /** The details that are true only while the controller is connected. */
 export function ControllerCondition(): ReactNode {
-  const isConnected = useSessionState((state) => state.connection.status === "connected");
+  const isConnected = useIsConnected();
   const troubleCount = useSessionState((state) => state.troubles?.length);
   const offlineItem = <ListItem palette="greyed" icon="lan-disconnect" title="Unknown while offline" />;
   return (

@@ -8,7 +8,7 @@ import { SkeletonTile } from "@/components/ui/Skeleton";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import { formatMonthAndDay } from "@/lib/domain/controllerTimeText";
 import type { LogEvent } from "@/lib/domain/logEvent";
-import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
+import { useSession, useSessionState, useIsConnected } from "@/lib/stores/sessionHooks";
 
 interface EventListStatusProps {
   matchCount: number;
@@ -23,7 +23,7 @@ function describeSearchProgress(events: LogEvent[]): string {
 /** What follows the rows: progress, the end of the log, or the reason why there are no rows. */
 export function EventListStatus({ matchCount, isFiltered }: EventListStatusProps): ReactNode {
   const { events, isComplete, isLoading, isRefused } = useSessionState((state) => state.eventLog);
-  const isConnected = useSessionState((state) => state.connection.status === "connected");
+  const isConnected = useIsConnected();
 
   if (!isConnected && matchCount === 0) {
     return (

@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from "react";
-import { AllOffSheet, useAllOffCount, type AllOffAction } from "./AllOffSheet";
+import { AllOffSheet } from "./AllOffSheet";
 import { PropertyFrame } from "./PropertyFrame";
+import { useAllOffCount, type AllOffAction } from "./allOffAction";
 
 /** A PropertyFrame whose header action is "All off". */
 export function AllOffFrame({

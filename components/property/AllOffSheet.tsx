@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -7,32 +7,16 @@ import { InlineNotice } from "@/components/ui/InlineNotice";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Sheet } from "@/components/ui/Sheet";
 import { sendBatch } from "@/lib/controller/commands/sendBatch";
-import type { DeviceCommand } from "@/lib/controller/ControllerCommand";
-import type { Collections } from "@/lib/controller/sessionState";
-import type { NamedObject } from "@/lib/domain/controllerObjects";
+import { selectIsConnected } from "@/lib/controller/sessionState";
 import { formatCount } from "@/lib/domain/formatCount";
 import { useShowToast } from "@/lib/stores/hooks";
-import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
+import { useSession } from "@/lib/stores/sessionHooks";
 import { useCurrentProfile } from "./PropertyProvider";
-import { useShowPropertyError } from "./useSendCommand";
+import { useShowPropertyToast } from "./useShowPropertyToast";
+import { useAllOffCount, type AllOffAction } from "./allOffAction";
+import { useIsMountedRef } from "@/components/ui/useIsMountedRef";
 
 const MAX_TOAST_NAME_COUNT = 3;
-
-/** What one tab's "All off" does. */
-export interface AllOffAction {
-  /** Singular and lowercase: "light". */
-  noun: string;
-  note?: string;
-  warning?: { title: string; message: string };
-  /** Empty unless every target is known and current. */
-  listTargets(collections: Collections): NamedObject[];
-  createCommand(number: number): DeviceCommand;
-}
-
-/** The number of objects that `action` would switch off now. */
-export function useAllOffCount(action: AllOffAction): number {
-  return useSessionState((state) => action.listTargets(state.collections).length);
-}
 
 interface AllOffSheetProps {
   action: AllOffAction;
@@ -59,13 +43,9 @@ function AllOffSteps({ action, onClose }: Omit<AllOffSheetProps, "isOpen">): Rea
   const session = useSession();
   const profile = useCurrentProfile();
   const showToast = useShowToast();
-  const showError = useShowPropertyError();
+  const showPropertyToast = useShowPropertyToast();
   const [step, setStep] = useState<Step>({ name: "confirmation" });
-  const isMountedRef = useRef(false);
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => void (isMountedRef.current = false);
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   async function switchTargetsOff(): Promise<void> {
     const targets = action.listTargets(session.store.getState().collections);
@@ -83,11 +63,12 @@ function AllOffSteps({ action, onClose }: Omit<AllOffSheetProps, "isOpen">): Rea
       if (isMountedRef.current) onClose();
     } else if (isMountedRef.current) {
       playHaptic("error");
-      const wasInterrupted = session.store.getState().connection.status !== "connected";
+      const wasInterrupted = !selectIsConnected(session.store.getState());
       setStep({ name: "report", failedNames, wasInterrupted });
     } else {
       const isBrief = failedNames.length <= MAX_TOAST_NAME_COUNT;
-      showError(
+      showPropertyToast(
+        "error",
         `${isBrief ? failedNames.join(", ") : formatCount(failedNames.length, action.noun)} may still be on.`,
       );
     }

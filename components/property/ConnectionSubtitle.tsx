@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { HeaderSubtitle } from "@/components/ui/ScreenHeader";
 import { getLoadPercent, isFullyLoaded } from "@/lib/controller/loadProgress";
 import type { SessionState } from "@/lib/controller/sessionState";
-import { useSessionState } from "@/lib/stores/sessionHooks";
+import { useSessionState, useIsConnected } from "@/lib/stores/sessionHooks";
 
 function getStatusText({ connection, collections }: SessionState, propertyName: string | undefined): string {
   if (connection.status === "connected") {
@@ -18,6 +18,6 @@ function getStatusText({ connection, collections }: SessionState, propertyName: 
 /** The connection indicator. A header whose title is not the property's name passes `propertyName`. */
 export function ConnectionSubtitle({ propertyName }: { propertyName?: string }): ReactNode {
   const text = useSessionState((state) => getStatusText(state, propertyName));
-  const isConnected = useSessionState((state) => state.connection.status === "connected");
+  const isConnected = useIsConnected();
   return <HeaderSubtitle text={text} indicator={isConnected ? "online" : "offline"} />;
 }

@@ -1,7 +1,6 @@
 import { createContext, use, type ReactNode } from "react";
 import { useStore } from "zustand";
 
-import { ProfileIdContext } from "@/components/navigation/ProfileIdContext";
 import type { ControllerProfile } from "@/lib/domain/profile";
 import { useAppStores, useProfile } from "@/lib/stores/hooks";
 import { SessionContext } from "@/lib/stores/sessionHooks";
@@ -25,11 +24,9 @@ export function PropertyProvider({ profileId, fallback, children }: PropertyProv
   if (profile === undefined || session === undefined) return fallback;
 
   return (
-    <ProfileIdContext key={profileId} value={profileId}>
-      <ProfileContext value={profile}>
-        <SessionContext value={session}>{children}</SessionContext>
-      </ProfileContext>
-    </ProfileIdContext>
+    <ProfileContext key={profileId} value={profile}>
+      <SessionContext value={session}>{children}</SessionContext>
+    </ProfileContext>
   );
 }
 

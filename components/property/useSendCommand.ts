@@ -4,11 +4,9 @@ import {
   type CommandOutcome,
 } from "@/lib/controller/commands/commandOutcome";
 import type { DeviceCommand } from "@/lib/controller/ControllerCommand";
-import { useAppStores } from "@/lib/stores/hooks";
 import { useSession } from "@/lib/stores/sessionHooks";
-import type { ToastState } from "@/lib/stores/toastStore";
 
-import { useCurrentProfile } from "./PropertyProvider";
+import { useShowPropertyToast } from "./useShowPropertyToast";
 
 function getCommandFailureText(failure: CommandFailure, objectName: string): string {
   switch (failure) {
@@ -25,21 +23,6 @@ function getCommandFailureText(failure: CommandFailure, objectName: string): str
   }
 }
 
-/** Returns a function that shows a toast, which names the property if the user has left it. */
-export function useShowPropertyToast(): ToastState["showToast"] {
-  const { sessions, toast } = useAppStores();
-  const profile = useCurrentProfile();
-  return (tone, message) => {
-    const isOpen = sessions.store.getState().openProfileId === profile.id;
-    toast.getState().showToast(tone, isOpen ? message : `${profile.name}: ${message}`);
-  };
-}
-
-export function useShowPropertyError(): (message: string) => void {
-  const showToast = useShowPropertyToast();
-  return (message) => showToast("error", message);
-}
-
 type SendCommand = (
   command: DeviceCommand,
   objectName: string,
@@ -49,10 +32,10 @@ type SendCommand = (
 /** The command path of every control. A failure reverts the control, and a toast names `objectName`. */
 export function useSendCommand(): SendCommand {
   const session = useSession();
-  const showError = useShowPropertyError();
+  const showToast = useShowPropertyToast();
   return async (command, objectName, options) => {
     const outcome = await session.sendCommand(command, options);
-    if (isCommandFailure(outcome)) showError(getCommandFailureText(outcome, objectName));
+    if (isCommandFailure(outcome)) showToast("error", getCommandFailureText(outcome, objectName));
     return outcome;
   };
 }

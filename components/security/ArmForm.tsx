@@ -8,12 +8,12 @@ import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
 import { MODE_LABELS } from "@/lib/domain/securityLabels";
 import { isSecurityZone, isZoneBlockingArming } from "@/lib/domain/zoneSummary";
 import { joinZoneNames } from "@/lib/domain/zoneText";
-import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
+import { useSession, useSessionState, useIsConnected } from "@/lib/stores/sessionHooks";
 
 import { CodeForm } from "./CodeForm";
 import { ModePicker, type SelectableMode } from "./ModePicker";
 import { requestAreaMode } from "./requestAreaMode";
-import { selectAreaZones, selectCurrentAreaZones, selectIsConnected } from "./securitySelectors";
+import { selectAreaZones, selectCurrentAreaZones } from "./securitySelectors";
 import type { CodeAttempt } from "./useCodeAttempt";
 import { useZoneCheck, type ZoneCheck } from "./useZoneCheck";
 
@@ -26,7 +26,7 @@ interface ArmFormProps {
 export function ArmForm({ areaNumber, initialMode, attempt }: ArmFormProps): ReactNode {
   const session = useSession();
   const zoneCheck = useZoneCheck();
-  const isConnected = useSessionState(selectIsConnected);
+  const isConnected = useIsConnected();
   const blockingZones = useSessionState(
     useShallow((state) => selectCurrentAreaZones(state, areaNumber).filter(isZoneBlockingArming)),
   );

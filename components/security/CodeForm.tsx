@@ -4,10 +4,9 @@ import { Button } from "@/components/ui/Button";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { USER_CODE_LENGTH } from "@/lib/domain/userCode";
 import { useIsAppActive } from "@/lib/stores/hooks";
-import { useSessionState } from "@/lib/stores/sessionHooks";
+import { useIsConnected } from "@/lib/stores/sessionHooks";
 
 import { CodeField } from "./CodeField";
-import { selectIsConnected } from "./securitySelectors";
 import type { AttemptResult, CodeAttempt } from "./useCodeAttempt";
 
 interface CodeFormProps {
@@ -30,7 +29,7 @@ function ActiveCodeForm({
   onSubmit,
 }: CodeFormProps): ReactNode {
   const [userCode, setUserCode] = useState("");
-  const isConnected = useSessionState(selectIsConnected);
+  const isConnected = useIsConnected();
 
   const submitCode = (completeCode: string): void => {
     setUserCode("");

@@ -3,10 +3,9 @@ import type { ReactNode } from "react";
 import { ListItem } from "@/components/ui/ListItem";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { SkeletonTile } from "@/components/ui/Skeleton";
-import { useSessionState } from "@/lib/stores/sessionHooks";
+import { useIsConnected } from "@/lib/stores/sessionHooks";
 
 import type { SecurityNotice } from "./securityListItems";
-import { selectIsConnected } from "./securitySelectors";
 
 export function SecurityListNotice({ notice }: { notice: SecurityNotice }): ReactNode {
   switch (notice) {
@@ -39,7 +38,7 @@ export function SecurityListNotice({ notice }: { notice: SecurityNotice }): Reac
 }
 
 function LoadingRows({ pluralNoun, rowCount }: { pluralNoun: string; rowCount: number }): ReactNode {
-  const isConnected = useSessionState(selectIsConnected);
+  const isConnected = useIsConnected();
   if (isConnected) return <SkeletonTile label={`Loading ${pluralNoun}`} rowCount={rowCount} />;
   return (
     <ListItem

@@ -40,7 +40,3 @@ export function selectUrgentAreaText({ collections }: SessionState): string {
 export function selectFamily(state: SessionState): SystemInformation["family"] {
   return state.systemInformation?.family ?? "omni";
 }
-
-export function selectIsConnected(state: SessionState): boolean {
-  return state.connection.status === "connected";
-}

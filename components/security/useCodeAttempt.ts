@@ -1,10 +1,11 @@
-import { useLayoutEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { AccessibilityInfo } from "react-native";
 
-import { useShowPropertyToast } from "@/components/property/useSendCommand";
 import { playHaptic } from "@/components/ui/haptics";
 
 import type { FailureText } from "./securityFailureText";
+import { useShowPropertyToast } from "@/components/property/useShowPropertyToast";
+import { useIsMountedRef } from "@/components/ui/useIsMountedRef";
 
 /** Null when a newer command has replaced the attempt and reports the result itself. */
 export type AttemptResult = { successMessage: string } | { failure: FailureText } | null;
@@ -23,13 +24,7 @@ export function useCodeAttempt(onClose: () => void): CodeAttempt {
   const showToast = useShowPropertyToast();
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<FailureText | null>(null);
-  const isOpenRef = useRef(false);
-  useLayoutEffect(() => {
-    isOpenRef.current = true;
-    return () => {
-      isOpenRef.current = false;
-    };
-  }, []);
+  const isOpenRef = useIsMountedRef();
 
   const reportSuccess = (message: string): void => {
     playHaptic("success");

@@ -1,15 +1,13 @@
 import { useEffect, useState } from "react";
 
-import { useIsCurrent, useSession, useSessionState } from "@/lib/stores/sessionHooks";
-
-import { selectIsConnected } from "./securitySelectors";
+import { useIsCurrent, useSession, useIsConnected } from "@/lib/stores/sessionHooks";
 
 export type ZoneCheck = "checking" | "succeeded" | "failed";
 
 /** Reads the zones on mount and again after each reconnect. */
 export function useZoneCheck(): ZoneCheck {
   const session = useSession();
-  const isConnected = useSessionState(selectIsConnected);
+  const isConnected = useIsConnected();
   const isCurrent = useIsCurrent("zone");
   const [zoneCheck, setZoneCheck] = useState<ZoneCheck>("checking");
 

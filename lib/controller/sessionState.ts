@@ -102,3 +102,7 @@ export function listEntities<Entity>(collection: Collection<Entity>): Entity[] {
     .map((number) => collection.byNumber[number])
     .filter((entity) => entity !== undefined);
 }
+
+export function selectIsConnected(state: SessionState): boolean {
+  return state.connection.status === "connected";
+}

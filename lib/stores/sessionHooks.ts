@@ -5,7 +5,12 @@ import { useShallow } from "zustand/react/shallow";
 import { getControlKey } from "@/lib/controller/commands/commandEffects";
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
 import type { ControllerSession } from "@/lib/controller/ControllerSession";
-import { listEnumeratedNumbers, type Collections, type SessionState } from "@/lib/controller/sessionState";
+import {
+  listEnumeratedNumbers,
+  type Collections,
+  type SessionState,
+  selectIsConnected,
+} from "@/lib/controller/sessionState";
 import type { EntityByType, EntityType } from "@/lib/domain/controllerObjects";
 
 import { IsVisibleContext } from "./IsVisibleContext";
@@ -26,6 +31,10 @@ export function useSessionState<Selection>(selector: (state: SessionState) => Se
   const { store } = useSession();
   const subscribe = use(IsVisibleContext) ? store.subscribe : subscribeToNothing;
   return useSyncExternalStore(subscribe, () => selector(store.getState()));
+}
+
+export function useIsConnected(): boolean {
+  return useSessionState(selectIsConnected);
 }
 
 /** Renders the caller on every change to any object of the type. Rows use `useEntity`. */

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 
 import { CameraGrid } from "@/components/cameras/CameraGrid";
-import { useProfileId } from "@/components/navigation/ProfileIdContext";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { PropertyFrame } from "@/components/property/PropertyFrame";
 import { Button } from "@/components/ui/Button";
@@ -9,10 +8,11 @@ import { ListItem } from "@/components/ui/ListItem";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { useCameras } from "@/lib/stores/hooks";
+import { useCurrentProfile } from "@/components/property/PropertyProvider";
 
 export function CamerasScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const controllerId = useProfileId();
+  const controllerId = useCurrentProfile().id;
   const cameraIds = useCameras(controllerId).map(({ id }) => id);
   const addCamera = (): void => navigation.navigate("CameraForm", { controllerId });
 
