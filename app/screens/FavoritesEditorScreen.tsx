@@ -8,6 +8,7 @@ import { ConnectionSubtitle } from "@/components/property/ConnectionSubtitle";
 import { PropertyProvider, useCurrentProfile } from "@/components/property/PropertyProvider";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { ScreenToolbar } from "@/components/ui/ScreenToolbar";
 
 type EditorPage = "pinned" | "add";
 
@@ -31,7 +32,7 @@ function FavoritesEditor(): ReactNode {
       title="Favorites"
       subtitle={<ConnectionSubtitle propertyName={name} />}
     >
-      <View className="w-full max-w-content self-center px-4 pb-2.5">
+      <ScreenToolbar>
         <View className="rounded-tile bg-surface p-1">
           <SegmentedControl<EditorPage>
             label="Show"
@@ -43,7 +44,7 @@ function FavoritesEditor(): ReactNode {
             onChange={setPage}
           />
         </View>
-      </View>
+      </ScreenToolbar>
       {page === "pinned" ? <PinnedFavorites onAdd={() => setPage("add")} /> : <FavoritePicker />}
     </ScreenFrame>
   );

@@ -1,12 +1,13 @@
 import { memo, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
-import { ListItem, type GroupPosition } from "@/components/ui/ListItem";
+import { ListItem } from "@/components/ui/ListItem";
 import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import { useEntity, useIsCurrent, usePendingCommand } from "@/lib/stores/sessionHooks";
 
 import { getLockAppearance } from "./lockAppearance";
 import { useLockStatusText } from "./useLockStatusText";
+import type { GroupPosition } from "@/components/ui/groupPosition";
 
 interface DoorRowProps {
   accessPointNumber: number;

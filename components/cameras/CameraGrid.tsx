@@ -4,7 +4,7 @@ import { FlatList, View, type ViewToken } from "react-native";
 
 import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
-import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
+import { useColumnCount } from "@/components/ui/useIsCompactLayout";
 
 import { CameraTile } from "./CameraTile";
 
@@ -20,7 +20,7 @@ interface CameraGridProps {
 /** The first camera at full width, and the others in pairs where they fit. */
 export function CameraGrid({ cameraIds, footer }: CameraGridProps): ReactNode {
   const contentStyle = useScreenContentStyle();
-  const columnCount = useIsCompactLayout() ? 1 : 2;
+  const columnCount = useColumnCount();
   const [visibleRowIndexes, setVisibleRowIndexes] = useState<(number | null)[]>(INITIAL_VISIBLE_ROW_INDEXES);
   // FlatList rejects a changed callback.
   const updateVisibleRows = useCallback(

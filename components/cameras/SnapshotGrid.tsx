@@ -9,7 +9,7 @@ import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
 import { Tile } from "@/components/ui/Tile";
-import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
+import { useColumnCount } from "@/components/ui/useIsCompactLayout";
 import type { SavedSnapshot } from "@/lib/camera/SnapshotStorage";
 import { useCamera } from "@/lib/stores/hooks";
 
@@ -19,7 +19,7 @@ const PICTURE_ASPECT_RATIO = 3 / 2;
 
 export function SnapshotGrid({ snapshots }: { snapshots: SavedSnapshot[] }): ReactNode {
   const contentStyle = useScreenContentStyle();
-  const columnCount = useIsCompactLayout() ? 1 : 2;
+  const columnCount = useColumnCount();
   return (
     <FlatList
       data={chunk(snapshots, columnCount)}
@@ -66,7 +66,7 @@ function SnapshotTile({ snapshot }: { snapshot: SavedSnapshot }): ReactNode {
 
 /** Has the size of the grid's first row. */
 export function SnapshotGridSkeleton(): ReactNode {
-  const columnCount = useIsCompactLayout() ? 1 : 2;
+  const columnCount = useColumnCount();
   return (
     <View accessible role="progressbar" aria-label="Loading snapshots" className="flex-row gap-2.5">
       {Array.from({ length: columnCount }, (_, index) => (

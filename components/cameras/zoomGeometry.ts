@@ -1,3 +1,5 @@
+import { clamp } from "react-native-reanimated";
+
 const MAX_SCALE = 6;
 
 export interface Size {
@@ -18,11 +20,6 @@ interface ZoomChange {
   changeY?: number;
 }
 
-function clampValue(value: number, minimum: number, maximum: number): number {
-  "worklet";
-  return Math.min(maximum, Math.max(minimum, value));
-}
-
 /** Applies a gesture step, and keeps the picture from leaving the view. */
 export function applyZoom(
   current: ZoomTransform,
@@ -32,14 +29,14 @@ export function applyZoom(
 ): ZoomTransform {
   "worklet";
   const { scaleChange = 1, focalX = 0, focalY = 0, changeX = 0, changeY = 0 } = change;
-  const scale = clampValue(current.scale * scaleChange, 1, MAX_SCALE);
+  const scale = clamp(current.scale * scaleChange, 1, MAX_SCALE);
   const growth = scale / current.scale - 1;
   const pictureWidth = Math.min(view.width, view.height * aspectRatio) * scale;
   const maxX = Math.max(0, pictureWidth - view.width) / 2;
   const maxY = Math.max(0, pictureWidth / aspectRatio - view.height) / 2;
   return {
     scale,
-    x: clampValue(current.x + changeX - (focalX - view.width / 2 - current.x) * growth, -maxX, maxX),
-    y: clampValue(current.y + changeY - (focalY - view.height / 2 - current.y) * growth, -maxY, maxY),
+    x: clamp(current.x + changeX - (focalX - view.width / 2 - current.x) * growth, -maxX, maxX),
+    y: clamp(current.y + changeY - (focalY - view.height / 2 - current.y) * growth, -maxY, maxY),
   };
 }

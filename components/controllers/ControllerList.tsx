@@ -19,6 +19,7 @@ import { useUrgentProfileIds } from "@/lib/stores/overviewHooks";
 
 import { ControllerTile } from "./ControllerTile";
 import { useStableOrder } from "./useStableOrder";
+import { ScreenToolbar } from "@/components/ui/ScreenToolbar";
 
 const MIN_SEARCHABLE_PROFILE_COUNT = 7;
 
@@ -49,9 +50,9 @@ export function ControllerList({ onShowOptions }: { onShowOptions(profileId: str
   return (
     <>
       {isSearchable && (
-        <View className="w-full max-w-content self-center px-4 pb-2.5">
+        <ScreenToolbar>
           <SearchField label="Search controllers" value={query} onChangeText={setQuery} />
-        </View>
+        </ScreenToolbar>
       )}
       {/* A flattened view would move the native list to another parent whenever pointerEvents changes. */}
       <View collapsable={false} className="flex-1" style={{ pointerEvents: isMoving ? "none" : "auto" }}>

@@ -4,7 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
-import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
+import { useColumnCount } from "@/components/ui/useIsCompactLayout";
 import type { SessionState } from "@/lib/controller/sessionState";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
@@ -21,7 +21,7 @@ function selectClimateContent({ collections: { thermostat }, connection }: Sessi
 
 export function DashboardList(): ReactNode {
   const contentStyle = useScreenContentStyle();
-  const columnCount = useIsCompactLayout() ? 1 : 2;
+  const columnCount = useColumnCount();
   const { favorites } = useCurrentProfile();
   const climate = useSessionState(useShallow(selectClimateContent));
   const [isExpanded, setIsExpanded] = useState(false);

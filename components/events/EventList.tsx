@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { FlatList, RefreshControl } from "react-native";
 
-import { getGroupPosition, type GroupPosition } from "@/components/ui/ListItem";
 import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import { filterEvents, groupEventsByDay, type EventFilter } from "@/lib/domain/eventList";
@@ -13,6 +12,7 @@ import { EventListStatus } from "./EventListStatus";
 import { EventLogNotices } from "./EventLogNotices";
 import { EventRow } from "./EventRow";
 import { useEventPaging } from "./useEventPaging";
+import { getGroupPosition, type GroupPosition, isFirstInGroup } from "@/components/ui/groupPosition";
 
 interface EventListItem {
   event: LogEvent;
@@ -56,9 +56,7 @@ export function EventList({ filter, searchText }: EventListProps): ReactNode {
       keyExtractor={({ event }) => String(event.number)}
       renderItem={({ item: { event, position }, index }) => (
         <>
-          {(position === "first" || position === "only") && (
-            <DayHeading day={event.timestamp} isFirst={index === 0} />
-          )}
+          {isFirstInGroup(position) && <DayHeading day={event.timestamp} isFirst={index === 0} />}
           <EventRow event={event} position={position} isLumina={isLumina} />
         </>
       )}

@@ -3,13 +3,14 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { ListItem, type GroupPosition } from "@/components/ui/ListItem";
+import { ListItem } from "@/components/ui/ListItem";
 import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import { formatTimeOfDay } from "@/lib/domain/controllerTimeText";
 import { EVENT_TYPE_LABELS } from "@/lib/domain/eventList";
 import type { LogEvent } from "@/lib/domain/logEvent";
 
 import { getEventAppearance } from "./eventAppearance";
+import type { GroupPosition } from "@/components/ui/groupPosition";
 
 interface EventRowProps {
   event: LogEvent;

@@ -6,11 +6,12 @@ import { AppText } from "@/components/ui/AppText";
 import { playHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { ListItemFrame, type GroupPosition } from "@/components/ui/ListItem";
+import { ListItemFrame } from "@/components/ui/ListItem";
 import { insertFavorite, removeFavorite } from "@/lib/domain/favorites";
 
 import type { FavoriteOption } from "./useFavoriteOptions";
 import { useUpdateFavorites } from "./useUpdateFavorites";
+import type { GroupPosition } from "@/components/ui/groupPosition";
 
 interface FavoriteOptionRowProps {
   option: FavoriteOption;

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
-import { getGroupPosition, ListItem } from "@/components/ui/ListItem";
+import { ListItem } from "@/components/ui/ListItem";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
 import { SearchField } from "@/components/ui/SearchField";
@@ -14,6 +14,8 @@ import { useSessionState } from "@/lib/stores/sessionHooks";
 
 import { FavoriteOptionRow } from "./FavoriteOptionRow";
 import { FAVORITE_CATEGORIES, useFavoriteOptions } from "./useFavoriteOptions";
+import { getGroupPosition, isFirstInGroup, isLastInGroup } from "@/components/ui/groupPosition";
+import { ScreenToolbar } from "@/components/ui/ScreenToolbar";
 
 /** Everything that can be pinned, by category. */
 export function FavoritePicker(): ReactNode {
@@ -39,14 +41,14 @@ export function FavoritePicker(): ReactNode {
 
   return (
     <>
-      <View className="w-full max-w-content self-center px-4 pb-2.5">
+      <ScreenToolbar>
         <SearchField label="Search by name" value={searchText} onChangeText={setSearchText} />
-      </View>
+      </ScreenToolbar>
       <FlatList
         data={items}
         renderItem={({ item: { option, position } }) => (
-          <View className={position === "last" || position === "only" ? "pb-3" : undefined}>
-            {(position === "first" || position === "only") && (
+          <View className={isLastInGroup(position) ? "pb-3" : undefined}>
+            {isFirstInGroup(position) && (
               <View className="pb-2">
                 <SectionTitle title={`${option.category}s`} />
               </View>

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode, type ComponentProps } from "react";
 
 import { DoorSheet } from "@/components/access/DoorSheet";
 import { getLockAppearance } from "@/components/access/lockAppearance";
@@ -6,7 +6,7 @@ import { useLockStatusText } from "@/components/access/useLockStatusText";
 import { useAudioPower } from "@/components/audio/useAudioPower";
 import { getUnitIcon, getUnitTone } from "@/components/lights/unitAppearance";
 import { useSceneControl } from "@/components/lights/useSceneControl";
-import { useUnitControl } from "@/components/lights/useUnitControl";
+import { useUnitControl, type UnitControl } from "@/components/lights/useUnitControl";
 import { playHaptic } from "@/components/ui/haptics";
 import { SummaryTile, SummaryTileSkeleton } from "@/components/ui/SummaryTile";
 import type { AccessPoint } from "@/lib/domain/accessPoint";
@@ -53,14 +53,10 @@ function AbsentTile({ objectType, number }: ControllerFavorite): ReactNode {
   );
 }
 
-interface Power {
-  isOn: boolean;
-  isPending: boolean;
-  isCurrent: boolean;
-  setPower(isOn: boolean): void;
-}
+/** What a unit and an audio zone have in common. */
+type Power = Pick<UnitControl, "isOn" | "isPending" | "isCurrent" | "setPower">;
 
-type PowerTileProps = Pick<Parameters<typeof SummaryTile>[0], "icon" | "tone" | "title" | "subtitle">;
+type PowerTileProps = Pick<ComponentProps<typeof SummaryTile>, "icon" | "tone" | "title" | "subtitle">;
 
 function PowerTile({ power, ...tileProps }: PowerTileProps & { power: Power }): ReactNode {
   return (

@@ -2,7 +2,7 @@ import { memo, useState, type ReactNode } from "react";
 import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { InlineNotice } from "@/components/ui/InlineNotice";
-import { getGroupPosition, ListItem, type GroupPosition } from "@/components/ui/ListItem";
+import { ListItem } from "@/components/ui/ListItem";
 import { Sheet } from "@/components/ui/Sheet";
 import { SkeletonRows } from "@/components/ui/Skeleton";
 import { StatusChip } from "@/components/ui/StatusChip";
@@ -10,6 +10,7 @@ import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useEntity, useEnumeratedNumbers, useIsCurrent, useLoadState } from "@/lib/stores/sessionHooks";
 import { useSceneControl } from "./useSceneControl";
+import { getGroupPosition, type GroupPosition } from "@/components/ui/groupPosition";
 
 export function ScenesSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }): ReactNode {
   const { name } = useCurrentProfile();

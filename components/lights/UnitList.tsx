@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
 import { InlineNotice } from "@/components/ui/InlineNotice";
-import type { GroupPosition } from "@/components/ui/ListItem";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
 import { SearchField } from "@/components/ui/SearchField";
@@ -12,6 +11,7 @@ import { UnitRow } from "./UnitRow";
 import { UnitSectionTitle } from "./UnitSectionTitle";
 import { UnitSheet } from "./UnitSheet";
 import { useUnitListItems } from "./useUnitListItems";
+import type { GroupPosition } from "@/components/ui/groupPosition";
 
 function getRowPosition(items: UnitListItem[], index: number): GroupPosition {
   const hasNextRow = typeof items[index + 1] === "number";

@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { IconButton } from "@/components/ui/IconButton";
 import { IconSwitch } from "@/components/ui/IconSwitch";
-import { ListItemFrame, type GroupPosition } from "@/components/ui/ListItem";
+import { ListItemFrame } from "@/components/ui/ListItem";
 import { PercentSlider } from "@/components/ui/PercentSlider";
 import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
 import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
@@ -14,6 +14,7 @@ import { useEntity } from "@/lib/stores/sessionHooks";
 import { getUnitIcon, getUnitTone } from "./unitAppearance";
 import { UnitStatusText } from "./UnitStatusText";
 import { useUnitControl } from "./useUnitControl";
+import type { GroupPosition } from "@/components/ui/groupPosition";
 
 interface UnitRowProps {
   unitNumber: number;

@@ -1,25 +1,19 @@
 import { useEffect, type ReactNode } from "react";
-import { BackHandler, Keyboard, Platform } from "react-native";
+import { BackHandler, Keyboard } from "react-native";
 import { useStore } from "zustand";
 import { BrandScreen } from "@/components/ui/BrandScreen";
 import { Button } from "@/components/ui/Button";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { useAppStores } from "@/lib/stores/hooks";
+import { useAndroidBackButton } from "@/components/ui/useAndroidBackButton";
 
 export function LockScreen(): ReactNode {
   const { isAuthenticating, hasAuthenticationFailed, unlockApp } = useStore(useAppStores().appLock);
 
   useEffect(() => Keyboard.dismiss(), []);
 
-  // The newest handler runs first, so the back button cannot reach the screens below.
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  // The back button must not reach the screens below.
+  useAndroidBackButton(() => BackHandler.exitApp());
 
   return (
     <BrandScreen title="Porchlight is locked" message="Use your face, fingerprint or device PIN.">

@@ -21,6 +21,7 @@ import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
 import { getConnectionErrorText, isUnreachableError } from "./connectionErrorText";
 import { useCurrentProfile } from "./PropertyProvider";
 import { RetryCountdown } from "./RetryCountdown";
+import { ScreenToolbar } from "@/components/ui/ScreenToolbar";
 
 interface BannerProps {
   connection: Connection;
@@ -34,11 +35,11 @@ export function ConnectionBanner(): ReactNode {
   useAnnouncement(connection.errorCode && getConnectionErrorText(connection.errorCode).title);
   if (connection.errorCode === null) return null;
   return (
-    <View className="w-full max-w-content self-center px-4 pb-2.5">
+    <ScreenToolbar>
       <FadeInView>
         <Banner connection={connection} errorCode={connection.errorCode} />
       </FadeInView>
-    </View>
+    </ScreenToolbar>
   );
 }
 

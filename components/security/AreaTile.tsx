@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, type ComponentProps } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -47,7 +47,7 @@ export const AreaTile = memo(function AreaTile({
   const phase = getAreaPhase(area);
   const mainAction = getMainAreaAction(area, family);
   const hasSideButton = isCompact && !hasLargeText && !(isCurrent && isAreaUrgent(area));
-  const getButtonProps = ({ intent, label }: AreaAction): Parameters<typeof Button>[0] => ({
+  const getButtonProps = ({ intent, label }: AreaAction): ComponentProps<typeof Button> => ({
     label,
     accessibilityLabel: isNameShown ? `${label}, ${area.name}` : label,
     isDisabled: !isCurrent,

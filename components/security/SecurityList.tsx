@@ -18,9 +18,10 @@ import { DoorsTitle, ZonesTitle } from "./SecuritySectionTitles";
 import { TroubleTiles } from "./TroubleTiles";
 import { ZoneRow } from "./ZoneRow";
 import { ZoneSheet, type ZoneRequest } from "./ZoneSheet";
+import { isLastInGroup } from "@/components/ui/groupPosition";
 
 function hasGapBelow(item: SecurityListItem): boolean {
-  return !("position" in item) || item.position === "last" || item.position === "only";
+  return !("position" in item) || isLastInGroup(item.position);
 }
 
 /** Areas, troubles, doors and zones. It owns the sheets, because a row can move or unmount while one is open. */

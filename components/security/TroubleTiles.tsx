@@ -2,10 +2,11 @@ import type { ReactNode } from "react";
 
 import { FadeInView } from "@/components/ui/FadeInView";
 import type { IconName } from "@/components/ui/Icon";
-import { getGroupPosition, ListItem } from "@/components/ui/ListItem";
+import { ListItem } from "@/components/ui/ListItem";
 import type { Trouble } from "@/lib/domain/system";
 import { TROUBLE_TEXT } from "@/lib/domain/troubleText";
 import { useSessionState } from "@/lib/stores/sessionHooks";
+import { getGroupPosition } from "@/components/ui/groupPosition";
 
 const ICON_BY_TROUBLE: Record<Trouble, IconName> = {
   acPower: "power-plug-off",

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from "react";
 
-import { ListItem, type GroupPosition } from "@/components/ui/ListItem";
+import { ListItem } from "@/components/ui/ListItem";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { isSecurityZone } from "@/lib/domain/zoneSummary";
 import { getZoneDetailText, getZoneStatusLabel } from "@/lib/domain/zoneText";
@@ -9,6 +9,7 @@ import { useEntity, useIsCurrent, usePendingCommand, useSessionState } from "@/l
 import { selectFamily } from "./securitySelectors";
 import { getZoneIcon, getZoneIconTone, getZoneStatusTone } from "./zoneAppearance";
 import type { ZoneRequest } from "./ZoneSheet";
+import type { GroupPosition } from "@/components/ui/groupPosition";
 
 interface ZoneRowProps {
   zoneNumber: number;

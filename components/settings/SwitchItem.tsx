@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import type { IconName } from "@/components/ui/Icon";
-import { ListItem, type GroupPosition } from "@/components/ui/ListItem";
+import { ListItem } from "@/components/ui/ListItem";
 import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
+import type { GroupPosition } from "@/components/ui/groupPosition";
 
 interface SwitchItemProps {
   icon: IconName;

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { ListItem } from "@/components/ui/ListItem";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import type { TemperatureUnit } from "@/lib/domain/temperature";
+import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 
 const OPTIONS = [
   { value: "F", label: "°F" },
@@ -19,8 +19,7 @@ interface TemperatureUnitItemProps {
 }
 
 export function TemperatureUnitItem(props: TemperatureUnitItemProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const isSingleRow = !useIsCompactLayout(MIN_SINGLE_ROW_WIDTH);
   const control = (
     <SegmentedControl
       {...props}

@@ -8,14 +8,7 @@ import { getPaletteVariables, PaletteContext, usePalette } from "./theme/Palette
 import type { PaletteName } from "./theme/palettes";
 import type { Tone } from "./theme/tones";
 import { useHasRoomForIcon, useIsCompactLayout } from "./useIsCompactLayout";
-
-export type GroupPosition = "only" | "first" | "middle" | "last";
-
-export function getGroupPosition(index: number, itemCount: number): GroupPosition {
-  if (itemCount === 1) return "only";
-  if (index === 0) return "first";
-  return index === itemCount - 1 ? "last" : "middle";
-}
+import { type GroupPosition, isFirstInGroup, isLastInGroup } from "./groupPosition";
 
 interface ListItemProps {
   title: string;
@@ -105,8 +98,8 @@ export function ListItemFrame({
   children,
 }: PropsWithChildren<Pick<ListItemProps, "position" | "palette">>): ReactNode {
   const palette = usePalette(paletteName);
-  const isFirst = position === "first" || position === "only";
-  const isLast = position === "last" || position === "only";
+  const isFirst = isFirstInGroup(position);
+  const isLast = isLastInGroup(position);
   return (
     <PaletteContext value={palette}>
       <View

@@ -1,8 +1,9 @@
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { use, useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from "react";
-import { BackHandler, Keyboard, Platform } from "react-native";
+import { Keyboard } from "react-native";
 import { SheetRegistryContext } from "./SheetHost";
 import type { SheetContent } from "./SheetPanel";
+import { useAndroidBackButton } from "./useAndroidBackButton";
 
 /**
  * A bottom sheet, drawn by the nearest SheetHost. `children` mounts anew on each opening and keeps its
@@ -41,14 +42,7 @@ function OpenSheet({ children, ...content }: SheetContent): null {
 
   useEffect(() => navigation?.addListener("blur", () => requestClose()), [navigation]);
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useAndroidBackButton(() => content.onClose());
 
   return null;
 }

@@ -1,12 +1,12 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, type ReactNode } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "./AppText";
 import { TRANSITION_DURATION_MS } from "./theme/metrics";
 import { useThemeColors } from "./theme/PaletteContext";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
 const CONTENT_PADDING = 20;
@@ -40,7 +40,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const maxSheetHeight = useWindowDimensions().height - insets.top - TOP_MARGIN - keyboardHeight;
   const sheetRef = useRef<BottomSheet>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);

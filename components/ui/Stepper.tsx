@@ -6,6 +6,7 @@ import { AppText } from "./AppText";
 import { playHaptic } from "./haptics";
 import { IconButton } from "./IconButton";
 import type { ColorToken } from "./theme/palettes";
+import { clamp } from "es-toolkit/math/clamp";
 
 interface StepperProps {
   /** Shown above the control. */
@@ -44,7 +45,7 @@ export function Stepper({
   function adjustValue(direction: 1 | -1): void {
     if (direction === 1 ? !canIncrease : !canDecrease) return onBlocked?.(direction);
     playHaptic("selection");
-    onChange(Math.min(maximum, Math.max(minimum, value + direction * step)));
+    onChange(clamp(value + direction * step, minimum, maximum));
   }
 
   return (

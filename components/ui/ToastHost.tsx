@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, Pressable, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -12,6 +11,7 @@ import { Icon, type IconName } from "./Icon";
 import { TRANSITION_DURATION_MS } from "./theme/metrics";
 import { PaletteContext, useInversePalette } from "./theme/PaletteContext";
 import type { ColorToken } from "./theme/palettes";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 export const TOAST_DURATION_MS = 5_000;
 const TAB_BAR_CLEARANCE = 76;
@@ -28,7 +28,7 @@ export function ToastHost(): ReactNode {
   const { toast, dismissToast } = useStore(useAppStores().toast);
   const palette = useInversePalette();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (toast === null) return;

@@ -1,46 +1,23 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { ActivityIndicator, Pressable } from "react-native";
+import { ActivityIndicator } from "react-native";
 import Animated from "react-native-reanimated";
-import { playHaptic } from "./haptics";
 import { useThemeColors } from "./theme/PaletteContext";
 import { useTransitionDuration } from "./theme/useTransitionDuration";
+import { SwitchPressable, type SwitchProps } from "./SwitchPressable";
 
 const TRACK_WIDTH = 52;
 const TRACK_PADDING = 2;
 const THUMB_SIZE = 28;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
-interface ToggleSwitchProps {
-  /** Read by screen readers. */
-  label: string;
-  isOn: boolean;
-  onChange(isOn: boolean): void;
-  /** `isOn` is a requested position that has not been confirmed. */
-  isPending?: boolean;
-  isDisabled?: boolean;
-}
-
-export function ToggleSwitch({
-  label,
-  isOn,
-  onChange,
-  isPending = false,
-  isDisabled,
-}: ToggleSwitchProps): ReactNode {
+export function ToggleSwitch(props: SwitchProps): ReactNode {
+  const { isOn, isPending, isDisabled } = props;
   const colors = useThemeColors();
   const transitionDuration = useTransitionDuration();
   return (
-    <Pressable
-      role="switch"
-      aria-label={label}
-      aria-checked={isOn}
-      aria-busy={isPending}
-      disabled={isDisabled}
-      onPress={() => {
-        playHaptic("impact");
-        onChange(!isOn);
-      }}
+    <SwitchPressable
+      {...props}
       className={clsx("min-h-11 justify-center active:opacity-70", isDisabled && "opacity-50")}
     >
       <Animated.View
@@ -69,6 +46,6 @@ export function ToggleSwitch({
           {isPending && <ActivityIndicator aria-hidden color={colors.fill} />}
         </Animated.View>
       </Animated.View>
-    </Pressable>
+    </SwitchPressable>
   );
 }

@@ -10,6 +10,10 @@ export function useIsCompactLayout(minRegularWidth = MIN_REGULAR_WIDTH): boolean
   return width / fontScale < minRegularWidth;
 }
 
+export function useColumnCount(): number {
+  return useIsCompactLayout() ? 1 : 2;
+}
+
 /** False when the text is so large that a row's leading icon would break its words. */
 export function useHasRoomForIcon(): boolean {
   return !useIsCompactLayout(MIN_ICON_ROW_WIDTH);

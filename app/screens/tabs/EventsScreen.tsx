@@ -8,6 +8,7 @@ import { SearchField } from "@/components/ui/SearchField";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useHeaderSearch } from "@/components/ui/useHeaderSearch";
 import { EVENT_TYPE_LABELS, type EventFilter } from "@/lib/domain/eventList";
+import { ScreenToolbar } from "@/components/ui/ScreenToolbar";
 
 const FILTER_OPTIONS: { value: EventFilter; label: string }[] = [
   { value: "all", label: "All" },
@@ -23,7 +24,7 @@ export function EventsScreen(): ReactNode {
 
   return (
     <PropertyFrame title="Events" action={searchAction}>
-      <View className="w-full max-w-content gap-2.5 self-center px-4 pb-2.5">
+      <ScreenToolbar>
         {searchText !== null && (
           <SearchField label="Search events" value={searchText} onChangeText={setSearchText} autoFocus />
         )}
@@ -35,7 +36,7 @@ export function EventsScreen(): ReactNode {
             onChange={setFilter}
           />
         </View>
-      </View>
+      </ScreenToolbar>
       {/* Each filter starts at the top of its list. */}
       <EventList key={filter} filter={filter} searchText={searchText ?? ""} />
     </PropertyFrame>

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { PropertyFrame } from "@/components/property/PropertyFrame";
 import { useVisibleScreen } from "@/components/property/useVisibleScreen";
 import { SecurityList } from "@/components/security/SecurityList";
 import { SearchField } from "@/components/ui/SearchField";
 import { useHeaderSearch } from "@/components/ui/useHeaderSearch";
 import { useSessionState } from "@/lib/stores/sessionHooks";
+import { ScreenToolbar } from "@/components/ui/ScreenToolbar";
 
 const MIN_SEARCHABLE_ROW_COUNT = 12;
 
@@ -20,14 +20,14 @@ export function SecurityScreen(): ReactNode {
   return (
     <PropertyFrame title="Security" action={isLongList ? searchAction : undefined}>
       {searchText !== null && (
-        <View className="w-full max-w-content self-center px-4 pb-2.5">
+        <ScreenToolbar>
           <SearchField
             label="Search zones and doors"
             value={searchText}
             onChangeText={setSearchText}
             autoFocus
           />
-        </View>
+        </ScreenToolbar>
       )}
       <SecurityList searchText={searchText ?? ""} />
     </PropertyFrame>
