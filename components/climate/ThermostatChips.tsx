@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StatusChip } from "@/components/ui/StatusChip";
 import type { Thermostat } from "@/lib/domain/thermostat";
-import { CAPABILITIES_BY_TYPE, MODE_LABELS } from "@/lib/domain/thermostatRules";
+import { CAPABILITIES_BY_TYPE, THERMOSTAT_MODE_LABELS } from "@/lib/domain/thermostatRules";
 
 const CHIP_BY_ACTIVITY = {
   heating: { label: "Heating", tone: "warning", icon: "fire" },
@@ -20,7 +20,9 @@ export function ThermostatStateChips({ thermostat }: { thermostat: Thermostat })
   if (!isModeUnlisted && !isFanUnlisted) return null;
   return (
     <View className="flex-row flex-wrap justify-center gap-1.5">
-      {isModeUnlisted && <StatusChip label={MODE_LABELS[mode]} tone="warning" icon="alert-outline" />}
+      {isModeUnlisted && (
+        <StatusChip label={THERMOSTAT_MODE_LABELS[mode]} tone="warning" icon="alert-outline" />
+      )}
       {isFanUnlisted && <StatusChip label={fan === "cycle" ? "Fan cycle" : "Fan unknown"} icon="fan" />}
     </View>
   );

@@ -6,7 +6,7 @@ import { InlineNotice } from "@/components/ui/InlineNotice";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
 import type { Thermostat } from "@/lib/domain/thermostat";
-import { CAPABILITIES_BY_TYPE, MODE_LABELS } from "@/lib/domain/thermostatRules";
+import { CAPABILITIES_BY_TYPE, THERMOSTAT_MODE_LABELS } from "@/lib/domain/thermostatRules";
 import { useIsCurrent, usePendingCommand } from "@/lib/stores/sessionHooks";
 
 const FAN_OPTIONS = [
@@ -29,7 +29,7 @@ export function ThermostatModes({ thermostat }: { thermostat: Thermostat }): Rea
       {modes.length > 0 && (
         <SegmentedControl
           label={`${name} mode`}
-          options={modes.map((value) => ({ value, label: MODE_LABELS[value] }))}
+          options={modes.map((value) => ({ value, label: THERMOSTAT_MODE_LABELS[value] }))}
           value={pendingMode ?? modes.find((value) => value === mode) ?? null}
           isPending={pendingMode !== undefined}
           isDisabled={isDisabled}

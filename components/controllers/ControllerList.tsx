@@ -20,6 +20,7 @@ import { useUrgentProfileIds } from "@/lib/stores/overviewHooks";
 import { ControllerTile } from "./ControllerTile";
 import { useStableOrder } from "./useStableOrder";
 import { ScreenToolbar } from "@/components/ui/ScreenToolbar";
+import { formatAddress } from "@/lib/domain/formatAddress";
 
 const MIN_SEARCHABLE_PROFILE_COUNT = 7;
 
@@ -39,7 +40,7 @@ export function ControllerList({ onShowOptions }: { onShowOptions(profileId: str
   const latestIds = useMemo(() => union(urgentIds, profileIds), [urgentIds, profileIds]);
   const { orderedIds, isMoving, scrollProps } = useStableOrder(latestIds);
   const matchingIds = useProfileIds(
-    ({ name, host, port }) => query === "" || matchesSearch(`${name} ${host}:${port}`, query),
+    (profile) => query === "" || matchesSearch(`${profile.name} ${formatAddress(profile)}`, query),
   );
 
   const openProperty = useCallback(

@@ -5,6 +5,7 @@ import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import type { ControllerProfile } from "@/lib/domain/profile";
 import { useAppStores, useProfile, useShowToast } from "@/lib/stores/hooks";
+import { formatAddress } from "@/lib/domain/formatAddress";
 
 interface ControllerOptionsProps {
   /** Undefined closes the sheet. */
@@ -33,7 +34,7 @@ export function ControllerOptions({ profileId, onClose }: ControllerOptionsProps
         <OptionSheet
           isOpen
           title={profile.name}
-          subtitle={`${profile.host}:${profile.port}`}
+          subtitle={formatAddress(profile)}
           onClose={onClose}
           options={[
             {

@@ -14,6 +14,7 @@ import { formatTemperature } from "@/lib/domain/temperature";
 import { useProfile, useSettings } from "@/lib/stores/hooks";
 
 import { usePropertyDescription } from "./usePropertyDescription";
+import { formatAddress } from "@/lib/domain/formatAddress";
 
 // The window width at which two chips fit one line, and the age fits beside the address.
 const MIN_SINGLE_LINE_WIDTH = 350;
@@ -44,7 +45,7 @@ function ControllerTileContent({
   const tempUnit = useSettings((settings) => settings.tempUnit);
   const isSingleLine = !useIsCompactLayout(MIN_SINGLE_LINE_WIDTH);
   const hasRoomForIcon = useHasRoomForIcon();
-  const address = `${profile.host}:${profile.port}`;
+  const address = formatAddress(profile);
   const temperatureText = temperature === null ? null : formatTemperature(temperature, tempUnit);
   // `lastConnectionText` is too long for the address line, and never appears with a trouble chip.
   const isTimeBesideAddress = isSingleLine && lastConnectionText === null;

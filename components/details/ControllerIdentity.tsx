@@ -5,6 +5,7 @@ import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { ListItem } from "@/components/ui/ListItem";
 import { getFirmwareSupport } from "@/lib/domain/firmware";
 import { useSessionState } from "@/lib/stores/sessionHooks";
+import { formatAddress } from "@/lib/domain/formatAddress";
 
 const UNKNOWN_TEXT = "Known once connected";
 
@@ -33,14 +34,14 @@ export function ControllerIdentity(): ReactNode {
         position={homeAddress ? "middle" : "last"}
         icon="web"
         title="Address"
-        subtitle={`${host}:${port}`}
+        subtitle={formatAddress({ host, port })}
       />
       {homeAddress && (
         <ListItem
           position="last"
           icon="wifi"
           title="Home Wi-Fi address"
-          subtitle={`${homeAddress.host}:${homeAddress.port}`}
+          subtitle={formatAddress(homeAddress)}
         />
       )}
     </View>

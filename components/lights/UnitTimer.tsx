@@ -4,8 +4,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import type { Unit } from "@/lib/domain/unit";
-import { formatDuration } from "@/lib/domain/unitRules";
 import type { UnitControl } from "./useUnitControl";
+import { formatDuration } from "@/lib/domain/formatDuration";
 
 const DURATIONS_SECONDS = [5, 15, 30, 60, 120, 480].map((minutes) => minutes * 60);
 

@@ -14,6 +14,7 @@ import { getConnectionErrorText, isUnreachableError } from "./connectionErrorTex
 import { ConnectionSubtitle } from "./ConnectionSubtitle";
 import { useCurrentProfile } from "./PropertyProvider";
 import { RetryCountdown } from "./RetryCountdown";
+import { formatAddress } from "@/lib/domain/formatAddress";
 
 /** Stands in for the tabs until the first login succeeds. */
 export function ConnectionProgress({ onViewCameras }: { onViewCameras(): void }): ReactNode {
@@ -45,7 +46,7 @@ export function ConnectionProgress({ onViewCameras }: { onViewCameras(): void })
           <MessageTile
             icon="lan-pending"
             title="Connecting to your controller"
-            message={`${profile.host}:${profile.port}`}
+            message={formatAddress(profile)}
           >
             <ActivityIndicator aria-hidden color={colors.accent} />
             {camerasButton}

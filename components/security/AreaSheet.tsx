@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Area } from "@/lib/domain/area";
 import { getAreaLabel, getAreaPhase, getPastAreaLabel } from "@/lib/domain/areaSummary";
-import { MODE_LABELS } from "@/lib/domain/securityLabels";
+import { AREA_MODE_LABELS } from "@/lib/domain/securityLabels";
 import { useEntity, useIsCurrent, useSession, useSessionState } from "@/lib/stores/sessionHooks";
 
 import { canChangeArmedMode, type AreaIntent, type AreaRequest } from "./areaActions";
@@ -112,7 +112,7 @@ function HouseModeForm({ areaNumber, attempt }: { areaNumber: number; attempt: C
       <CodeForm
         attempt={attempt}
         button={{
-          label: mode === null ? "Choose a mode" : `Set ${MODE_LABELS[mode]} mode`,
+          label: mode === null ? "Choose a mode" : `Set ${AREA_MODE_LABELS[mode]} mode`,
           isDisabled: mode === null,
         }}
         onSubmit={async (userCode) =>

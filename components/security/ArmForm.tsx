@@ -5,7 +5,7 @@ import { useShallow } from "zustand/react/shallow";
 import { AppText } from "@/components/ui/AppText";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
-import { MODE_LABELS } from "@/lib/domain/securityLabels";
+import { AREA_MODE_LABELS } from "@/lib/domain/securityLabels";
 import { isSecurityZone, isZoneBlockingArming } from "@/lib/domain/zoneSummary";
 import { joinZoneNames } from "@/lib/domain/zoneText";
 import { useSession, useSessionState, useIsConnected } from "@/lib/stores/sessionHooks";
@@ -70,7 +70,7 @@ export function ArmForm({ areaNumber, initialMode, attempt }: ArmFormProps): Rea
       <CodeForm
         attempt={attempt}
         button={{
-          label: mode === null ? verb : `${verb} ${MODE_LABELS[mode]}`,
+          label: mode === null ? verb : `${verb} ${AREA_MODE_LABELS[mode]}`,
           isDisabled: mode === null || zoneCheck === "checking",
         }}
         onSubmit={async (userCode) =>

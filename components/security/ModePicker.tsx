@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { playHaptic } from "@/components/ui/haptics";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import type { ArmedMode, HouseMode } from "@/lib/domain/area";
-import { MODE_LABELS } from "@/lib/domain/securityLabels";
+import { AREA_MODE_LABELS } from "@/lib/domain/securityLabels";
 import type { SystemInformation } from "@/lib/domain/system";
 
 export type SelectableMode = ArmedMode | HouseMode;
@@ -106,7 +106,7 @@ function ModeOption({ mode, isSelected, isDisabled, onPress }: ModeOptionProps):
   return (
     <Pressable
       role="radio"
-      aria-label={MODE_LABELS[mode]}
+      aria-label={AREA_MODE_LABELS[mode]}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => {
@@ -121,7 +121,7 @@ function ModeOption({ mode, isSelected, isDisabled, onPress }: ModeOptionProps):
     >
       <Icon name={ICON_BY_MODE[mode]} size={24} color={color} />
       <AppText variant="caption" weight="semibold" color={color} className="text-center">
-        {MODE_LABELS[mode]}
+        {AREA_MODE_LABELS[mode]}
       </AppText>
     </Pressable>
   );

@@ -29,7 +29,7 @@ async function connectClient() {
   return { messages, send };
 }
 
-test("sends the specification's statusChanged message, and only when a value changes", async () => {
+test("sends a statusChanged message, and only when a value changes", async () => {
   const { messages } = await connectClient();
 
   installation.openZone(3);

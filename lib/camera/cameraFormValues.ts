@@ -47,7 +47,7 @@ export function moveLoginToFields(values: CameraFormValues): CameraFormValues {
   const { url, login, loginParameterNames: names } = pasted;
   return {
     ...values,
-    [field]: field === "url" ? url.href : formatAddress(url, pasted.hasExplicitPort),
+    [field]: field === "url" ? url.href : formatUrlAddress(url, pasted.hasExplicitPort),
     queryLogin: names === null ? null : { url: url.href, names },
     username: login.username || values.username,
     password: login.password || values.password,
@@ -55,7 +55,7 @@ export function moveLoginToFields(values: CameraFormValues): CameraFormValues {
 }
 
 /** Keeps an explicit port 80, which `URL` drops and a brand's default port would replace. */
-function formatAddress({ protocol, origin, host, port }: URL, hasExplicitPort: boolean): string {
+function formatUrlAddress({ protocol, origin, host, port }: URL, hasExplicitPort: boolean): string {
   if (protocol === "https:") return origin;
   return hasExplicitPort && port === "" ? `${host}:80` : host;
 }

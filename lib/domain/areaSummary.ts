@@ -1,6 +1,8 @@
 import type { Area, AreaStatus } from "./area";
-import { ALARM_LABELS, MODE_LABELS } from "./securityLabels";
+import { ALARM_LABELS, AREA_MODE_LABELS } from "./securityLabels";
 import type { SystemInformation } from "./system";
+import { formatCount } from "./formatCount";
+import { sortBy } from "es-toolkit/array/sortBy";
 
 /** What an area is doing, most urgent first. */
 const AREA_PHASES = [
@@ -31,7 +33,7 @@ export function getAreaPhase({ armState, remainingEntrySeconds }: AreaStatus): A
 }
 
 function getModeLabel(mode: AreaStatus["mode"]): string {
-  return mode === "unknown" ? "Unknown" : MODE_LABELS[mode];
+  return mode === "unknown" ? "Unknown" : AREA_MODE_LABELS[mode];
 }
 
 /** The area's state in a few words: "Armed Away", "Water alarm". */
@@ -77,14 +79,13 @@ export function getPastAreaLabel(area: AreaStatus): string {
 /** The mode of an area that is in alarm, which `getAreaLabel` omits. */
 export function getAlarmModeText({ mode }: AreaStatus, family: SystemInformation["family"]): string {
   if (mode === "unknown") return "Mode unknown";
-  if (family === "lumina") return `${MODE_LABELS[mode]} mode`;
-  return mode === "off" ? "System is disarmed" : `Armed ${MODE_LABELS[mode]}`;
+  if (family === "lumina") return `${AREA_MODE_LABELS[mode]} mode`;
+  return mode === "off" ? "System is disarmed" : `Armed ${AREA_MODE_LABELS[mode]}`;
 }
 
 export function getDelayText(phase: "entryDelay" | "exitDelay", remainingSeconds: number): string {
   if (remainingSeconds === 0) return "Waiting for the controller…";
-  const duration = remainingSeconds === 1 ? "1 second" : `${remainingSeconds} seconds`;
-  return `${duration} to ${phase === "exitDelay" ? "leave" : "disarm"}`;
+  return `${formatCount(remainingSeconds, "second")} to ${phase === "exitDelay" ? "leave" : "disarm"}`;
 }
 
 /** Whether the area needs the user at once. */
@@ -95,6 +96,5 @@ export function isAreaUrgent(area: AreaStatus): boolean {
 
 /** A disarmed area precedes an armed one, so that a headline never calls a partly armed property armed. */
 export function sortAreasByUrgency(areas: readonly Area[]): Area[] {
-  const getRank = (area: Area): number => AREA_PHASES.indexOf(getAreaPhase(area));
-  return [...areas].sort((first, second) => getRank(first) - getRank(second) || first.number - second.number);
+  return sortBy(areas, [(area) => AREA_PHASES.indexOf(getAreaPhase(area)), "number"]);
 }

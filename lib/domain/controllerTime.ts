@@ -1,12 +1,12 @@
 import { range } from "es-toolkit/math/range";
 
 import type { ClockTime, ControllerTime } from "./system";
+import { millisecondsInDay } from "date-fns/constants";
 
-const DAY_MS = 86_400_000;
 const LEAP_YEAR_INTERVAL = 4;
 
 // A clock correction can put an older record slightly after a newer one.
-const CLOCK_CORRECTION_TOLERANCE_MS = 7 * DAY_MS;
+const CLOCK_CORRECTION_TOLERANCE_MS = 7 * millisecondsInDay;
 
 export interface ControllerClock {
   /** Null when the controller's clock was never set, or the request was refused. */
@@ -58,5 +58,5 @@ export function inferYear(time: Omit<ControllerTime, "year">, newerTime: Control
 
 /** Counts calendar days since 1970-01-01. */
 export function getDayIndex(time: ControllerTime): number {
-  return Math.floor(convertToWallClockMs(time) / DAY_MS);
+  return Math.floor(convertToWallClockMs(time) / millisecondsInDay);
 }

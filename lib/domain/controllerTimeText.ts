@@ -1,9 +1,7 @@
 import { convertToWallClockMs, getDayIndex } from "./controllerTime";
 import type { ControllerTime } from "./system";
-import { formatDuration } from "./unitRules";
-
-const MINUTE_MS = 60_000;
-const MINUTES_PER_DAY = 1_440;
+import { millisecondsInMinute, minutesInDay } from "date-fns/constants";
+import { formatDuration } from "./formatDuration";
 
 // Both clocks are compared in whole minutes, which can differ by this much at the same instant.
 const CLOCK_ROUNDING_MINUTES = 1;
@@ -29,12 +27,13 @@ export function formatDay(time: ControllerTime, controllerNow: ControllerTime | 
 }
 
 function formatOffset(minuteCount: number): string {
-  const dayCount = minuteCount / MINUTES_PER_DAY;
+  const dayCount = minuteCount / minutesInDay;
   return dayCount >= 2 ? `${Math.round(dayCount)} days` : formatDuration(minuteCount * 60);
 }
 
 export function describeClockOffset(controllerTime: ControllerTime, phoneTime: ControllerTime): string {
-  const offsetMinutes = (convertToWallClockMs(controllerTime) - convertToWallClockMs(phoneTime)) / MINUTE_MS;
+  const offsetMinutes =
+    (convertToWallClockMs(controllerTime) - convertToWallClockMs(phoneTime)) / millisecondsInMinute;
   if (Math.abs(offsetMinutes) <= CLOCK_ROUNDING_MINUTES) return "Same as this phone";
   return `${formatOffset(Math.abs(offsetMinutes))} ${offsetMinutes > 0 ? "ahead of" : "behind"} this phone`;
 }

@@ -1,6 +1,6 @@
 import type { ObjectReference, ObjectType } from "./controllerObjects";
 import type { EventActor, EventDetails } from "./eventRecord";
-import { ALARM_LABELS, MODE_LABELS } from "./securityLabels";
+import { ALARM_LABELS, AREA_MODE_LABELS } from "./securityLabels";
 
 export type EventType = "security" | "access" | "arm" | "other";
 
@@ -91,7 +91,7 @@ function getTitle(details: EventDetails, names: EventNames): string {
     case "areaModeSet": {
       const areaName = getAreaName(details.areaNumber, names);
       if (details.mode === "off") return `${areaName} disarmed`;
-      return `${areaName} ${names.isLumina ? "set to" : "armed"} ${MODE_LABELS[details.mode]}`;
+      return `${areaName} ${names.isLumina ? "set to" : "armed"} ${AREA_MODE_LABELS[details.mode]}`;
     }
     case "allZonesRestored":
       return details.areaNumber === null

@@ -1,12 +1,10 @@
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { formatCount } from "./formatCount";
 
 /** "just now", "5 min ago", "3 h ago" or "2 days ago". */
 export function formatAge(ageMs: number): string {
-  if (ageMs < MINUTE_MS) return "just now";
-  if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
-  if (ageMs < DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h ago`;
-  const dayCount = Math.floor(ageMs / DAY_MS);
-  return dayCount === 1 ? "1 day ago" : `${dayCount} days ago`;
+  if (ageMs < millisecondsInMinute) return "just now";
+  if (ageMs < millisecondsInHour) return `${Math.floor(ageMs / millisecondsInMinute)} min ago`;
+  if (ageMs < millisecondsInDay) return `${Math.floor(ageMs / millisecondsInHour)} h ago`;
+  return `${formatCount(Math.floor(ageMs / millisecondsInDay), "day")} ago`;
 }

@@ -1,7 +1,7 @@
 import type { EventDescription } from "./describeEvent";
 import type { ControllerTime } from "./system";
 
-/** The specification's Event. */
+/** A record of the event log with its description and year. */
 export interface LogEvent extends EventDescription {
   /** The record number, which is unique within the log. */
   number: number;

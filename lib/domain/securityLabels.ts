@@ -1,6 +1,6 @@
 import type { AlarmType, AreaMode } from "./area";
 
-export const MODE_LABELS: Record<AreaMode, string> = {
+export const AREA_MODE_LABELS: Record<AreaMode, string> = {
   off: "Disarmed",
   day: "Day",
   night: "Night",

@@ -41,7 +41,7 @@ export function getActiveSetpoints({ type, mode, heatSetpoint, coolSetpoint }: T
   };
 }
 
-export const MODE_LABELS: Record<Thermostat["mode"], string> = {
+export const THERMOSTAT_MODE_LABELS: Record<Thermostat["mode"], string> = {
   off: "Off",
   heat: "Heat",
   cool: "Cool",
@@ -57,7 +57,7 @@ export function formatThermostatTarget(thermostat: Thermostat, unit: Temperature
     return `${formatTemperature(heat, unit)} – ${formatTemperature(cool, unit)}`;
   if (heat !== null) return `Heat to ${formatTemperature(heat, unit)}`;
   if (cool !== null) return `Cool to ${formatTemperature(cool, unit)}`;
-  return MODE_LABELS[thermostat.mode];
+  return THERMOSTAT_MODE_LABELS[thermostat.mode];
 }
 
 /** In °C, from the first outdoor sensor that has a reading. */

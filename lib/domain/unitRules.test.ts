@@ -1,4 +1,5 @@
-import { formatDuration, formatUnitStatus, getUnitKind } from "./unitRules";
+import { formatUnitStatus, getUnitKind } from "./unitRules";
+import { formatDuration } from "./formatDuration";
 
 const UNIT = { number: 1, kind: "dimmer", isOn: true, level: 40, sceneLetter: null, flagValue: 140 };
 

@@ -1,5 +1,6 @@
 import type { ControllerProfile } from "./profile";
 import type { ControllableUnitKind, Unit, UnitKind } from "./unit";
+import { formatDuration } from "./formatDuration";
 
 export type UnitPreferences = Pick<ControllerProfile, "hiddenUnitNumbers" | "unitKindOverrides">;
 
@@ -26,15 +27,6 @@ export function listLights(units: Unit[], preferences: UnitPreferences): Unit[] 
 
 export function listLightsOn(units: Unit[], preferences: UnitPreferences): Unit[] {
   return listLights(units, preferences).filter((unit) => unit.isOn === true);
-}
-
-/** "45 s", "12 min", "2 h" or "1 h 20 min". Minutes are rounded up. */
-export function formatDuration(durationSeconds: number): string {
-  if (durationSeconds < 60) return `${durationSeconds} s`;
-  const totalMinutes = Math.ceil(durationSeconds / 60);
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(" ");
 }
 
 /** `kind` is the result of `getUnitKind`. A positive `remainingSeconds` is appended: "On for 12 min". */

@@ -1,4 +1,6 @@
 import type { Zone } from "./zone";
+import { formatCount } from "./formatCount";
+import { sortBy } from "es-toolkit/array/sortBy";
 
 /** An automation zone is listed, but never counted and never an obstacle to arming. */
 export function isSecurityZone(zone: Zone): boolean {
@@ -30,7 +32,7 @@ function countProblems(zones: readonly Zone[]): { zoneCount: number; phrase: str
 /** "2 zones not ready · 1 bypassed", or null when every security zone is secure. */
 export function getZoneProblemText(zones: readonly Zone[]): string | null {
   const parts = countProblems(zones).map(({ zoneCount, phrase }, index) =>
-    index === 0 ? `${zoneCount} ${zoneCount === 1 ? "zone" : "zones"} ${phrase}` : `${zoneCount} ${phrase}`,
+    index === 0 ? `${formatCount(zoneCount, "zone")} ${phrase}` : `${zoneCount} ${phrase}`,
   );
   return parts.length === 0 ? null : parts.join(" · ");
 }
@@ -70,8 +72,6 @@ function getUrgencyRank(zone: Zone): number {
 
 /** Problems first and automation zones last; otherwise by number. */
 export function sortZonesByUrgency(zones: readonly Zone[]): Zone[] {
-  return zones
-    .map((zone) => ({ zone, rank: getUrgencyRank(zone) }))
-    .sort((first, second) => first.rank - second.rank || first.zone.number - second.zone.number)
-    .map(({ zone }) => zone);
+  const rankedZones = zones.map((zone) => ({ zone, rank: getUrgencyRank(zone) }));
+  return sortBy(rankedZones, ["rank", ({ zone }) => zone.number]).map(({ zone }) => zone);
 }

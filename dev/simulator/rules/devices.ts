@@ -1,29 +1,11 @@
 import type { DeviceCommand } from "@/lib/controller/ControllerCommand";
-import type { ObjectType } from "@/lib/domain/controllerObjects";
 import type { ThermostatActivity } from "@/lib/domain/thermostat";
 
 import type { InstallationState } from "../InstallationState";
 import type { SimulatedThermostat } from "../objects";
+import { TARGET_TYPE_BY_COMMAND_TYPE } from "@/lib/controller/commands/commandEffects";
 
 export const UNIT_LEVEL_OFFSET = 100;
-
-const OBJECT_TYPE_BY_COMMAND_TYPE: Record<DeviceCommand["type"], ObjectType> = {
-  setUnitPower: "unit",
-  setUnitLevel: "unit",
-  runScene: "scene",
-  setLocked: "accessPoint",
-  setHeatSetpoint: "thermostat",
-  setCoolSetpoint: "thermostat",
-  setHumidifySetpoint: "thermostat",
-  setDehumidifySetpoint: "thermostat",
-  setThermostatMode: "thermostat",
-  setFanMode: "thermostat",
-  setHold: "thermostat",
-  setAudioPower: "audioZone",
-  setAudioMute: "audioZone",
-  setAudioVolume: "audioZone",
-  setAudioSource: "audioZone",
-};
 
 function isBelow(value: number | null, limit: number | null): boolean {
   return value !== null && limit !== null && value < limit;
@@ -125,7 +107,7 @@ function applyCommand(state: InstallationState, command: DeviceCommand): void {
 
 /** False is a refusal. */
 export function executeDeviceCommand(state: InstallationState, command: DeviceCommand): boolean {
-  if (!state.hasObject(OBJECT_TYPE_BY_COMMAND_TYPE[command.type], command.number)) return false;
+  if (!state.hasObject(TARGET_TYPE_BY_COMMAND_TYPE[command.type], command.number)) return false;
   applyCommand(state, command);
   return true;
 }
