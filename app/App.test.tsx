@@ -1,23 +1,23 @@
 import { screen } from "@testing-library/react-native";
 import { renderApp } from "@/tests/support/renderApp";
+import { openSettings } from "@/tests/support/navigation";
 
 beforeEach(() => jest.useFakeTimers());
 
-async function openSettings() {
+async function renderSettings() {
   const { user } = await renderApp();
-  await user.press(screen.getByRole("button", { name: "Open menu" }));
-  await user.press(screen.getByRole("button", { name: "Settings" }));
+  await openSettings(user);
   return user;
 }
 
 test("the drawer opens Settings", async () => {
-  await openSettings();
+  await renderSettings();
 
   expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
 });
 
 test("the header's back button leaves a screen", async () => {
-  const user = await openSettings();
+  const user = await renderSettings();
 
   await user.press(screen.getByRole("button", { name: "Back" }));
 

@@ -9,12 +9,12 @@ import { JpegFrameExtractor, MAX_FRAME_BYTE_COUNT } from "./JpegFrameExtractor";
 const FRAMES = [1, 2, 3].map((seed) => createSyntheticJpeg({ seed }));
 const THUMBNAIL = createSyntheticJpeg({ seed: 9, scanByteCount: 40 });
 
-function concatenate(...parts: (Uint8Array | string)[]) {
+function concatenateParts(...parts: (Uint8Array | string)[]) {
   return new Uint8Array(Buffer.concat(parts.map((part) => Buffer.from(part))));
 }
 
 function createStream(frames: Uint8Array[], partHeader: string) {
-  return concatenate(...frames.flatMap((frame) => [partHeader, frame]));
+  return concatenateParts(...frames.flatMap((frame) => [partHeader, frame]));
 }
 
 function extractAll(stream: Uint8Array, chunkSizes = [stream.length]) {
@@ -51,7 +51,7 @@ test("C5: an EXIF thumbnail does not end its frame", async () => {
   const [image, thumbnail] = [await encodeJpeg(640, 480), await encodeJpeg(160, 120)];
   const length = thumbnail.length + 8;
   const exifHeader = Uint8Array.of(0xff, 0xe1, length >> 8, length & 0xff);
-  const frame = concatenate(image.subarray(0, 2), exifHeader, "Exif\0\0", thumbnail, image.subarray(2));
+  const frame = concatenateParts(image.subarray(0, 2), exifHeader, "Exif\0\0", thumbnail, image.subarray(2));
 
   const frames = extractAll(frame, [1_460]);
 
@@ -87,11 +87,11 @@ test("any chunking yields the same frames, with and without boundaries", () => {
 
 test("extracts a progressive frame whole", async () => {
   const frame = await encodeJpeg(64, 48, true);
-  expect(extractAll(concatenate(frame, frame), [7])).toEqual([frame, frame]);
+  expect(extractAll(concatenateParts(frame, frame), [7])).toEqual([frame, frame]);
 });
 
 test("accepts fill bytes before a marker", () => {
-  const frame = concatenate(FRAMES[0].subarray(0, 2), Uint8Array.of(0xff, 0xff), FRAMES[0].subarray(2));
+  const frame = concatenateParts(FRAMES[0].subarray(0, 2), Uint8Array.of(0xff, 0xff), FRAMES[0].subarray(2));
   expect(extractAll(frame)).toEqual([frame]);
 });
 
@@ -115,9 +115,9 @@ test.each(["", "\r\n--frame\r\n\r\n"])(
 );
 
 test("does not yield the thumbnail of a frame that is truncated inside its EXIF segment", () => {
-  const frame = createSyntheticJpeg({ seed: 1, thumbnail: concatenate(THUMBNAIL, "x".repeat(50)) });
+  const frame = createSyntheticJpeg({ seed: 1, thumbnail: concatenateParts(THUMBNAIL, "x".repeat(50)) });
   const truncated = frame.subarray(0, 12 + THUMBNAIL.length + 10);
-  expect(extractAll(concatenate(truncated, frame))).toEqual([frame]);
+  expect(extractAll(concatenateParts(truncated, frame))).toEqual([frame]);
 });
 
 test("refuses a frame above 16 MB before it ends", () => {
@@ -129,6 +129,6 @@ test("refuses a frame above 16 MB before it ends", () => {
 });
 
 test("does not count bytes between frames toward the size limit", () => {
-  const stream = concatenate(new Uint8Array(MAX_FRAME_BYTE_COUNT + 1), FRAMES[0]);
+  const stream = concatenateParts(new Uint8Array(MAX_FRAME_BYTE_COUNT + 1), FRAMES[0]);
   expect(extractAll(stream, [65_536])).toEqual([FRAMES[0]]);
 });

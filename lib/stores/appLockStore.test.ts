@@ -9,7 +9,7 @@ afterEach(() => jest.useRealTimers());
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 const isActive = (stores) => stores.activity.getState().isActive;
 
-async function launch({ appLock = true, result = "authenticated", settingsText = null } = {}) {
+async function launchApp({ appLock = true, result = "authenticated", settingsText = null } = {}) {
   const services = await createSeededServices({ settings: { appLock } });
   if (settingsText !== null) services.keyValueStorage.entries.set("settings", settingsText);
   services.authenticator.result = result;
@@ -28,7 +28,7 @@ async function runInBackground(stores, action) {
 
 describe("at launch", () => {
   test("never prompts while the lock is off", async () => {
-    const { services, stores } = await launch({ appLock: false });
+    const { services, stores } = await launchApp({ appLock: false });
 
     await runInBackground(stores, () => jest.advanceTimersByTime(60_000));
 
@@ -41,11 +41,11 @@ describe("at launch", () => {
     ["cancelled", false],
     ["failed", false],
   ])("the result %s gives isActive=%s", async (result, expected) => {
-    expect(isActive((await launch({ result })).stores)).toBe(expected);
+    expect(isActive((await launchApp({ result })).stores)).toBe(expected);
   });
 
   test("stays locked when the prompt throws", async () => {
-    const { services, stores, unlockApp } = await launch({ result: "cancelled" });
+    const { services, stores, unlockApp } = await launchApp({ result: "cancelled" });
     jest.spyOn(services.authenticator, "authenticate").mockRejectedValue(new Error("MissingActivity"));
 
     await unlockApp();
@@ -58,13 +58,13 @@ describe("at launch", () => {
   });
 
   test("stays locked when the settings are unreadable", async () => {
-    const { stores } = await launch({ result: "cancelled", settingsText: "{" });
+    const { stores } = await launchApp({ result: "cancelled", settingsText: "{" });
 
     expect(isActive(stores)).toBe(false);
   });
 
   test("opens, turns the lock off and says so when the phone has no screen lock", async () => {
-    const { services, stores } = await launch({ result: "noScreenLock" });
+    const { services, stores } = await launchApp({ result: "noScreenLock" });
 
     expect(isActive(stores)).toBe(true);
     expect(stores.toast.getState().toast.message).toBe(
@@ -74,7 +74,7 @@ describe("at launch", () => {
   });
 
   test("opens without a screen lock and leaves unreadable settings as they are", async () => {
-    const { services, stores } = await launch({ result: "noScreenLock", settingsText: "{" });
+    const { services, stores } = await launchApp({ result: "noScreenLock", settingsText: "{" });
 
     expect(isActive(stores)).toBe(true);
     expect(services.keyValueStorage.entries.get("settings")).toBe("{");
@@ -98,7 +98,7 @@ describe("after the background", () => {
     [29_999, true],
     [30_000, false],
   ])("%i ms give isActive=%s", async (durationMs, expected) => {
-    const { stores } = await launch();
+    const { stores } = await launchApp();
 
     await runInBackground(stores, () => jest.advanceTimersByTime(durationMs));
 
@@ -106,7 +106,7 @@ describe("after the background", () => {
   });
 
   test("is never active between the return and the lock", async () => {
-    const { stores } = await launch();
+    const { stores } = await launchApp();
     const activeStates = [];
     stores.activity.subscribe((state) => activeStates.push(state.isActive));
 
@@ -116,7 +116,7 @@ describe("after the background", () => {
   });
 
   test("does not reconnect the open property until it is unlocked", async () => {
-    const { services, stores, unlockApp } = await launch();
+    const { services, stores, unlockApp } = await launchApp();
     services.createControllerLink.mockImplementation(createFakeLinkFactory({}));
     const { id } = await stores.profiles.getState().createProfile({ ...HOUSE, homeAddress: null });
     stores.sessions.openProperty(id);
@@ -135,7 +135,7 @@ describe("after the background", () => {
   });
 
   test("locks when only the wall clock advanced, as while the phone sleeps", async () => {
-    const { stores } = await launch();
+    const { stores } = await launchApp();
 
     await runInBackground(stores, () => jest.setSystemTime(Date.now() + 30_000));
 
@@ -143,7 +143,7 @@ describe("after the background", () => {
   });
 
   test.each([59_000, 120_000])("locks after 60 s when the clock was set back by %i ms", async (offsetMs) => {
-    const { stores } = await launch();
+    const { stores } = await launchApp();
 
     await runInBackground(stores, () => {
       jest.advanceTimersByTime(60_000);
@@ -173,20 +173,20 @@ describe("a PIN prompt that backgrounds the app for 60 s", () => {
 
   describe.each(["result", "foreground"])("with the %s event first", (firstEvent) => {
     test("unlocks with one prompt", async () => {
-      const app = await launch({ result: "cancelled" });
+      const app = await launchApp({ result: "cancelled" });
 
       expect(await runPrompt(app, app.unlockApp, "authenticated", firstEvent)).toBe(1);
       expect(isActive(app.stores)).toBe(true);
     });
 
     test("does not prompt again when cancelled", async () => {
-      const app = await launch({ result: "cancelled" });
+      const app = await launchApp({ result: "cancelled" });
 
       expect(await runPrompt(app, app.unlockApp, "cancelled", firstEvent)).toBe(1);
     });
 
     test("turns the lock on without locking", async () => {
-      const app = await launch({ appLock: false });
+      const app = await launchApp({ appLock: false });
 
       await runPrompt(app, () => app.setAppLock(true), "authenticated", firstEvent);
 
@@ -194,7 +194,7 @@ describe("a PIN prompt that backgrounds the app for 60 s", () => {
     });
 
     test("does not suspend the timeout when it is abandoned", async () => {
-      const app = await launch();
+      const app = await launchApp();
 
       await runPrompt(app, () => app.setAppLock(false), "cancelled", firstEvent);
 
@@ -205,7 +205,7 @@ describe("a PIN prompt that backgrounds the app for 60 s", () => {
 
 describe.each([true, false])("setting the lock to %s", (isEnabled) => {
   test("also sets the app switcher's privacy", async () => {
-    const { services, stores, setAppLock } = await launch({ appLock: !isEnabled });
+    const { services, stores, setAppLock } = await launchApp({ appLock: !isEnabled });
     services.authenticator.result = "authenticated";
 
     await setAppLock(isEnabled);
@@ -215,7 +215,7 @@ describe.each([true, false])("setting the lock to %s", (isEnabled) => {
   });
 
   test.each(["cancelled", "failed"])("changes nothing when the prompt is %s", async (result) => {
-    const { services, stores, setAppLock } = await launch({ appLock: !isEnabled });
+    const { services, stores, setAppLock } = await launchApp({ appLock: !isEnabled });
     services.authenticator.result = result;
 
     await setAppLock(isEnabled);

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { FakeAuthenticator } from "@/dev/fakes/FakeAuthenticator";
-import { openSettings } from "@/tests/support/openSettings";
 import { advanceTime, renderApp, TEST_PROFILE } from "@/tests/support/renderApp";
 import { setAppState } from "@/tests/support/setAppState";
+import { openSettings } from "@/tests/support/navigation";
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -17,7 +17,7 @@ async function renderWithLock(result, services = {}) {
   return { ...app, authenticator };
 }
 
-async function spendTime(status, durationMs) {
+async function advanceTimeInAppState(status, durationMs) {
   await setAppState(status);
   await advanceTime(durationMs);
   await setAppState("active");
@@ -66,7 +66,7 @@ test.each([
 ])("%s for %i ms gives isLocked=%s", async (status, durationMs, expected) => {
   await renderWithLock("authenticated");
 
-  await spendTime(status, durationMs);
+  await advanceTimeInAppState(status, durationMs);
 
   expect(queryLockScreen() !== null).toBe(expected);
 });
@@ -74,7 +74,7 @@ test.each([
 test("unlocking returns to the screen that was open", async () => {
   const { user, authenticator } = await renderWithLock("authenticated");
   await openSettings(user);
-  await spendTime("background", 30_000);
+  await advanceTimeInAppState("background", 30_000);
   expect(screen.queryByRole("heading", { name: "Settings" })).toBeNull();
 
   authenticator.result = "authenticated";

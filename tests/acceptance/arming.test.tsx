@@ -9,11 +9,11 @@ import {
   createHouse,
   getCodeInput,
   openSecurity,
-  pressButton,
   submitCode,
   typeCode,
 } from "@/tests/support/security";
 import { setAppState } from "@/tests/support/setAppState";
+import { pressButton } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers());
 

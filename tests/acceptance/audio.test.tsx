@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { dragSlider, getNativeSlider } from "@/tests/support/gestures";
+import { dragSlider, getNativeSlider, pressControl } from "@/tests/support/gestures";
 import { openTab } from "@/tests/support/navigation";
 import { advanceTime } from "@/tests/support/renderApp";
-import { pressControl, renderTab } from "@/tests/support/renderTab";
+import { renderTab } from "@/tests/support/renderTab";
 
 beforeEach(() => jest.useFakeTimers());
 

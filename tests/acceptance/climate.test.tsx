@@ -4,7 +4,8 @@ import { convertFromFahrenheit, createThermostat } from "@/dev/simulator/fixture
 import { encodeTemperature } from "@/dev/simulator/omnilink/wireValues";
 import { openTab } from "@/tests/support/navigation";
 import { advanceTime } from "@/tests/support/renderApp";
-import { pressControl, renderTab } from "@/tests/support/renderTab";
+import { renderTab } from "@/tests/support/renderTab";
+import { pressControl } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { Installation, SMALL_FIXTURE, type InstallationOptions } from "@/dev/simulator";
-import { openProperty } from "@/tests/support/navigation";
+import { openProperty, openDrawerItem } from "@/tests/support/navigation";
 import { advanceTime, renderApp } from "@/tests/support/renderApp";
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 10, 12, 0, 40) }));
@@ -11,8 +11,7 @@ async function openDetails(options: Partial<InstallationOptions> = {}) {
   const installation = new Installation(SMALL_FIXTURE, options);
   const { user } = await renderApp({ installation });
   await openProperty(user);
-  await user.press(screen.getByRole("button", { name: "Open menu" }));
-  await user.press(screen.getByRole("button", { name: "Controller details" }));
+  await openDrawerItem(user, "Controller details");
   await advanceTime(1_000);
   return installation;
 }

@@ -3,12 +3,12 @@ import { DEFAULT_KEY_HEX, Installation, SMALL_FIXTURE } from "@/dev/simulator";
 import { getPropertyRow, openProperty } from "@/tests/support/navigation";
 import { advanceTime, renderApp, TEST_PROFILE } from "@/tests/support/renderApp";
 import { startStores } from "@/tests/support/startStores";
+import { getButton } from "@/tests/support/queries";
 
 beforeEach(() => jest.useFakeTimers());
 
 const VALID_FIELDS = { Name: "Maple Street", Address: "127.0.0.1", "Encryption key": DEFAULT_KEY_HEX };
 
-const getButton = (name) => screen.getByRole("button", { name });
 const readStoredProfiles = async (services) => (await startStores(services)).profiles.getState().profiles;
 
 async function fillFields(user, fields: Record<string, string>) {

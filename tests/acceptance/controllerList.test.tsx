@@ -3,10 +3,10 @@ import { Installation, SMALL_FIXTURE } from "@/dev/simulator";
 import { getPropertyRow, openProperty } from "@/tests/support/navigation";
 import { advanceTime, renderApp, TEST_PROFILE } from "@/tests/support/renderApp";
 import { DRIVEWAY } from "@/tests/support/startStores";
+import { getButton } from "@/tests/support/queries";
 
 beforeEach(() => jest.useFakeTimers());
 
-const getButton = (name) => screen.getByRole("button", { name });
 const renderController = (options) => renderApp({ installation: new Installation(SMALL_FIXTURE, options) });
 
 async function openDeleteConfirmation(user) {

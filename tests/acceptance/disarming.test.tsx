@@ -7,9 +7,9 @@ import {
   createHouse,
   getCodeInput,
   openSecurity,
-  pressButton,
   typeCode,
 } from "@/tests/support/security";
+import { pressButton } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -6,6 +6,7 @@ import type { Favorite } from "@/lib/domain/profile";
 import { TEST_CAMERA } from "@/tests/support/cameraApp";
 import { openProperty, openTab } from "@/tests/support/navigation";
 import { advanceTime, renderApp, TEST_PROFILE } from "@/tests/support/renderApp";
+import { pressControl } from "@/tests/support/gestures";
 
 const KITCHEN: Favorite = { objectType: "unit", number: 1 };
 const WATER_HEATER: Favorite = { objectType: "unit", number: 6 };
@@ -24,10 +25,7 @@ async function openFavorites(favorites: Favorite[], installation = new Installat
     cameras: [TEST_CAMERA],
   });
   await openProperty(app.user);
-  const press = async (role: string, name: string | RegExp) => {
-    await app.user.press(screen.getByRole(role, { name }));
-    await advanceTime(500);
-  };
+  const press = (role: string, name: string | RegExp) => pressControl(app.user, role, name, 500);
   return { ...app, installation, press };
 }
 

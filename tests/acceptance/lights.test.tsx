@@ -2,14 +2,13 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as unitAppearance from "@/components/lights/unitAppearance";
 import { MAXIMUM_FIXTURE } from "@/dev/simulator";
 import { createDimmer } from "@/dev/simulator/fixtures/builders";
-import { dragSlider, getNativeSlider } from "@/tests/support/gestures";
+import { dragSlider, getNativeSlider, pressControl } from "@/tests/support/gestures";
 import { advanceTime } from "@/tests/support/renderApp";
-import { pressControl, renderTab } from "@/tests/support/renderTab";
+import { renderTab } from "@/tests/support/renderTab";
+import { getSwitch } from "@/tests/support/queries";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
-
-const getSwitch = (name) => screen.getByRole("switch", { name });
 
 test("acceptance check 5: a dimmer set to 40 sends 40 and stays there", async () => {
   const { installation } = await renderTab("Lights");

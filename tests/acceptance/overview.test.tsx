@@ -2,16 +2,16 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 import { Installation, SMALL_FIXTURE } from "@/dev/simulator";
 import { countLogins, createProperties } from "@/tests/support/createProperties";
-import { getPropertyRow, openProperty } from "@/tests/support/navigation";
+import { getPropertyRow, openProperty, openDrawerItem } from "@/tests/support/navigation";
 import { advanceTime, renderApp } from "@/tests/support/renderApp";
 import { setAppState } from "@/tests/support/setAppState";
+import { getButton } from "@/tests/support/queries";
 
 beforeEach(() => jest.useFakeTimers());
 
 const OTHER_KEY_HEX = "ff".repeat(16);
 const HOME_ADDRESS = { host: "127.0.0.2", port: 4369 };
 
-const getButton = (name) => screen.getByRole("button", { name });
 const getList = () => screen.getByTestId("controller-list");
 const listRowNames = () =>
   screen
@@ -36,14 +36,9 @@ async function pullToRefresh() {
   await advanceTime(100);
 }
 
-async function switchTo(user, name, loadTimeMs?) {
+async function switchProperty(user, name, loadTimeMs?) {
   await user.press(getButton("Open menu"));
   await openProperty(user, name, loadTimeMs);
-}
-
-async function returnToList(user) {
-  await user.press(getButton("Open menu"));
-  await user.press(getButton("All controllers"));
 }
 
 describe("the overview", () => {
@@ -169,7 +164,7 @@ describe("the overview", () => {
     await openProperty(user, "House");
     const loginCount = countLogins(house);
 
-    await returnToList(user);
+    await openDrawerItem(user, "All controllers");
     await pullToRefresh();
 
     expect(countLogins(house)).toBe(loginCount);
@@ -192,7 +187,7 @@ describe("the overview", () => {
     await advanceTime(1_000);
     const loginCount = countLogins(cabin);
 
-    await returnToList(user);
+    await openDrawerItem(user, "All controllers");
 
     expect(getPropertyRow("Cabin")).toHaveAccessibleName(/^Cabin, Water alarm, 68°, Just now/);
     expect(listRowNames()).toEqual(["Cabin", "House"]);
@@ -278,7 +273,7 @@ describe("switching", () => {
     await user.press(getButton("Open menu"));
     expect(screen.queryByRole("button", { name: "Controller details" })).toBeNull();
 
-    await switchTo(user, "House");
+    await switchProperty(user, "House");
     await user.press(getButton("Open menu"));
 
     expect(getButton("Controller details")).toBeOnTheScreen();
@@ -289,7 +284,7 @@ describe("switching", () => {
     const { user } = await renderProperties();
     const [, handleBackPress] = addListener.mock.calls[0];
     await openProperty(user, "House");
-    await switchTo(user, "Cabin");
+    await switchProperty(user, "Cabin");
 
     await act(async () => void handleBackPress({} as never));
 
@@ -299,7 +294,7 @@ describe("switching", () => {
   test("nothing of the previous property shows while the next one connects", async () => {
     const { user } = await renderOpenHouse({ isSilent: true });
 
-    await switchTo(user, "Cabin");
+    await switchProperty(user, "Cabin");
 
     expect(screen.getByText("Connecting to your controller")).toBeOnTheScreen();
     expect(screen.queryByText("Garage", { includeHiddenElements: true })).toBeNull();
@@ -310,7 +305,7 @@ describe("switching", () => {
     house.configure({ latencyMs: 3_000 });
     await user.press(getGarageSwitch());
 
-    await switchTo(user, "Cabin");
+    await switchProperty(user, "Cabin");
     expect(getGarageSwitch()).not.toBeBusy();
     await advanceTime(10_000);
 
@@ -333,10 +328,10 @@ describe("switching", () => {
 
   test("switching back reads statuses and no names", async () => {
     const { user, house } = await renderOpenHouse();
-    await switchTo(user, "Cabin");
+    await switchProperty(user, "Cabin");
     house.requests.length = 0;
 
-    await switchTo(user, "House");
+    await switchProperty(user, "House");
 
     const requestTypes = house.requests.map(({ type }) => type);
     expect(requestTypes).toContain("requestStatus");

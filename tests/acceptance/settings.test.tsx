@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { FakeCrashReporter } from "@/dev/fakes/FakeCrashReporter";
-import { openSettings } from "@/tests/support/openSettings";
 import { renderApp } from "@/tests/support/renderApp";
+import { openSettings } from "@/tests/support/navigation";
+import { getSwitch } from "@/tests/support/queries";
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -10,8 +11,6 @@ async function renderSettings(options) {
   await openSettings(app.user);
   return app;
 }
-
-const getSwitch = (name) => screen.getByRole("switch", { name });
 
 test("a fresh install takes the locale's unit, with the lock off and crash reports on", async () => {
   await renderSettings({ services: { getLocaleTemperatureUnit: () => "C" } });

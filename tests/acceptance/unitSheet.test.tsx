@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { advanceTime } from "@/tests/support/renderApp";
-import { pressControl, renderTab } from "@/tests/support/renderTab";
+import { renderTab } from "@/tests/support/renderTab";
+import { pressControl } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers());
 

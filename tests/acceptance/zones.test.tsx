@@ -6,10 +6,10 @@ import {
   createArmedHouse,
   createHouse,
   openSecurity,
-  pressButton,
   submitCode,
   typeCode,
 } from "@/tests/support/security";
+import { pressButton } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers());
 

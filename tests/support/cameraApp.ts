@@ -8,7 +8,8 @@ import type { Camera } from "@/lib/domain/camera";
 
 import { TEST_SOURCE } from "./cameraFeeds";
 import { openProperty, openTab } from "./navigation";
-import { advanceTime, renderApp, TEST_PROFILE } from "./renderApp";
+import { renderApp, TEST_PROFILE } from "./renderApp";
+import { pressButton } from "./gestures";
 
 export const TEST_CAMERA: Camera = {
   ...TEST_SOURCE,
@@ -31,11 +32,7 @@ export async function openCameras(
   });
   await openProperty(app.user);
   await openTab(app.user, "Cameras", 300);
-  const pressButton = async (name: string | RegExp) => {
-    await app.user.press(screen.getByRole("button", { name }));
-    await advanceTime(300);
-  };
-  return { ...app, pressButton };
+  return { ...app, pressButton: (name: string | RegExp) => pressButton(app.user, name, 300) };
 }
 
 /** Reports the picture on screen as decoded, as the native image view does, and returns its source. */

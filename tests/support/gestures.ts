@@ -1,4 +1,15 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, within, type UserEventInstance } from "@testing-library/react-native";
+import { advanceTime } from "./renderApp";
+
+/** Presses the control, then advances the fake timers by `durationMs`. */
+export async function pressControl(user: UserEventInstance, role, name: string | RegExp, durationMs = 100) {
+  await user.press(screen.getByRole(role, { name }));
+  await advanceTime(durationMs);
+}
+
+export function pressButton(user: UserEventInstance, name: string | RegExp, durationMs = 200) {
+  return pressControl(user, "button", name, durationMs);
+}
 
 export function getNativeSlider(name: string | RegExp) {
   const slider = screen.getByRole("adjustable", { name });

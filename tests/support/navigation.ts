@@ -2,6 +2,7 @@ import { screen, type UserEventInstance } from "@testing-library/react-native";
 import { escapeRegExp } from "es-toolkit/string";
 import type { PropertyTabParamList } from "@/components/navigation/routes";
 import { advanceTime, TEST_PROFILE } from "./renderApp";
+import { getButton } from "./queries";
 
 /** The property's row in the controller list, or in the drawer while that is open. */
 export function getPropertyRow(name = TEST_PROFILE.name) {
@@ -18,4 +19,13 @@ export async function openProperty(user: UserEventInstance, name = TEST_PROFILE.
 export async function openTab(user: UserEventInstance, name: keyof PropertyTabParamList, loadTimeMs = 1_000) {
   await user.press(screen.getByRole("tab", { name }));
   await advanceTime(loadTimeMs);
+}
+
+export async function openDrawerItem(user: UserEventInstance, name: string) {
+  await user.press(getButton("Open menu"));
+  await user.press(getButton(name));
+}
+
+export function openSettings(user: UserEventInstance) {
+  return openDrawerItem(user, "Settings");
 }

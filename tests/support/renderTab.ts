@@ -1,9 +1,8 @@
-import { screen, type UserEventInstance } from "@testing-library/react-native";
 import { createNodeCipher } from "@/dev/node/nodeCipher";
 import { Installation, MemoryNetwork, SMALL_FIXTURE } from "@/dev/simulator";
 import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
 import { openProperty, openTab } from "./navigation";
-import { advanceTime, renderApp, TEST_PROFILE } from "./renderApp";
+import { renderApp, TEST_PROFILE } from "./renderApp";
 
 function createProductionLinkFactory(installation) {
   const network = new MemoryNetwork({ [`${TEST_PROFILE.host}:${TEST_PROFILE.port}`]: installation });
@@ -33,10 +32,4 @@ export async function renderTab(
   await openProperty(app.user, TEST_PROFILE.name, dashboardTimeMs);
   await openTab(app.user, tab);
   return { ...app, installation };
-}
-
-/** Presses the control, then advances the fake timers by `durationMs`. */
-export async function pressControl(user: UserEventInstance, role, name: string | RegExp, durationMs = 100) {
-  await user.press(screen.getByRole(role, { name }));
-  await advanceTime(durationMs);
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, type UserEventInstance } from "@testing-library
 import { Installation, SMALL_FIXTURE, USER_CODES, type InstallationOptions } from "@/dev/simulator";
 import { openProperty, openTab } from "./navigation";
 import { advanceTime, renderApp } from "./renderApp";
+import { pressButton } from "./gestures";
 
 export function createHouse(options: Partial<InstallationOptions> = {}) {
   return new Installation(SMALL_FIXTURE, options);
@@ -19,12 +20,6 @@ export async function openSecurity(installation: Installation) {
   await openProperty(app.user);
   await openTab(app.user, "Security");
   return app;
-}
-
-/** Presses the button, then advances the fake timers by `durationMs`. */
-export async function pressButton(user: UserEventInstance, name: string | RegExp, durationMs = 200) {
-  await user.press(screen.getByRole("button", { name }));
-  await advanceTime(durationMs);
 }
 
 export function getCodeInput() {
