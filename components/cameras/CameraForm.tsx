@@ -27,6 +27,7 @@ export function CameraForm({ controllerId, camera }: { controllerId: string; cam
   const { discardSheet, leaveForm } = useDiscardConfirmation(form.formState.isDirty);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
+  // `useWatch` types every field as optional, but each has a default value.
   const resolved = resolveCameraSource(useWatch({ control: form.control }) as CameraFormValues);
   const source = "problem" in resolved ? null : resolved;
   const { isRunning, result, startTest } = useCameraTest(source);

@@ -3,7 +3,7 @@ import type { ReadFailure } from "@/lib/stores/persistence/RecordStorage";
 import type { UnreadableRecord } from "@/lib/stores/persistence/Repository";
 import { CAMERA_PREFIX, PROFILE_PREFIX, SETTINGS_KEY } from "@/lib/stores/persistence/storageKeys";
 
-function listCount(count: number, noun: string): string[] {
+function formatNonzeroCount(count: number, noun: string): string[] {
   return count === 0 ? [] : [formatCount(count, noun)];
 }
 
@@ -13,8 +13,8 @@ export function describeUnreadableRecords(records: UnreadableRecord[], failure: 
   const countKeys = (prefix: string): number => keys.filter((key) => key?.startsWith(prefix)).length;
   const parts = [
     ...(keys.includes(null) ? ["your controllers", "cameras"] : []),
-    ...listCount(countKeys(PROFILE_PREFIX), "controller"),
-    ...listCount(countKeys(CAMERA_PREFIX), "camera"),
+    ...formatNonzeroCount(countKeys(PROFILE_PREFIX), "controller"),
+    ...formatNonzeroCount(countKeys(CAMERA_PREFIX), "camera"),
     ...(keys.includes(SETTINGS_KEY) ? ["your settings"] : []),
   ];
   return [parts.slice(0, -1).join(", "), ...parts.slice(-1)].filter(Boolean).join(" and ");

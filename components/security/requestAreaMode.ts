@@ -6,7 +6,7 @@ import { describeAreaFailure, isDeclined } from "./securityFailureText";
 import { selectFamily } from "./securitySelectors";
 import type { AttemptResult } from "./useCodeAttempt";
 
-/** Sets the area's mode and words the result. A declined arming is explained from a fresh read of the zones. */
+/** Sets the area's mode and describes the result. A declined arming is explained from a fresh read of the zones. */
 export async function requestAreaMode(
   session: ControllerSession,
   request: AreaModeRequest,

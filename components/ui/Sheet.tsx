@@ -18,7 +18,8 @@ function OpenSheet({ children, ...content }: SheetContent): null {
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   const registry = use(SheetRegistryContext);
-  if (registry === null) throw new Error("Sheet has no SheetHost ancestor");
+  if (registry === null)
+    throw new Error("SheetRegistryContext is null; expected a SheetHost above this component");
   const requestClose = useEffectEvent(() => content.onClose());
 
   useLayoutEffect(() => {

@@ -54,13 +54,13 @@ export async function sendCameraRequest(
     return { response, close };
   } catch (error) {
     close();
-    throw toConnectionError(error, url);
+    throw convertToConnectionError(error, url);
   } finally {
     clearTimeout(timeout);
   }
 }
 
-function toConnectionError(error: unknown, url: URL): CameraError {
+function convertToConnectionError(error: unknown, url: URL): CameraError {
   const description = `${String(error)} ${String((error as Error | null)?.cause)}`;
   return url.protocol === "https:" && CERTIFICATE_ERROR_PATTERN.test(description)
     ? new CameraError("certificateRejected", "TLS handshake failed")

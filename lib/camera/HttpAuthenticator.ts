@@ -5,7 +5,7 @@ import { parseChallenges } from "./authenticationChallenge";
 import { CameraError } from "./CameraError";
 import type { CameraLogin } from "./CameraSource";
 import type { CameraTransport } from "./CameraTransport";
-import { createDigestAuthorization, type DigestChallenge, toDigestChallenge } from "./digestAuthorization";
+import { createDigestAuthorization, type DigestChallenge, parseDigestChallenge } from "./digestAuthorization";
 
 const createClientNonce = customAlphabet("0123456789abcdef", 16);
 
@@ -67,7 +67,7 @@ export class HttpAuthenticator {
 /** Prefers Digest, in the camera's order, because Basic exposes the password. */
 function selectChallenge(headerValue: string): DigestChallenge | "basic" | null {
   const challenges = parseChallenges(headerValue);
-  const digestChallenge = challenges.map(toDigestChallenge).find((challenge) => challenge !== null);
+  const digestChallenge = challenges.map(parseDigestChallenge).find((challenge) => challenge !== null);
   return digestChallenge ?? (challenges.some(({ scheme }) => scheme === "basic") ? "basic" : null);
 }
 

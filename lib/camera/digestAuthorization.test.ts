@@ -1,5 +1,5 @@
 import { parseChallenges } from "./authenticationChallenge";
-import { createDigestAuthorization, toDigestChallenge } from "./digestAuthorization";
+import { createDigestAuthorization, parseDigestChallenge } from "./digestAuthorization";
 
 // RFC 7616, section 3.9.1.
 const CHALLENGE =
@@ -12,7 +12,7 @@ const REQUEST = {
 };
 
 function answerChallenge(headerValue: string, login = LOGIN) {
-  return createDigestAuthorization(toDigestChallenge(parseChallenges(headerValue)[0]), login, REQUEST);
+  return createDigestAuthorization(parseDigestChallenge(parseChallenges(headerValue)[0]), login, REQUEST);
 }
 
 test.each([

@@ -35,7 +35,10 @@ interface DigestRequest {
 }
 
 /** Returns null for another scheme or an unsupported algorithm. */
-export function toDigestChallenge({ scheme, parameters }: AuthenticationChallenge): DigestChallenge | null {
+export function parseDigestChallenge({
+  scheme,
+  parameters,
+}: AuthenticationChallenge): DigestChallenge | null {
   const { realm = "", nonce, algorithm, opaque, qop: offeredQops = "", stale } = parameters;
   const computeHash = HASH_BY_ALGORITHM[algorithm?.toUpperCase() ?? "MD5"];
   if (scheme !== "digest" || nonce === undefined || computeHash === undefined) return null;

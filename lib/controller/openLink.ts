@@ -48,7 +48,7 @@ export async function openLink(
     }, loginsController.signal);
   signal.addEventListener("abort", () => closeLinks());
 
-  // On another network the home address may be a stranger's device, so only the main address's error counts.
+  // On another network the home address may belong to an unrelated device, so only the main address's error counts.
   const mainLogin = loginAt(address, schedulers.address);
   const opened = await (homeAddress
     ? Promise.any([mainLogin, loginAt(homeAddress, schedulers.homeAddress)]).catch(() => mainLogin)

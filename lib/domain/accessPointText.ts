@@ -4,8 +4,8 @@ import type { AccessPoint } from "./accessPoint";
 function formatCountdown(totalSeconds: number): string {
   const hours = Math.floor(totalSeconds / 3_600);
   const minutes = Math.floor(totalSeconds / 60) % 60;
-  const pad = (value: number): string => String(value).padStart(2, "0");
-  return `${hours > 0 ? `${hours}:${pad(minutes)}` : minutes}:${pad(totalSeconds % 60)}`;
+  const padToTwoDigits = (value: number): string => String(value).padStart(2, "0");
+  return `${hours > 0 ? `${hours}:${padToTwoDigits(minutes)}` : minutes}:${padToTwoDigits(totalSeconds % 60)}`;
 }
 
 export function getLockStatusText(

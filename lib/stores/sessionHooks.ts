@@ -69,6 +69,7 @@ export function usePendingCommand<Type extends ControllerCommand["type"]>(
 ): Extract<ControllerCommand, { type: Type }> | undefined {
   return useSessionState((state) => {
     const command = state.pendingCommands[getControlKey(commandType, number)];
+    // TypeScript does not narrow a union by a generic discriminant.
     return command?.type === commandType
       ? (command as Extract<ControllerCommand, { type: Type }>)
       : undefined;

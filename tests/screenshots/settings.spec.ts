@@ -39,7 +39,7 @@ test("recovery", async ({ app, page }) => {
   await page.evaluate(() => {
     const map = Array.prototype.map;
     console.error = () => {};
-    // eslint-disable-next-line no-extend-native
+    // eslint-disable-next-line no-extend-native -- The app has no hook for injecting a render error.
     Array.prototype.map = function (...args) {
       if (this[0]?.label === "°F") throw new TypeError("Injected render error");
       return map.apply(this, args);

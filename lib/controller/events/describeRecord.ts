@@ -15,12 +15,12 @@ async function* identifyUnlessRefused(
   try {
     yield* identifyObject(context, objectType, number);
   } catch (error) {
-    // Only its properties tell whether a zone is a duress zone, so its record cannot be worded without them.
+    // Only its properties tell whether a zone is a duress zone, so its record cannot be described without them.
     if (!hasErrorCode(error, "requestRefused") || objectType === "zone") throw error;
   }
 }
 
-/** Loads the names that a record needs, and words it. */
+/** Loads the names that a record needs, and returns its description. */
 export async function* describeRecord(
   context: LoadContext,
   details: EventDetails,

@@ -170,6 +170,7 @@ export class Loader {
 }
 
 function createObjectTask(context: LoadContext, name: ObjectTaskName): LoadTask {
+  // `split` loses the pairing of action and object type that ObjectTaskName guarantees.
   const [action, objectType] = name.split(":");
   if (action === "names") return loadNames(context, objectType as EntityType);
   if (action === "summary") return loadSummary(context, objectType as SummaryObjectType);
