@@ -1,8 +1,7 @@
 // Sentry's plugin adds build steps that upload source maps and symbols, and they fail without credentials.
 module.exports = ({ config }) => {
-  const { SENTRY_AUTH_TOKEN, SENTRY_ORG, SENTRY_PROJECT } = process.env;
-  if (!SENTRY_AUTH_TOKEN) return config;
+  if (!process.env.SENTRY_AUTH_TOKEN) return config;
 
-  const sentryPlugin = ["@sentry/react-native/expo", { organization: SENTRY_ORG, project: SENTRY_PROJECT }];
-  return { ...config, plugins: [...config.plugins, sentryPlugin] };
+  const sentryOptions = { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT };
+  return { ...config, plugins: [...config.plugins, ["@sentry/react-native/expo", sentryOptions]] };
 };

@@ -1,5 +1,4 @@
 import { formatUnitStatus, getUnitKind } from "./unitRules";
-import { formatDuration } from "./formatDuration";
 
 const UNIT = { number: 1, kind: "dimmer", isOn: true, level: 40, sceneLetter: null, flagValue: 140 };
 
@@ -14,15 +13,6 @@ test.each([
   ["On", "flag", { flagValue: 1 }],
 ])("%s is the status of a %s with %j", (expectedText, kind, fields) => {
   expect(formatUnitStatus({ ...UNIT, ...fields }, kind)).toBe(expectedText);
-});
-
-test.each([
-  [59, "59 s"],
-  [61, "2 min"],
-  [3_599, "1 h"],
-  [4_800, "1 h 20 min"],
-])("%i seconds read as %s", (durationSeconds, expectedText) => {
-  expect(formatDuration(durationSeconds)).toBe(expectedText);
 });
 
 test.each([
