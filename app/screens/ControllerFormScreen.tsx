@@ -91,6 +91,7 @@ export function ControllerFormScreen({ route, navigation }: RootScreenProps<"Con
       }}
     >
       <FormPanel
+        hasFooterResult={connectionTest.result !== null || errors.root !== undefined}
         footer={
           <>
             {connectionTest.result && <ConnectionTestNotice result={connectionTest.result} />}

@@ -9,6 +9,9 @@ import { getLockAppearance } from "./lockAppearance";
 import { useLockStatusText } from "./useLockStatusText";
 import type { GroupPosition } from "@/components/ui/groupPosition";
 
+// The window width at which the button fits beside a door's name.
+const MIN_SIDE_BUTTON_WIDTH = 300;
+
 interface DoorRowProps {
   accessPointNumber: number;
   position: GroupPosition;
@@ -24,7 +27,7 @@ export const DoorRow = memo(function DoorRow({
   const isCurrent = useIsCurrent("accessPoint");
   const pendingCommand = usePendingCommand("setLocked", accessPointNumber);
   const statusText = useLockStatusText(door);
-  const hasLargeText = useIsCompactLayout();
+  const hasLargeText = useIsCompactLayout(MIN_SIDE_BUTTON_WIDTH);
   if (door === undefined) return null;
 
   const shouldLock = pendingCommand?.value ?? door.locked !== true;

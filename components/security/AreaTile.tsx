@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { FadeInView } from "@/components/ui/FadeInView";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Tile } from "@/components/ui/Tile";
-import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
+import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import { getAreaLabel, getAreaPhase, getPastAreaLabel, isAreaUrgent } from "@/lib/domain/areaSummary";
 import { useEntity, useIsCurrent, usePendingCommand, useSessionState } from "@/lib/stores/sessionHooks";
 
@@ -42,6 +42,7 @@ export const AreaTile = memo(function AreaTile({
   const pendingMode = usePendingCommand("setAreaMode", areaNumber)?.value;
   const asOfText = useAsOfText("area");
   const hasLargeText = useIsCompactLayout();
+  const hasRoomForIcon = useHasRoomForIcon();
   if (area === undefined) return null;
 
   const phase = getAreaPhase(area);
@@ -59,7 +60,7 @@ export const AreaTile = memo(function AreaTile({
     <Tile palette={getAreaPalette(area, isCurrent)} className="gap-3.5">
       {/* The status takes nearly all spare width, so the button grows only once it wraps. */}
       <View className="flex-row flex-wrap items-center gap-3">
-        {!hasLargeText && (
+        {hasRoomForIcon && (
           <FadeInView key={phase}>
             <IconBadge {...getAreaAppearance(area)} size="large" />
           </FadeInView>
@@ -99,7 +100,7 @@ export const AreaTile = memo(function AreaTile({
             icon={mainAction.intent === "arm" ? "shield-lock" : undefined}
             className="shrink grow basis-36"
           />
-          {canChangeArmedMode(area) && (
+          {!isCompact && canChangeArmedMode(area) && (
             <Button {...getButtonProps(CHANGE_MODE_ACTION)} variant="tonal" className="shrink grow" />
           )}
         </View>
