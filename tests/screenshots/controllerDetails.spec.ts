@@ -7,6 +7,7 @@ test("controller details", async ({ app, page }) => {
   const installation = new Installation(SMALL_FIXTURE, { firmwareVersion: "3.3", clockOffsetMs: -3_600_000 });
   await app.open({ profiles: [await app.serveController(installation)] });
   await openProperty(page);
+  await page.getByText("Connected", { exact: true }).waitFor();
   await page.getByRole("button", { name: "Open menu" }).click();
   await page.getByRole("button", { name: "Controller details" }).click();
   await page.getByText("1 h behind this phone").waitFor();

@@ -156,7 +156,8 @@ test("lights: a command without an answer, All off and a search without a match"
   installation.configure({ ignoresCommands: true });
   await page.getByRole("searchbox").fill("garage");
   await page.getByRole("switch", { name: "Garage", exact: true }).click();
-  await captureScreen(page, "lights-pending");
   await page.getByRole("alert").waitFor();
   await captureScreen(page, "lights-toast");
+  await page.getByRole("switch", { name: "Garage", exact: true }).click();
+  await captureScreen(page, "lights-pending");
 });
