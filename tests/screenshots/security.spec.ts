@@ -50,10 +50,7 @@ test("security list and its sheets", async ({ app, page }) => {
 test("arming", async ({ app, page }) => {
   await openSecurity(app, page, createDisarmedHouse());
   await page.getByText("13 of 14 secure").waitFor();
-  await page
-    .getByText(/· loading/)
-    .last()
-    .waitFor({ state: "detached" });
+  await page.getByText("Maple Street · loading").waitFor({ state: "detached" });
   await pressButton(page, "Arm, House");
   await page.getByLabel("User code").fill("12");
   await captureScreen(page, "security-arm");
