@@ -18,6 +18,7 @@ function answerChallenge(headerValue: string, login = LOGIN) {
 test.each([
   ["MD5", "8ca523f5e9506fed4657c9700eebdbec"],
   ["SHA-256", "753927fa0e85d155564e2e272a28d1802ca10daf4496794697cf8db5856cb6c1"],
+  ["SHA256", "753927fa0e85d155564e2e272a28d1802ca10daf4496794697cf8db5856cb6c1"],
 ])("computes the %s response of RFC 7616", (algorithm, response) => {
   expect(answerChallenge(`${CHALLENGE}, algorithm=${algorithm}`)).toContain(`response="${response}"`);
 });

@@ -11,6 +11,8 @@ type HashFunction = (bytes: Uint8Array) => Uint8Array;
 const HASH_BY_ALGORITHM: Partial<Record<string, HashFunction>> = {
   MD5: md5,
   "MD5-SESS": md5,
+  // Some firmware omits the hyphen that RFC 7616 specifies.
+  SHA256: sha256,
   "SHA-256": sha256,
   "SHA-256-SESS": sha256,
 };
