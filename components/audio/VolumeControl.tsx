@@ -29,7 +29,7 @@ export function VolumeControl({ zone, isDisabled }: { zone: AudioZone; isDisable
       <PercentSlider
         label={`${name} volume`}
         value={pendingVolume ?? volume}
-        color={mute ? "outline" : "fill"}
+        color={mute ? "outline" : "accent"}
         isPending={pendingVolume !== undefined}
         isDisabled={isDisabled}
         onDrag={setDragVolume}

@@ -22,18 +22,15 @@ export function ThermostatList(): ReactNode {
       ListEmptyComponent={
         loadState === "loading" ? (
           <ThermostatCardSkeleton />
-        ) : loadState === "refused" ? (
-          <MessageTile
-            icon="thermometer-alert"
-            tone="error"
-            title="Couldn't load the thermostats"
-            message="The controller refused the request."
-          />
         ) : (
           <MessageTile
             icon="thermometer-off"
             title="No thermostats"
-            message="Thermostats appear here once your installer connects them to the controller."
+            message={
+              loadState === "refused"
+                ? "This controller does not list any thermostats."
+                : "Thermostats appear here once your installer connects them to the controller."
+            }
           />
         )
       }

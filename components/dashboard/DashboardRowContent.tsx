@@ -54,7 +54,7 @@ export function DashboardRowContent({
         <ListItem
           icon="thermometer-alert"
           tone="warning"
-          title="Couldn't load the thermostats"
+          title="Some thermostats may be missing"
           subtitle="The controller refused the request."
         />
       );

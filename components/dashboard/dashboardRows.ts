@@ -37,7 +37,8 @@ export function createClimateRows(
     numbers: rowNumbers,
   }));
   if (numbers.length > COLLAPSED_THERMOSTAT_COUNT) rows.push({ key: "climateToggle", kind: "climateToggle" });
-  if (isRefused) rows.push({ key: "climateRefused", kind: "climateRefused" });
+  // A controller without thermostats may refuse the first request, so only a later refusal is an error.
+  if (isRefused && numbers.length > 0) rows.push({ key: "climateRefused", kind: "climateRefused" });
   return rows.length === 0 ? [] : [{ key: "climateTitle", kind: "climateTitle" }, ...rows];
 }
 

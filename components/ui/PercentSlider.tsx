@@ -28,7 +28,7 @@ export function PercentSlider({
   value,
   onCommit,
   onDrag,
-  color = "fill",
+  color = "accent",
   ...adjustableProps
 }: PercentSliderProps): ReactNode {
   const colors = useThemeColors();

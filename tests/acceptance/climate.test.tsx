@@ -219,7 +219,7 @@ test("a controller without thermostats shows No thermostats", async () => {
   expect(screen.getByText("No thermostats")).toBeOnTheScreen();
 });
 
-test("refused thermostats show an error, as on the Dashboard", async () => {
+test("a controller that refuses to list thermostats gets the empty state", async () => {
   await renderTab("Climate", { options: { refusedObjectTypes: ["thermostat"] } });
-  expect(screen.getByRole("heading", { name: "Couldn't load the thermostats" })).toBeOnTheScreen();
+  expect(screen.getByText("This controller does not list any thermostats.")).toBeOnTheScreen();
 });

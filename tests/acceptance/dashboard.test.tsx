@@ -138,10 +138,20 @@ test("a property without thermostats has no Climate section", async () => {
   expect(screen.queryByRole("heading", { name: "Climate" })).toBeNull();
 });
 
-test("refused thermostats are an error, not an absence", async () => {
+test("a controller that refuses to list thermostats has no Climate section", async () => {
   await openDashboard({ refusedObjectTypes: ["thermostat"] });
 
-  expect(screen.getByText("Couldn't load the thermostats")).toBeOnTheScreen();
+  expect(screen.queryByRole("heading", { name: "Climate" })).toBeNull();
+});
+
+test("a refusal after the first thermostat says that others may be missing", async () => {
+  const { installation } = await openDashboard({ latencyMs: 200 });
+  await screen.findByText("Downstairs", {}, { timeout: 10_000 });
+
+  installation.configure({ refusedObjectTypes: ["thermostat"] });
+  await advanceTime(10_000);
+
+  expect(screen.getByText("Some thermostats may be missing")).toBeOnTheScreen();
 });
 
 test("a long list of thermostats is shortened until it is expanded", async () => {

@@ -68,7 +68,7 @@ test("controls: refused", async ({ app, page }) => {
   });
   await captureTabs(page, "refused", {
     Lights: "Couldn't load the lights",
-    Climate: "Couldn't load the thermostats",
+    Climate: "does not list any thermostats",
     Audio: "does not list any audio zones",
   });
 });

@@ -44,8 +44,8 @@ export type ColorToken = keyof Palette;
 
 const DARK_PALETTE: Palette = {
   ...SHARED_COLORS,
-  gradientStart: "#05202E",
-  gradientEnd: "#0A122C",
+  gradientStart: "#082F41",
+  gradientEnd: "#0C1636",
   headerAction: "#FFFFFF1F",
   surface: "#1A2647",
   surfaceVariant: "#26345A",
