@@ -27,7 +27,7 @@ export const DoorRow = memo(function DoorRow({
   const isCurrent = useIsCurrent("accessPoint");
   const pendingCommand = usePendingCommand("setLocked", accessPointNumber);
   const statusText = useLockStatusText(door);
-  const hasLargeText = useIsCompactLayout(MIN_SIDE_BUTTON_WIDTH);
+  const isCompactLayout = useIsCompactLayout(MIN_SIDE_BUTTON_WIDTH);
   if (door === undefined) return null;
 
   const shouldLock = pendingCommand?.value ?? door.locked !== true;
@@ -41,7 +41,7 @@ export const DoorRow = memo(function DoorRow({
       isBusy={pendingCommand !== undefined}
       isDisabled={!isCurrent}
       onPress={() => onPress(accessPointNumber)}
-      className={hasLargeText ? "mb-3" : undefined}
+      className={isCompactLayout ? "mb-3" : undefined}
     />
   );
   return (
@@ -51,9 +51,9 @@ export const DoorRow = memo(function DoorRow({
       subtitle={statusText}
       position={position}
       palette={isCurrent ? "normal" : "greyed"}
-      trailing={!hasLargeText && button}
+      trailing={!isCompactLayout && button}
     >
-      {hasLargeText && button}
+      {isCompactLayout && button}
     </ListItem>
   );
 });

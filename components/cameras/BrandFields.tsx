@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import { type ReactNode, useState } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { FormTextField } from "@/components/ui/FormTextField";
@@ -12,6 +12,7 @@ import { CAMERA_BRANDS, type CameraBrand, findCameraBrand } from "@/lib/camera/c
 
 import { LocationField } from "./LocationField";
 import type { CameraFormMethods } from "./useCameraForm";
+import { FieldFrame } from "@/components/ui/FieldFrame";
 
 const MODE_OPTIONS = [
   { value: "mjpeg", label: "Live video" },
@@ -39,10 +40,7 @@ export function BrandFields({ form }: { form: CameraFormMethods }): ReactNode {
 
   return (
     <>
-      <View className="gap-1">
-        <AppText variant="caption" weight="semibold" color="muted" className="px-5">
-          Brand
-        </AppText>
+      <FieldFrame label="Brand" errorMessage={fieldState.error?.message}>
         <Pressable
           role="button"
           aria-label={`Brand, ${brand?.name ?? "not chosen"}`}
@@ -61,12 +59,7 @@ export function BrandFields({ form }: { form: CameraFormMethods }): ReactNode {
           </AppText>
           <Icon name="chevron-down" />
         </Pressable>
-        {fieldState.error && (
-          <AppText role="alert" variant="caption" weight="medium" color="error" className="px-5">
-            {fieldState.error.message}
-          </AppText>
-        )}
-      </View>
+      </FieldFrame>
       <LocationField
         form={form}
         name="address"

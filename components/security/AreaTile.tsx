@@ -41,13 +41,13 @@ export const AreaTile = memo(function AreaTile({
   const family = useSessionState(selectFamily);
   const pendingMode = usePendingCommand("setAreaMode", areaNumber)?.value;
   const asOfText = useAsOfText("area");
-  const hasLargeText = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   const hasRoomForIcon = useHasRoomForIcon();
   if (area === undefined) return null;
 
   const phase = getAreaPhase(area);
   const mainAction = getMainAreaAction(area, family);
-  const hasSideButton = isCompact && !hasLargeText && !(isCurrent && isAreaUrgent(area));
+  const hasSideButton = isCompact && !isCompactLayout && !(isCurrent && isAreaUrgent(area));
   const getButtonProps = ({ intent, label }: AreaAction): ComponentProps<typeof Button> => ({
     label,
     accessibilityLabel: isNameShown ? `${label}, ${area.name}` : label,

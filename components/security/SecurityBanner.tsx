@@ -59,7 +59,7 @@ const OtherAreaTile = memo(function OtherAreaTile({ areaNumber, onRequest }: Oth
   const problemText = useSessionState((state) =>
     getZoneProblemText(selectCurrentAreaZones(state, areaNumber)),
   );
-  const hasLargeText = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   if (area === undefined) return null;
 
   const { intent, label } = getMainAreaAction(area, family);
@@ -71,7 +71,7 @@ const OtherAreaTile = memo(function OtherAreaTile({ areaNumber, onRequest }: Oth
       subtitle={problemText === null ? statusText : `${statusText} · ${problemText}`}
       isCurrent={isCurrent}
       isAlarm={area.armState === "alarm"}
-      className={hasLargeText ? "w-full" : "grow basis-[45%]"}
+      className={isCompactLayout ? "w-full" : "grow basis-[45%]"}
       accessibilityHint={label}
       isDisabled={!isCurrent}
       onPress={() => onRequest({ areaNumber, intent })}

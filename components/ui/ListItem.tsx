@@ -46,7 +46,7 @@ export function ListItem({
   accessibilityHint,
   children,
 }: PropsWithChildren<ListItemProps>): ReactNode {
-  const hasLargeText = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   const hasRoomForIcon = useHasRoomForIcon();
   const summaryClassName = "min-h-[60px] flex-1 flex-row items-center gap-3 py-2.5";
   const summary = (
@@ -59,9 +59,9 @@ export function ListItem({
             {subtitle}
           </AppText>
         )}
-        {hasLargeText && status && <View className="flex-row pt-1">{status}</View>}
+        {isCompactLayout && status && <View className="flex-row pt-1">{status}</View>}
       </View>
-      {!hasLargeText && status}
+      {!isCompactLayout && status}
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );

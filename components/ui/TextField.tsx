@@ -1,18 +1,13 @@
 import { clsx } from "clsx";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { ThemedTextInput, type ThemedTextInputProps } from "./ThemedTextInput";
+import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
 
-export interface TextFieldProps extends ThemedTextInputProps {
-  label: string;
-  errorMessage?: string;
-  /** Shown below the input while there is no `errorMessage`. */
-  hint?: string;
+export interface TextFieldProps extends ThemedTextInputProps, FieldFrameProps {
   /** Masks the text and adds a button that reveals it. */
   isSecure?: boolean;
-  className?: string;
 }
 
 export function TextField({
@@ -29,10 +24,7 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const validBorderClassName = isFocused ? "border-accent" : "border-outline";
   return (
-    <View className={clsx("gap-1", className)}>
-      <AppText variant="caption" weight="semibold" color="muted" className="px-5">
-        {label}
-      </AppText>
+    <FieldFrame label={label} errorMessage={errorMessage} hint={hint} className={className}>
       <View
         className={clsx(
           "min-h-control flex-row items-center rounded-full border-2 pl-[18px]",
@@ -63,24 +55,6 @@ export function TextField({
           />
         )}
       </View>
-      {errorMessage ? (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          weight="medium"
-          color="error"
-          className="px-5"
-        >
-          {errorMessage}
-        </AppText>
-      ) : (
-        hint !== undefined && (
-          <AppText variant="caption" color="muted" className="px-5">
-            {hint}
-          </AppText>
-        )
-      )}
-    </View>
+    </FieldFrame>
   );
 }

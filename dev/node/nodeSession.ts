@@ -1,13 +1,14 @@
 import type { ControllerLinkFactory } from "@/lib/controller/ControllerLink";
 import { ControllerError } from "@/lib/controller/ControllerError";
 import { ControllerSession } from "@/lib/controller/ControllerSession";
-import { isDashboardLoaded, isFullyLoaded } from "@/lib/controller/loadProgress";
+import { isFullyLoaded } from "@/lib/controller/loadProgress";
 import type { SessionState } from "@/lib/controller/sessionState";
 import type { ControllerAddress } from "@/lib/domain/profile";
 import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
 
 import { createNodeCipher } from "./nodeCipher";
 import { connectNodeSocket } from "./nodeSocket";
+import { isDashboardLoaded } from "./isDashboardLoaded";
 
 export const createNodeLink: ControllerLinkFactory = createOmniLinkFactory({
   connectSocket: connectNodeSocket,

@@ -9,6 +9,7 @@ import { CameraError } from "./CameraError";
 import type { CameraSource } from "./CameraSource";
 import type { CameraTransport } from "./CameraTransport";
 import type { SharedLogin } from "./SharedLogin";
+import { noop } from "es-toolkit/function/noop";
 
 /** Keeps the stream open while the user moves from one viewer to another. */
 const CLOSE_DELAY_MS = 400;
@@ -125,7 +126,7 @@ export class CameraFeed {
     while (!signal.aborted && !this.isHalted) {
       const delayMs = await this.readResponse(signal);
       // `delay` rejects only on abort, which the loop condition handles.
-      await delay(delayMs, { signal }).catch(() => {});
+      await delay(delayMs, { signal }).catch(noop);
     }
   }
 

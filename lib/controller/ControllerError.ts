@@ -37,3 +37,9 @@ export function hasErrorCode(error: unknown, code: ControllerErrorCode): boolean
 export function isPermanentError(code: ControllerErrorCode | null): boolean {
   return code === "keyRejected" || code === "firmwareUnsupported";
 }
+
+/** A rejection handler that turns a refused request into null. */
+export function ignoreRefusal(error: unknown): null {
+  if (hasErrorCode(error, "requestRefused")) return null;
+  throw error;
+}

@@ -20,12 +20,6 @@ const NUMBER_RANGE_BY_TYPE: Record<EntityType, number> = {
 const NUMBER_RANGES = Object.entries(NUMBER_RANGE_BY_TYPE) as [EntityType, number][];
 const TOTAL_NUMBER_RANGE = sum(Object.values(NUMBER_RANGE_BY_TYPE));
 
-export function isDashboardLoaded({ area, zone, thermostat, unit }: Collections): boolean {
-  return [area, zone, thermostat, unit].every(
-    (collection) => collection.isSummaryKnown || collection.loadState === "refused",
-  );
-}
-
 export function isFullyLoaded(collections: Collections): boolean {
   return Object.values(collections).every((collection) => collection.loadState !== "loading");
 }

@@ -4,7 +4,7 @@ import type { StatusObjectType } from "@/lib/domain/controllerObjects";
 
 import type { ObjectTables } from "../cache/ObjectCache";
 import type { ControllerCommand } from "../ControllerCommand";
-import { hasErrorCode } from "../ControllerError";
+import { ignoreRefusal } from "../ControllerError";
 import type { LoadContext } from "../loading/LoadContext";
 import type { Attempt } from "./Attempt";
 import { isCommandApplied, storeAcknowledgedCommand, TARGET_TYPE_BY_COMMAND_TYPE } from "./commandEffects";
@@ -32,9 +32,7 @@ async function pollStatus(
   signal: AbortSignal,
 ): Promise<void> {
   while (!signal.aborted) {
-    await link.requestStatus(objectType, number, number).catch((error: unknown) => {
-      if (!hasErrorCode(error, "requestRefused")) throw error;
-    });
+    await link.requestStatus(objectType, number, number).catch(ignoreRefusal);
     await delay(STATUS_POLL_INTERVAL_MS, { signal });
   }
 }

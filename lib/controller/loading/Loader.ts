@@ -129,6 +129,7 @@ export class Loader {
 
   private handleRefusal(name: TaskName): void {
     const { cache, store } = this.context;
+    // `objectType` is read only for the actions that have one.
     const [action, objectType] = name.split(":") as [string, EntityType];
     // A controller without a feature refuses its names every time, so they wait for the periodic refresh.
     if (action === "names") return cache.tables[objectType].setFlags({ loadState: "refused" });

@@ -1,8 +1,9 @@
 import { MEDIUM_FIXTURE, SMALL_FIXTURE, type InstallationFixture } from "@/dev/simulator";
 import { advanceTime, advanceUntil, createLoadedSession, createSession } from "@/tests/support/createSession";
 
-import { getLoadPercent, isDashboardLoaded, isFullyLoaded } from "../loadProgress";
+import { getLoadPercent, isFullyLoaded } from "../loadProgress";
 import { listEntities } from "../sessionState";
+import { isDashboardLoaded } from "@/dev/node/isDashboardLoaded";
 
 function createFixture(objects: InstallationFixture["objects"]): InstallationFixture {
   return { ...SMALL_FIXTURE, objects: { ...SMALL_FIXTURE.objects, ...objects } };

@@ -7,7 +7,8 @@ import {
   createSession,
 } from "@/tests/support/createSession";
 
-import { isDashboardLoaded, isFullyLoaded } from "../loadProgress";
+import { isFullyLoaded } from "../loadProgress";
+import { isDashboardLoaded } from "@/dev/node/isDashboardLoaded";
 
 test.each([
   "requestStatus",

@@ -1,8 +1,9 @@
 import { MAXIMUM_FIXTURE, MEDIUM_FIXTURE } from "@/dev/simulator";
 import { advanceTime, advanceUntil, createLoadedSession, createSession } from "@/tests/support/createSession";
 
-import { isDashboardLoaded, isFullyLoaded } from "../loadProgress";
+import { isFullyLoaded } from "../loadProgress";
 import type { Collections } from "../sessionState";
+import { isDashboardLoaded } from "@/dev/node/isDashboardLoaded";
 
 type Milestone = (collections: Collections) => boolean;
 

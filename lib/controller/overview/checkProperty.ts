@@ -5,7 +5,7 @@ import type { SystemInformation } from "@/lib/domain/system";
 
 import { ObjectCache } from "../cache/ObjectCache";
 import type { ConnectionTarget } from "../connectionTarget";
-import { hasErrorCode } from "../ControllerError";
+import { ignoreRefusal } from "../ControllerError";
 import type { ControllerLink, ControllerLinkFactory, ControllerLinkListener } from "../ControllerLink";
 import { runToCompletion } from "../loading/LoadScheduler";
 import { loadEnabledAreas } from "../loading/refreshTasks";
@@ -13,11 +13,6 @@ import { readStatuses } from "../loading/statusTasks";
 import { openLink, type LoginSchedulers } from "../openLink";
 import { listEntities } from "../sessionState";
 import { findTemperature, type PropertyStatus } from "./overviewResult";
-
-function ignoreRefusal(error: unknown): null {
-  if (hasErrorCode(error, "requestRefused")) return null;
-  throw error;
-}
 
 /** Reads as many thermostats as one reply holds. */
 async function readTemperature(link: ControllerLink, cache: ObjectCache): Promise<number | null> {
