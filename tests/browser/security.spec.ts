@@ -2,6 +2,7 @@ import { Installation, MAXIMUM_FIXTURE, SMALL_FIXTURE, USER_CODES } from "@/dev/
 import { expectAccessible } from "./support/expectAccessible";
 import { openProperty, openTab } from "./support/navigation";
 import { expect, test } from "./support/test";
+import { getButton } from "@/tests/browser/support/locators";
 
 test("bypass, arm, alarm, disarm and unlock, and then find them in the log", async ({ app, page }) => {
   const installation = new Installation({ ...SMALL_FIXTURE, events: [] });
@@ -10,35 +11,34 @@ test("bypass, arm, alarm, disarm and unlock, and then find them in the log", asy
   await app.open({ profiles: [await app.serveController(installation)] });
   await openProperty(page);
   await openTab(page, "Security");
-  const getButton = (name: string | RegExp) => page.getByRole("button", { name, exact: true });
   const getText = (text: string | RegExp) =>
     page.getByText(text, { exact: true }).filter({ visible: true }).last();
   const codeInput = page.getByRole("dialog").getByLabel("User code");
 
-  await getButton(/Kitchen Window/).click();
+  await getButton(page, /Kitchen Window/).click();
   await expect(codeInput).toBeFocused();
   await page.keyboard.type(USER_CODES.leadingZero);
   await expectAccessible(page);
-  await getButton("Bypass zone").click();
-  await expect(getButton(/Kitchen Window.*Bypassed/)).toBeVisible();
+  await getButton(page, "Bypass zone").click();
+  await expect(getButton(page, /Kitchen Window.*Bypassed/)).toBeVisible();
   await expectAccessible(page);
 
-  await getButton("Arm, House").click();
+  await getButton(page, "Arm, House").click();
   await codeInput.fill(USER_CODES.owner);
   await expectAccessible(page);
-  await getButton("Arm Away").click();
-  await expect(getButton("Disarm, House")).toBeVisible();
+  await getButton(page, "Arm Away").click();
+  await expect(getButton(page, "Disarm, House")).toBeVisible();
 
   installation.tripAlarm(1, "burglary", 5);
   await expect(getText("Burglary alarm")).toBeVisible();
   await expectAccessible(page);
-  await getButton("Disarm and silence, House").click();
+  await getButton(page, "Disarm and silence, House").click();
   await codeInput.fill(USER_CODES.owner);
-  await expect(getButton("Arm, House")).toBeVisible();
+  await expect(getButton(page, "Arm, House")).toBeVisible();
 
-  await getButton("Unlock Side Gate").click();
+  await getButton(page, "Unlock Side Gate").click();
   await expectAccessible(page);
-  await getButton("Unlock").click();
+  await getButton(page, "Unlock").click();
   await expect(getText(/^Unlocked · locks in 0:\d\d$/)).toBeVisible();
 
   await openTab(page, "Events");

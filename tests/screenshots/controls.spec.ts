@@ -4,6 +4,7 @@ import { MAPLE_STREET_FIXTURE } from "@/dev/simulator/samples/mapleStreet";
 import { openProperty, openTab } from "@/tests/browser/support/navigation";
 import { test } from "@/tests/browser/support/test";
 import { captureScreen } from "./support/captureScreen";
+import { pressButton } from "@/tests/browser/support/locators";
 
 const TABS = ["Lights", "Climate", "Audio"] as const;
 
@@ -26,10 +27,6 @@ async function captureTabs(page, state, textsByTab) {
       .waitFor();
     await captureScreen(page, `${tab.toLowerCase()}-${state}`);
   }
-}
-
-async function pressButton(page, name) {
-  await page.getByRole("button", { name, exact: true }).click();
 }
 
 const LOADED_TEXTS = { Lights: "Kitchen level", Climate: "42% humidity", Audio: "Blue in Green" };

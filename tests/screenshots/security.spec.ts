@@ -13,6 +13,7 @@ import { openProperty, openTab } from "@/tests/browser/support/navigation";
 import type { PreviewApp } from "@/tests/browser/support/PreviewApp";
 import { test } from "@/tests/browser/support/test";
 import { captureScreen } from "./support/captureScreen";
+import { pressButton } from "@/tests/browser/support/locators";
 
 async function openSecurity(app: PreviewApp, page: Page, installation: Installation, name = "Maple Street") {
   await app.open({ profiles: [await app.serveController(installation, { name })] });
@@ -25,10 +26,6 @@ function createDisarmedHouse(options: Partial<InstallationOptions> = {}) {
   installation.updateObject("area", 1, { mode: "off" });
   installation.openZone(3);
   return installation;
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
 }
 
 test("security list and its sheets", async ({ app, page }) => {

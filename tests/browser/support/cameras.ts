@@ -4,14 +4,7 @@ import { prepareScenes } from "@/dev/cameras/sampleCameraRouter";
 import type { Camera } from "@/lib/domain/camera";
 
 import type { PreviewApp } from "./PreviewApp";
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-export function getField(page: Page, label: string) {
-  return page.getByLabel(label, { exact: true });
-}
+import { getButton } from "./locators";
 
 /** Opens the Cameras tab of Maple Street, with the sample cameras that `selectCameras` returns. */
 export async function openCamerasTab(

@@ -16,3 +16,8 @@ export async function openProperty(page: Page, name = "Maple Street") {
 export async function openTab(page: Page, name: keyof PropertyTabParamList) {
   await page.getByRole("tab", { name }).click();
 }
+
+export async function openSettings(page: Page) {
+  await page.getByRole("button", { name: "Open menu" }).click();
+  await page.getByRole("button", { name: "Settings" }).click();
+}
