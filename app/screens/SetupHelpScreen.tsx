@@ -8,14 +8,14 @@ import { ListItem } from "@/components/ui/ListItem";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import { Tile } from "@/components/ui/Tile";
+import { TileSurface } from "@/components/ui/TileSurface";
 
 export function SetupHelpScreen(): ReactNode {
   return (
     <ScreenFrame navigationButton="back" title="Setup help">
       <ScreenScrollView>
         <SectionTitle icon="dialpad" title="Find the address and key" />
-        <Tile className="gap-4">
+        <TileSurface className="gap-4">
           <HelpStep
             number={1}
             title="Open Setup on the keypad"
@@ -40,10 +40,10 @@ export function SetupHelpScreen(): ReactNode {
             tone="warning"
             message="Use only the arrows while you read these. Typing digits and # changes the setting."
           />
-        </Tile>
+        </TileSurface>
 
         <SectionTitle icon="earth" title="Connect from away" />
-        <Tile className="gap-4">
+        <TileSurface className="gap-4">
           <ConnectionDiagram />
           <HelpStep
             number={1}
@@ -64,7 +64,7 @@ export function SetupHelpScreen(): ReactNode {
             icon="cctv"
             message="Each camera needs its own forwarded port. Most send video unencrypted, so a VPN to your router is safer."
           />
-        </Tile>
+        </TileSurface>
 
         <SectionTitle icon="lightbulb-on-outline" title="Good to know" />
         <View>

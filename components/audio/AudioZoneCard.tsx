@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { FadeInView } from "@/components/ui/FadeInView";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Skeleton } from "@/components/ui/Skeleton";
-import { Tile } from "@/components/ui/Tile";
+import { TileSurface } from "@/components/ui/TileSurface";
 import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
 import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
 import type { AudioZone } from "@/lib/domain/audioZone";
@@ -25,7 +25,7 @@ function AudioZoneCardContent({ zone }: { zone: AudioZone }): ReactNode {
   );
   const hasRoomForIcon = useHasRoomForIcon();
   return (
-    <Tile palette={isCurrent ? "normal" : "greyed"} className="gap-2">
+    <TileSurface palette={isCurrent ? "normal" : "greyed"} className="gap-2">
       <View className="flex-row items-center gap-3">
         {hasRoomForIcon && <IconBadge icon="speaker" tone={zone.on ? "accent" : "neutral"} />}
         <View accessible className="flex-1">
@@ -48,7 +48,7 @@ function AudioZoneCardContent({ zone }: { zone: AudioZone }): ReactNode {
           <SourcePicker zone={zone} isDisabled={!isCurrent} />
         </FadeInView>
       )}
-    </Tile>
+    </TileSurface>
   );
 }
 
@@ -57,14 +57,14 @@ export function AudioZoneSkeletons(): ReactNode {
   return (
     <View accessible role="progressbar" aria-label="Loading audio zones" className="gap-2.5">
       {[0, 1, 2].map((index) => (
-        <Tile key={index} className="flex-row items-center gap-3">
+        <TileSurface key={index} className="flex-row items-center gap-3">
           <Skeleton width={44} height={44} />
           <View className="flex-1 gap-2">
             <Skeleton width="60%" />
             <Skeleton width="30%" height={10} />
           </View>
           <Skeleton width={52} height={32} />
-        </Tile>
+        </TileSurface>
       ))}
     </View>
   );

@@ -4,7 +4,7 @@ import { ActivityIndicator, Pressable, View } from "react-native";
 
 import { useAppNavigation } from "@/components/navigation/routes";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
-import { Tile } from "@/components/ui/Tile";
+import { TileSurface } from "@/components/ui/TileSurface";
 import type { Camera } from "@/lib/domain/camera";
 import { useCamera } from "@/lib/stores/hooks";
 
@@ -44,7 +44,7 @@ function LiveTile({
   }
 
   return (
-    <Tile padding="none" className={clsx("overflow-hidden", className)}>
+    <TileSurface padding="none" className={clsx("overflow-hidden", className)}>
       <CameraPicture display={display} contentFit="cover" isHidden={failure !== null} />
       {failure !== null ? (
         <CameraTileFailure
@@ -76,6 +76,6 @@ function LiveTile({
           </View>
         </Pressable>
       )}
-    </Tile>
+    </TileSurface>
   );
 }

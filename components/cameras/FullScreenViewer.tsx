@@ -7,7 +7,7 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
-import type { IconName } from "@/components/ui/Icon";
+import type { GlyphName } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { SCREEN_PADDING } from "@/components/ui/theme/metrics";
 import { useServices } from "@/lib/stores/hooks";
@@ -97,7 +97,7 @@ export function FullScreenViewer({
 }
 
 interface ViewerButtonProps {
-  icon: IconName;
+  icon: GlyphName;
   label: string;
   onPress(): void;
   isDisabled?: boolean;

@@ -8,7 +8,7 @@ import { AppText } from "@/components/ui/AppText";
 import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
-import { Tile } from "@/components/ui/Tile";
+import { TileSurface } from "@/components/ui/TileSurface";
 import { useColumnCount } from "@/components/ui/useIsCompactLayout";
 import type { SavedSnapshot } from "@/lib/camera/SnapshotStorage";
 import { useCamera } from "@/lib/stores/hooks";
@@ -41,7 +41,7 @@ function SnapshotTile({ snapshot }: { snapshot: SavedSnapshot }): ReactNode {
   const navigation = useAppNavigation();
   const cameraName = useCamera(snapshot.cameraId)?.name;
   return (
-    <Tile
+    <TileSurface
       padding="none"
       className="flex-1 overflow-hidden"
       onPress={() => navigation.navigate("SnapshotView", snapshot)}
@@ -60,7 +60,7 @@ function SnapshotTile({ snapshot }: { snapshot: SavedSnapshot }): ReactNode {
           {formatSnapshotTime(snapshot.capturedAt)}
         </AppText>
       </View>
-    </Tile>
+    </TileSurface>
   );
 }
 
@@ -70,13 +70,13 @@ export function SnapshotGridSkeleton(): ReactNode {
   return (
     <View accessible role="progressbar" aria-label="Loading snapshots" className="flex-row gap-2.5">
       {Array.from({ length: columnCount }, (_, index) => (
-        <Tile key={index} padding="none" className="flex-1 overflow-hidden">
+        <TileSurface key={index} padding="none" className="flex-1 overflow-hidden">
           <View className="bg-divider" style={{ aspectRatio: PICTURE_ASPECT_RATIO }} />
           <View className="h-14 justify-center gap-2 px-3">
             <Skeleton width="50%" />
             <Skeleton width="75%" height={10} />
           </View>
-        </Tile>
+        </TileSurface>
       ))}
     </View>
   );

@@ -6,7 +6,7 @@ import { InlineNotice } from "@/components/ui/InlineNotice";
 import { ListItem } from "@/components/ui/ListItem";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { StatusChip } from "@/components/ui/StatusChip";
-import { Tile } from "@/components/ui/Tile";
+import { TileSurface } from "@/components/ui/TileSurface";
 import { getTemperatureScale, HUMIDITY_SCALE } from "@/lib/domain/setpoints";
 import { formatTemperature } from "@/lib/domain/temperature";
 import { CAPABILITIES_BY_TYPE, getActiveSetpoints } from "@/lib/domain/thermostatRules";
@@ -48,7 +48,7 @@ export const ThermostatCard = memo(function ThermostatCard({
   const { canHeat, canCool } = CAPABILITIES_BY_TYPE[thermostat.type];
   const temperatureText = formatTemperature(currentTemp, unit);
   return (
-    <Tile palette={palette} className="gap-2.5">
+    <TileSurface palette={palette} className="gap-2.5">
       <View className="flex-row flex-wrap items-center gap-1.5">
         <AppText role="heading" variant="sectionTitle" className="shrink grow">
           {name}
@@ -95,13 +95,13 @@ export const ThermostatCard = memo(function ThermostatCard({
           />
         </>
       )}
-    </Tile>
+    </TileSurface>
   );
 });
 
 export function ThermostatCardSkeleton(): ReactNode {
   return (
-    <Tile accessible role="progressbar" aria-label="Loading thermostats" className="gap-2.5">
+    <TileSurface accessible role="progressbar" aria-label="Loading thermostats" className="gap-2.5">
       <View className="h-6 justify-center">
         <Skeleton width="40%" height={16} />
       </View>
@@ -111,6 +111,6 @@ export function ThermostatCardSkeleton(): ReactNode {
       <Skeleton height={48} />
       <Skeleton height={44} radius={16} />
       <Skeleton height={44} radius={16} />
-    </Tile>
+    </TileSurface>
   );
 }

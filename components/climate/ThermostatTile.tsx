@@ -3,11 +3,11 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { AppText } from "@/components/ui/AppText";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon, type GlyphName } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Skeleton } from "@/components/ui/Skeleton";
 import type { ColorToken } from "@/components/ui/theme/palettes";
-import { Tile } from "@/components/ui/Tile";
+import { TileSurface } from "@/components/ui/TileSurface";
 import { formatTemperature, type TemperatureUnit } from "@/lib/domain/temperature";
 import type { Thermostat } from "@/lib/domain/thermostat";
 import { formatThermostatTarget, getActiveSetpoints } from "@/lib/domain/thermostatRules";
@@ -22,7 +22,7 @@ const WIDE_TILE_CLASS_NAME = "flex-row items-center gap-4 px-4 py-3";
 
 interface Caption {
   text: string;
-  icon: IconName;
+  icon: GlyphName;
   color: ColorToken;
 }
 
@@ -60,7 +60,7 @@ export const ThermostatTile = memo(function ThermostatTile({
   const caption = getCaption(thermostat, unit);
   const statusText = temperatureText === null ? "not responding" : `${temperatureText}, ${caption.text}`;
   return (
-    <Tile
+    <TileSurface
       aria-label={`${thermostat.name}, ${statusText}${isCurrent ? "" : ", last known"}`}
       accessibilityHint="Opens Climate"
       palette={isCurrent ? "normal" : "greyed"}
@@ -98,14 +98,14 @@ export const ThermostatTile = memo(function ThermostatTile({
         )}
       </View>
       {isWide && <Icon name="chevron-right" />}
-    </Tile>
+    </TileSurface>
   );
 });
 
 /** Has the size of a ThermostatTile. */
 export function ThermostatTileSkeleton({ className }: { className?: string }): ReactNode {
   return (
-    <Tile
+    <TileSurface
       accessible
       role="progressbar"
       aria-label="Loading thermostats"
@@ -114,6 +114,6 @@ export function ThermostatTileSkeleton({ className }: { className?: string }): R
     >
       <Skeleton width={DIAL_HEIGHT} height={DIAL_HEIGHT} />
       <Skeleton width="50%" />
-    </Tile>
+    </TileSurface>
   );
 }

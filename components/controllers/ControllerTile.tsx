@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { IconButton } from "@/components/ui/IconButton";
 import { StatusChip } from "@/components/ui/StatusChip";
-import { Tile } from "@/components/ui/Tile";
+import { TileSurface } from "@/components/ui/TileSurface";
 import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import type { ControllerProfile } from "@/lib/domain/profile";
 import { formatTemperature } from "@/lib/domain/temperature";
@@ -60,7 +60,7 @@ function ControllerTileContent({
   );
 
   return (
-    <Tile palette={isOutdated ? "greyed" : "normal"} padding="none">
+    <TileSurface palette={isOutdated ? "greyed" : "normal"} padding="none">
       <Pressable
         role="button"
         aria-label={[profile.name, label, trouble?.label, temperatureText, timeText, address]
@@ -111,6 +111,6 @@ function ControllerTileContent({
           onPress={() => onShowOptions(profile.id)}
         />
       </View>
-    </Tile>
+    </TileSurface>
   );
 }

@@ -3,7 +3,7 @@ import { upperFirst } from "es-toolkit/string/upperFirst";
 
 import { getConnectionErrorText } from "@/components/property/connectionErrorText";
 import { getAreaAppearance } from "@/components/security/areaAppearance";
-import type { IconName } from "@/components/ui/Icon";
+import type { GlyphName } from "@/components/ui/Icon";
 import type { Tone } from "@/components/ui/theme/tones";
 import type { ControllerErrorCode } from "@/lib/controller/ControllerError";
 import {
@@ -21,7 +21,7 @@ import type { OverviewEntry } from "@/lib/stores/Overview";
 
 interface Headline {
   label: string;
-  icon: IconName;
+  icon: GlyphName;
   tone: Tone;
 }
 

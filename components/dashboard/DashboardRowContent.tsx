@@ -12,11 +12,11 @@ import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
 import { getFavoriteKey } from "@/lib/domain/favorites";
 
-import type { DashboardRow } from "./dashboardRows";
+import type { DashboardListItem } from "./dashboardRows";
 import { FavoriteCamera, type PositionListeners } from "./FavoriteCamera";
 
 interface DashboardRowContentProps {
-  row: DashboardRow;
+  row: DashboardListItem;
   positionListeners: PositionListeners;
   climateToggle: { label: string; onPress(): void };
 }

@@ -6,7 +6,7 @@ import type { Favorite } from "@/lib/domain/profile";
 // More thermostats would push the favorites several screens down.
 const COLLAPSED_THERMOSTAT_COUNT = 6;
 
-export type DashboardRow = { key: string } & (
+export type DashboardListItem = { key: string } & (
   | { kind: "climateTitle" | "climateRefused" | "climateToggle" | "favoritesTitle" | "noFavorites" }
   /** A null number is a thermostat that may still be found. */
   | { kind: "thermostats"; numbers: (number | null)[] }
@@ -22,7 +22,7 @@ export interface ClimateContent {
 export function createClimateRows(
   { numbers, isLoading, isRefused }: ClimateContent,
   { columnCount, isExpanded }: { columnCount: number; isExpanded: boolean },
-): DashboardRow[] {
+): DashboardListItem[] {
   const shownNumbers: (number | null)[] = numbers.slice(
     0,
     isExpanded ? undefined : COLLAPSED_THERMOSTAT_COUNT,
@@ -31,7 +31,7 @@ export function createClimateRows(
     shownNumbers.push(null);
   }
 
-  const rows = chunk(shownNumbers, columnCount).map((rowNumbers, index): DashboardRow => ({
+  const rows = chunk(shownNumbers, columnCount).map((rowNumbers, index): DashboardListItem => ({
     key: `thermostats:${index}`,
     kind: "thermostats",
     numbers: rowNumbers,
@@ -42,8 +42,8 @@ export function createClimateRows(
   return rows.length === 0 ? [] : [{ key: "climateTitle", kind: "climateTitle" }, ...rows];
 }
 
-export function createFavoriteRows(favorites: Favorite[], columnCount: number): DashboardRow[] {
-  const rows = groupFavoritesIntoRows(favorites, columnCount).map((rowFavorites): DashboardRow => ({
+export function createFavoriteRows(favorites: Favorite[], columnCount: number): DashboardListItem[] {
+  const rows = groupFavoritesIntoRows(favorites, columnCount).map((rowFavorites): DashboardListItem => ({
     key: rowFavorites.map(getFavoriteKey).join(),
     kind: "favorites",
     favorites: rowFavorites,

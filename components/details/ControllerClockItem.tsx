@@ -4,7 +4,7 @@ import { ListItem } from "@/components/ui/ListItem";
 import { SkeletonTile } from "@/components/ui/Skeleton";
 import { useCurrentTime } from "@/components/ui/useCurrentTime";
 import { getControllerNow, getPhoneTime } from "@/lib/domain/controllerTime";
-import { describeClockOffset, formatFullDate, formatTimeOfDay } from "@/lib/domain/controllerTimeText";
+import { describeClockOffset, formatDateWithYear, formatTimeOfDay } from "@/lib/domain/controllerTimeText";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
 export function ControllerClockItem(): ReactNode {
@@ -30,7 +30,7 @@ export function ControllerClockItem(): ReactNode {
   return (
     <ListItem
       icon="clock-outline"
-      title={`${formatTimeOfDay(controllerNow)} · ${formatFullDate(controllerNow)}`}
+      title={`${formatTimeOfDay(controllerNow)} · ${formatDateWithYear(controllerNow)}`}
       subtitle={describeClockOffset(controllerNow, getPhoneTime(nowMs))}
     />
   );

@@ -1,10 +1,10 @@
 import { ICON_BY_ALARM_TYPE } from "@/components/security/areaAppearance";
-import type { IconName } from "@/components/ui/Icon";
+import type { GlyphName } from "@/components/ui/Icon";
 import type { Tone } from "@/components/ui/theme/tones";
 import type { EventDetails } from "@/lib/domain/eventRecord";
 
 interface EventAppearance {
-  icon: IconName;
+  icon: GlyphName;
   tone: Tone;
 }
 

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { getUnitIcon } from "@/components/lights/unitAppearance";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
-import type { IconName } from "@/components/ui/Icon";
+import type { GlyphName } from "@/components/ui/Icon";
 import { listEntities } from "@/lib/controller/sessionState";
 import type { NamedObject } from "@/lib/domain/controllerObjects";
 import { getFavoriteKey, type ControllerFavorite } from "@/lib/domain/favorites";
@@ -18,7 +18,7 @@ export interface FavoriteOption {
   favorite: Favorite;
   name: string;
   category: (typeof FAVORITE_CATEGORIES)[number];
-  icon: IconName;
+  icon: GlyphName;
 }
 
 function createOption(

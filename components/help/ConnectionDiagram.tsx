@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon, type GlyphName } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 
-const NODES: { icon: IconName; label: string }[] = [
+const NODES: { icon: GlyphName; label: string }[] = [
   { icon: "cellphone", label: "Phone" },
   { icon: "router-wireless", label: "Router" },
   { icon: "shield-home", label: "Controller" },

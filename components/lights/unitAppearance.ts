@@ -1,9 +1,9 @@
-import type { IconName } from "@/components/ui/Icon";
+import type { GlyphName } from "@/components/ui/Icon";
 import type { Tone } from "@/components/ui/theme/tones";
 import type { Unit, UnitKind } from "@/lib/domain/unit";
 import { isLightKind } from "@/lib/domain/unitRules";
 
-type IconRule = [namePattern: RegExp, icon: IconName];
+type IconRule = [namePattern: RegExp, icon: GlyphName];
 
 // The first matching rule applies.
 const LIGHT_ICON_RULES: IconRule[] = [
@@ -22,12 +22,12 @@ const LOAD_ICON_RULES: IconRule[] = [
   [/\b(heat|heater|warmer)\b/i, "radiator"],
 ];
 
-function findIcon(rules: IconRule[], name: string): IconName | undefined {
+function findIcon(rules: IconRule[], name: string): GlyphName | undefined {
   return rules.find(([namePattern]) => namePattern.test(name))?.[1];
 }
 
 /** `kind` is the result of `getUnitKind`. */
-export function getUnitIcon(unit: Unit, kind: UnitKind): IconName {
+export function getUnitIcon(unit: Unit, kind: UnitKind): GlyphName {
   if (kind === "room") return "lightbulb-group";
   if (kind === "flag") return "flag";
   if (kind === "load") return findIcon(LOAD_ICON_RULES, unit.name) ?? "power-plug";

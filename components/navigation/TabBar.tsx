@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { Platform, Pressable, useWindowDimensions, View, type ViewProps } from "react-native";
 import { UrgentAreaBadge } from "@/components/security/UrgentAreaBadge";
 import { AppText } from "@/components/ui/AppText";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon, type GlyphName } from "@/components/ui/Icon";
 import { SelectionHighlight } from "@/components/ui/SelectionHighlight";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import type { PropertyTabParamList } from "./routes";
 
-const ICON_BY_TAB: Record<keyof PropertyTabParamList, IconName> = {
+const ICON_BY_TAB: Record<keyof PropertyTabParamList, GlyphName> = {
   Home: "view-dashboard",
   Lights: "lightbulb",
   Climate: "thermometer",

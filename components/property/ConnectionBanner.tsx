@@ -10,7 +10,7 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { MAX_FIXED_FONT_SCALE } from "@/components/ui/theme/typography";
-import { Tile } from "@/components/ui/Tile";
+import { TileSurface } from "@/components/ui/TileSurface";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import type { ControllerErrorCode } from "@/lib/controller/ControllerError";
@@ -46,7 +46,7 @@ export function ConnectionBanner(): ReactNode {
 function RegularBanner({ connection, errorCode }: BannerProps): ReactNode {
   const session = useSession();
   return (
-    <Tile padding="compact" className="gap-2">
+    <TileSurface padding="compact" className="gap-2">
       <View className="flex-row items-center gap-3">
         <IconBadge icon="lan-disconnect" tone="warning" />
         <View className="flex-1">
@@ -63,7 +63,7 @@ function RegularBanner({ connection, errorCode }: BannerProps): ReactNode {
         />
       </View>
       <ConnectionAdvice errorCode={errorCode} />
-    </Tile>
+    </TileSurface>
   );
 }
 
@@ -75,7 +75,7 @@ function CompactBanner({ connection, errorCode }: BannerProps): ReactNode {
   const { title, hint } = getConnectionErrorText(errorCode);
   const closeSheet = (): void => setIsSheetOpen(false);
   return (
-    <Tile padding="none" className="flex-row items-center gap-2 py-2 pl-4 pr-2">
+    <TileSurface padding="none" className="flex-row items-center gap-2 py-2 pl-4 pr-2">
       <Pressable
         role="button"
         aria-label={title}
@@ -104,7 +104,7 @@ function CompactBanner({ connection, errorCode }: BannerProps): ReactNode {
         <ConnectionAdvice errorCode={errorCode} />
         <Button label="Done" onPress={closeSheet} />
       </Sheet>
-    </Tile>
+    </TileSurface>
   );
 }
 

@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { Tile } from "@/components/ui/Tile";
+import { TileSurface } from "@/components/ui/TileSurface";
 import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
 import { useAppStores, useShowToast } from "@/lib/stores/hooks";
 import { describeUnreadableRecords } from "./describeUnreadableRecords";
@@ -37,7 +37,7 @@ export function UnreadableDataNotice({ className }: { className?: string }): Rea
   }
 
   return (
-    <Tile className={clsx("gap-3", className)}>
+    <TileSurface className={clsx("gap-3", className)}>
       <View accessible role="alert" className="flex-row gap-3">
         {hasRoomForIcon && <IconBadge icon="database-alert-outline" tone="warning" />}
         <View className="flex-1 gap-0.5">
@@ -62,6 +62,6 @@ export function UnreadableDataNotice({ className }: { className?: string }): Rea
         }
         onClose={() => setIsConfirming(false)}
       />
-    </Tile>
+    </TileSurface>
   );
 }

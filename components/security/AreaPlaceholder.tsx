@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { MessageTile } from "@/components/ui/MessageTile";
 import { Skeleton } from "@/components/ui/Skeleton";
-import { Tile } from "@/components/ui/Tile";
+import { TileSurface } from "@/components/ui/TileSurface";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
 /** Stands in for the areas while none is known. `isCompact` is that of the expected AreaTile. */
@@ -25,7 +25,7 @@ export function AreaPlaceholder({ isCompact }: { isCompact: boolean }): ReactNod
     );
   }
   return (
-    <Tile accessible role="progressbar" aria-label="Loading security state" className="gap-3.5">
+    <TileSurface accessible role="progressbar" aria-label="Loading security state" className="gap-3.5">
       <View className={clsx("flex-row items-center gap-3", !isCompact && "h-[63px]")}>
         <Skeleton width={56} height={56} />
         <View className="flex-1 gap-2.5">
@@ -34,6 +34,6 @@ export function AreaPlaceholder({ isCompact }: { isCompact: boolean }): ReactNod
         </View>
       </View>
       {!isCompact && <Skeleton height={52} />}
-    </Tile>
+    </TileSurface>
   );
 }

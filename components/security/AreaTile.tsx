@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { FadeInView } from "@/components/ui/FadeInView";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { Tile } from "@/components/ui/Tile";
+import { TileSurface } from "@/components/ui/TileSurface";
 import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
 import { getAreaLabel, getAreaPhase, getPastAreaLabel, isAreaUrgent } from "@/lib/domain/areaSummary";
 import { useEntity, useIsCurrent, usePendingCommand, useSessionState } from "@/lib/stores/sessionHooks";
@@ -57,7 +57,7 @@ export const AreaTile = memo(function AreaTile({
   });
 
   return (
-    <Tile palette={getAreaPalette(area, isCurrent)} className="gap-3.5">
+    <TileSurface palette={getAreaPalette(area, isCurrent)} className="gap-3.5">
       {/* The status takes nearly all spare width, so the button grows only once it wraps. */}
       <View className="flex-row flex-wrap items-center gap-3">
         {hasRoomForIcon && (
@@ -105,6 +105,6 @@ export const AreaTile = memo(function AreaTile({
           )}
         </View>
       )}
-    </Tile>
+    </TileSurface>
   );
 });

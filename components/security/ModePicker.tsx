@@ -4,7 +4,7 @@ import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { playHaptic } from "@/components/ui/haptics";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon, type GlyphName } from "@/components/ui/Icon";
 import type { ArmedMode, HouseMode } from "@/lib/domain/area";
 import { AREA_MODE_LABELS } from "@/lib/domain/securityLabels";
 import type { SystemInformation } from "@/lib/domain/system";
@@ -21,7 +21,7 @@ const HOUSE_MODE_ROWS: HouseMode[][] = [
   ["vacation", "party", "special"],
 ];
 
-const ICON_BY_MODE: Record<SelectableMode, IconName> = {
+const ICON_BY_MODE: Record<SelectableMode, GlyphName> = {
   day: "white-balance-sunny",
   night: "weather-night",
   away: "exit-run",

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
 import { FadeInView } from "@/components/ui/FadeInView";
-import type { IconName } from "@/components/ui/Icon";
+import type { GlyphName } from "@/components/ui/Icon";
 import { ListItem } from "@/components/ui/ListItem";
 import type { Trouble } from "@/lib/domain/system";
 import { TROUBLE_TEXT } from "@/lib/domain/troubleText";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 import { getGroupPosition } from "@/components/ui/groupPosition";
 
-const ICON_BY_TROUBLE: Record<Trouble, IconName> = {
+const ICON_BY_TROUBLE: Record<Trouble, GlyphName> = {
   acPower: "power-plug-off",
   batteryLow: "battery-alert",
   freeze: "snowflake-alert",

@@ -1,15 +1,15 @@
-import type { IconName } from "@/components/ui/Icon";
+import type { GlyphName } from "@/components/ui/Icon";
 import type { PaletteName } from "@/components/ui/theme/palettes";
 import type { Tone } from "@/components/ui/theme/tones";
 import type { AlarmType, AreaStatus } from "@/lib/domain/area";
 import { getAreaPhase, type AreaPhase } from "@/lib/domain/areaSummary";
 
 interface Appearance {
-  icon: IconName;
+  icon: GlyphName;
   tone: Tone;
 }
 
-export const ICON_BY_ALARM_TYPE: Record<AlarmType, IconName> = {
+export const ICON_BY_ALARM_TYPE: Record<AlarmType, GlyphName> = {
   burglary: "alarm-light",
   fire: "fire-alert",
   gas: "gas-cylinder",

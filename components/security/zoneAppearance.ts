@@ -1,9 +1,9 @@
-import type { IconName } from "@/components/ui/Icon";
+import type { GlyphName } from "@/components/ui/Icon";
 import type { Tone } from "@/components/ui/theme/tones";
 import type { Zone, ZoneCategory } from "@/lib/domain/zone";
 import { isSecurityZone } from "@/lib/domain/zoneSummary";
 
-const ICON_BY_CATEGORY: Partial<Record<ZoneCategory, IconName>> = {
+const ICON_BY_CATEGORY: Partial<Record<ZoneCategory, GlyphName>> = {
   entry: "door",
   perimeter: "window-closed-variant",
   interior: "motion-sensor",
@@ -26,7 +26,7 @@ const TONE_BY_STATUS: Record<Zone["status"], Tone> = {
   unknown: "warning",
 };
 
-export function getZoneIcon(zone: Zone): IconName {
+export function getZoneIcon(zone: Zone): GlyphName {
   if (zone.status === "bypassed") return "shield-remove-outline";
   return ICON_BY_CATEGORY[zone.category] ?? "shield-outline";
 }

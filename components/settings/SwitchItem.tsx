@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import type { IconName } from "@/components/ui/Icon";
+import type { GlyphName } from "@/components/ui/Icon";
 import { ListItem } from "@/components/ui/ListItem";
 import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
 import type { GroupPosition } from "@/components/ui/groupPosition";
 
 interface SwitchItemProps {
-  icon: IconName;
+  icon: GlyphName;
   title: string;
   subtitle: string;
   position: GroupPosition;

@@ -3,7 +3,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable, StyleSheet } from "react-native";
 import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 import { useThemeColors } from "./theme/PaletteContext";
 import type { ColorToken } from "./theme/palettes";
 
@@ -19,7 +19,7 @@ interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof COLORS_BY_VARIANT;
-  icon?: IconName;
+  icon?: GlyphName;
   /** 44 points high instead of 52. */
   isCompact?: boolean;
   /** Shows an activity indicator and ignores presses. */

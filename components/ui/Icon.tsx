@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { useThemeColors } from "./theme/PaletteContext";
 import type { ColorToken } from "./theme/palettes";
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 interface IconProps {
-  name: IconName;
+  name: GlyphName;
   size?: number;
   color?: ColorToken;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 import { useThemeColors } from "./theme/PaletteContext";
 import { TONE_COLORS, type Tone } from "./theme/tones";
 
@@ -11,7 +11,7 @@ const DIMENSIONS_BY_SIZE = {
 };
 
 interface IconBadgeProps {
-  icon: IconName;
+  icon: GlyphName;
   tone?: Tone;
   size?: keyof typeof DIMENSIONS_BY_SIZE;
 }

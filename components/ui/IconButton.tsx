@@ -1,12 +1,12 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable } from "react-native";
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 import { useThemeColors } from "./theme/PaletteContext";
 import type { ColorToken } from "./theme/palettes";
 
 interface IconButtonProps {
-  icon: IconName;
+  icon: GlyphName;
   /** Read by screen readers. */
   label: string;
   onPress(): void;

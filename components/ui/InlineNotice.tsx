@@ -3,7 +3,7 @@ import { compact } from "es-toolkit/array/compact";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 import { useThemeColors } from "./theme/PaletteContext";
 import { TONE_COLORS } from "./theme/tones";
 import { useAnnouncement } from "./useAnnouncement";
@@ -15,11 +15,11 @@ const ICON_BY_TONE = {
   success: "check-circle-outline",
   warning: "alert-outline",
   error: "alert-circle-outline",
-} satisfies Record<string, IconName>;
+} satisfies Record<string, GlyphName>;
 
 interface InlineNoticeProps {
   tone?: keyof typeof ICON_BY_TONE;
-  icon?: IconName;
+  icon?: GlyphName;
   title?: string;
   message?: string;
   trailing?: ReactNode;

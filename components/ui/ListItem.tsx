@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import type { PropsWithChildren, ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import { getPaletteVariables, PaletteContext, usePalette } from "./theme/PaletteContext";
 import type { PaletteName } from "./theme/palettes";
@@ -13,7 +13,7 @@ import { type GroupPosition, isFirstInGroup, isLastInGroup } from "./groupPositi
 interface ListItemProps {
   title: string;
   subtitle?: string;
-  icon?: IconName;
+  icon?: GlyphName;
   tone?: Tone;
   /** Adjacent items draw one rounded group with dividers. */
   position?: GroupPosition;

@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "./AppText";
-import type { IconName } from "./Icon";
+import type { GlyphName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import type { Tone } from "./theme/tones";
-import { Tile } from "./Tile";
+import { TileSurface } from "./TileSurface";
 
 interface MessageTileProps {
-  icon: IconName;
+  icon: GlyphName;
   tone?: Tone;
   title: string;
   message?: string;
@@ -22,7 +22,7 @@ export function MessageTile({
   children,
 }: PropsWithChildren<MessageTileProps>): ReactNode {
   return (
-    <Tile padding="none" className="items-center gap-3 px-5 py-7">
+    <TileSurface padding="none" className="items-center gap-3 px-5 py-7">
       <IconBadge icon={icon} tone={tone} size="large" />
       <View className="gap-1 self-stretch">
         <AppText role="heading" variant="sectionTitle" className="text-center">
@@ -35,6 +35,6 @@ export function MessageTile({
         )}
       </View>
       {children ? <View className="gap-2.5 self-stretch pt-2">{children}</View> : null}
-    </Tile>
+    </TileSurface>
   );
 }

@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import type { Tone } from "./theme/tones";
 import { useHasRoomForIcon } from "./useIsCompactLayout";
@@ -10,7 +10,7 @@ import { useHasRoomForIcon } from "./useIsCompactLayout";
 export interface OptionItemProps {
   label: string;
   description?: string;
-  icon?: IconName;
+  icon?: GlyphName;
   tone?: Tone;
   /** Either boolean makes the item a radio button; undefined makes it a button. */
   isSelected?: boolean;

@@ -3,13 +3,13 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 import { MAX_FIXED_FONT_SCALE } from "./theme/typography";
 import { useIsCompactLayout } from "./useIsCompactLayout";
 
 export interface HeaderAction {
   label: string;
-  icon: IconName;
+  icon: GlyphName;
   onPress(): void;
   /** Leaves `label` to screen readers. */
   isIconOnly?: boolean;

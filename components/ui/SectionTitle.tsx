@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 
 interface SectionTitleProps {
   title: string;
-  icon?: IconName;
+  icon?: GlyphName;
   caption?: string;
   action?: { label: string; accessibilityLabel?: string; onPress(): void; isDisabled?: boolean };
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View, type DimensionValue } from "react-native";
 import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
 import { useThemeColors } from "./theme/PaletteContext";
-import { Tile } from "./Tile";
+import { TileSurface } from "./TileSurface";
 
 const PULSE_ANIMATION: CSSAnimationProperties = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
@@ -41,9 +41,9 @@ interface SkeletonTileProps {
 /** A tile of placeholder rows with the dimensions of a ListItem. */
 export function SkeletonTile({ label, rowCount = 1, className }: SkeletonTileProps): ReactNode {
   return (
-    <Tile accessible role="progressbar" aria-label={label} padding="none" className={className}>
+    <TileSurface accessible role="progressbar" aria-label={label} padding="none" className={className}>
       <SkeletonRows rowCount={rowCount} />
-    </Tile>
+    </TileSurface>
   );
 }
 

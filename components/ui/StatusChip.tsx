@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 import { useThemeColors } from "./theme/PaletteContext";
 import { TONE_COLORS, type Tone } from "./theme/tones";
 
 interface StatusChipProps {
   label: string;
   tone?: Tone;
-  icon?: IconName;
+  icon?: GlyphName;
   numberOfLines?: number;
 }
 

@@ -2,17 +2,17 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { AppText } from "./AppText";
-import type { IconName } from "./Icon";
+import type { GlyphName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import { Skeleton } from "./Skeleton";
 import { useThemeColors } from "./theme/PaletteContext";
 import type { Tone } from "./theme/tones";
-import { Tile } from "./Tile";
+import { TileSurface } from "./TileSurface";
 
 const TILE_CLASS_NAME = "min-h-16 flex-row items-center gap-2.5 px-3 py-2.5";
 
 interface SummaryTileProps {
-  icon: IconName;
+  icon: GlyphName;
   tone: Tone;
   title: string;
   subtitle?: string;
@@ -44,7 +44,7 @@ export function SummaryTile({
 }: SummaryTileProps): ReactNode {
   const currentPalette = isAlarm ? "alarm" : "normal";
   return (
-    <Tile
+    <TileSurface
       {...tileProps}
       role={isOn === undefined ? "button" : "switch"}
       aria-checked={isOn}
@@ -63,7 +63,7 @@ export function SummaryTile({
           </AppText>
         )}
       </View>
-    </Tile>
+    </TileSurface>
   );
 }
 
@@ -79,7 +79,7 @@ function PendingBadge(): ReactNode {
 /** Has the size of a SummaryTile. `label` is read by screen readers. */
 export function SummaryTileSkeleton({ label, className }: { label: string; className?: string }): ReactNode {
   return (
-    <Tile
+    <TileSurface
       accessible
       role="progressbar"
       aria-label={label}
@@ -91,6 +91,6 @@ export function SummaryTileSkeleton({ label, className }: { label: string; class
         <Skeleton />
         <Skeleton width="50%" height={10} />
       </View>
-    </Tile>
+    </TileSurface>
   );
 }

@@ -7,7 +7,7 @@ import { useAppStores } from "@/lib/stores/hooks";
 import type { Toast } from "@/lib/stores/toastStore";
 import { AppText } from "./AppText";
 import { playHaptic } from "./haptics";
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 import { TRANSITION_DURATION_MS } from "./theme/metrics";
 import { PaletteContext, useInversePalette } from "./theme/PaletteContext";
 import type { ColorToken } from "./theme/palettes";
@@ -17,7 +17,7 @@ export const TOAST_DURATION_MS = 5_000;
 const TAB_BAR_CLEARANCE = 76;
 const ENTER_ANIMATION = FadeInDown.duration(TRANSITION_DURATION_MS);
 
-const ICON_BY_TONE: Record<Toast["tone"], { name: IconName; color: ColorToken }> = {
+const ICON_BY_TONE: Record<Toast["tone"], { name: GlyphName; color: ColorToken }> = {
   error: { name: "alert-circle", color: "error" },
   success: { name: "check-circle", color: "success" },
   info: { name: "information", color: "accent" },

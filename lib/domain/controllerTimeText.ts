@@ -14,7 +14,7 @@ function createFormatter(options: Intl.DateTimeFormatOptions): (time: Controller
 
 export const formatTimeOfDay = createFormatter({ hour: "numeric", minute: "2-digit" });
 export const formatMonthAndDay = createFormatter({ month: "long", day: "numeric" });
-export const formatFullDate = createFormatter({ month: "long", day: "numeric", year: "numeric" });
+export const formatDateWithYear = createFormatter({ month: "long", day: "numeric", year: "numeric" });
 const formatWeekdayAndDate = createFormatter({ weekday: "long", month: "long", day: "numeric" });
 
 /** `controllerNow` is null when the controller's date is unknown, and with it "today", the year and the weekday. */
@@ -23,7 +23,7 @@ export function formatDay(time: ControllerTime, controllerNow: ControllerTime | 
   const ageDays = getDayIndex(controllerNow) - getDayIndex(time);
   if (ageDays === 0) return "Today";
   if (ageDays === 1) return "Yesterday";
-  return time.year === controllerNow.year ? formatWeekdayAndDate(time) : formatFullDate(time);
+  return time.year === controllerNow.year ? formatWeekdayAndDate(time) : formatDateWithYear(time);
 }
 
 function formatOffset(minuteCount: number): string {

@@ -1,12 +1,12 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, View, type ViewProps } from "react-native";
-import { getPaletteVariables, PaletteContext, usePalette } from "./theme/PaletteContext";
-import type { PaletteName } from "./theme/palettes";
+import { getPaletteVariables, PaletteContext, usePalette } from "@/components/ui/theme/PaletteContext";
+import type { PaletteName } from "@/components/ui/theme/palettes";
 
 const CLASS_BY_PADDING = { regular: "p-4", compact: "p-3", none: "" };
 
-interface TileProps extends ViewProps {
+interface TileSurfaceProps extends ViewProps {
   /** Recolors the tile and every part inside it. */
   palette?: PaletteName;
   padding?: keyof typeof CLASS_BY_PADDING;
@@ -16,7 +16,7 @@ interface TileProps extends ViewProps {
   isDisabled?: boolean;
 }
 
-export function Tile({
+export function TileSurface({
   palette: paletteName = "normal",
   padding = "regular",
   onPress,
@@ -25,7 +25,7 @@ export function Tile({
   className,
   style,
   ...viewProps
-}: TileProps): ReactNode {
+}: TileSurfaceProps): ReactNode {
   const palette = usePalette(paletteName);
   const tileClassName = clsx("rounded-tile", CLASS_BY_PADDING[padding], className);
   const tileStyle = [
