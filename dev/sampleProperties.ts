@@ -1,4 +1,4 @@
-import type { Favorite } from "@/lib/domain/profile";
+import type { Favorite } from "@/lib/domain/profile/profile";
 import { Installation, type InstallationFixture } from "./simulator";
 import { HARBOR_OFFICE_FIXTURE } from "./simulator/samples/harborOffice";
 import { LAKE_CABIN_FIXTURE } from "./simulator/samples/lakeCabin";

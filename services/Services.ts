@@ -1,7 +1,7 @@
 import type { CameraTransport } from "@/lib/camera/CameraTransport";
 import type { SnapshotStorage } from "@/lib/camera/SnapshotStorage";
 import type { ControllerLinkFactory } from "@/lib/controller/ControllerLink";
-import type { TemperatureUnit } from "@/lib/domain/temperature";
+import type { TemperatureUnit } from "@/lib/domain/climate/temperature";
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;

@@ -11,7 +11,7 @@ import { SetupHelpScreen } from "@/app/screens/SetupHelpScreen";
 import { SnapshotsScreen } from "@/app/screens/SnapshotsScreen";
 import { SnapshotViewScreen } from "@/app/screens/SnapshotViewScreen";
 import type { RootStackParamList } from "@/components/navigation/routes";
-import { SheetHost } from "@/components/ui/SheetHost";
+import { SheetHost } from "@/components/ui/sheet/SheetHost";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import { MainDrawer } from "./MainDrawer";
 

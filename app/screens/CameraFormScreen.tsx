@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { CameraForm } from "@/components/cameras/CameraForm";
 import type { RootScreenProps } from "@/components/navigation/routes";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
+import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
 import { useCamera, useProfile } from "@/lib/stores/hooks";
 
 export function CameraFormScreen({ route }: RootScreenProps<"CameraForm">): ReactNode {

@@ -7,8 +7,8 @@ import { ConnectionSubtitle } from "@/components/property/ConnectionSubtitle";
 import { PropertyProvider, useCurrentProfile } from "@/components/property/PropertyProvider";
 import { useVisibleScreen } from "@/components/property/useVisibleScreen";
 import { MessageTile } from "@/components/ui/MessageTile";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
-import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
+import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
+import { ScreenScrollView } from "@/components/ui/screen/ScreenScrollView";
 
 const TITLE = "Controller details";
 

@@ -7,12 +7,12 @@ import { ConnectionTestNotice } from "@/components/controllers/ConnectionTestNot
 import { HomeAddressSection } from "@/components/controllers/HomeAddressSection";
 import { useConnectionTest } from "@/components/controllers/useConnectionTest";
 import type { RootScreenProps } from "@/components/navigation/routes";
-import { Button } from "@/components/ui/Button";
-import { FormPanel } from "@/components/ui/FormPanel";
-import { FormTextField } from "@/components/ui/FormTextField";
+import { Button } from "@/components/ui/controls/Button";
+import { FormPanel } from "@/components/ui/form/FormPanel";
+import { FormTextField } from "@/components/ui/form/FormTextField";
 import { InlineNotice } from "@/components/ui/InlineNotice";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
-import { useDiscardConfirmation } from "@/components/ui/useDiscardConfirmation";
+import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
+import { useDiscardConfirmation } from "@/components/ui/form/useDiscardConfirmation";
 import { getConnectionTarget } from "@/lib/controller/connectionTarget";
 import {
   CONNECTION_FIELD_NAMES,
@@ -21,7 +21,7 @@ import {
   getProfileChanges,
   getProfileFormValues,
   type ProfileFormOutput,
-} from "@/lib/domain/profileForm";
+} from "@/lib/domain/profile/profileForm";
 import { useAppStores, useProfile } from "@/lib/stores/hooks";
 import { recordConnectionResult } from "@/lib/stores/recordConnectionResult";
 

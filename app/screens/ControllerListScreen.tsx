@@ -4,7 +4,7 @@ import { ControllerList } from "@/components/controllers/ControllerList";
 import { ControllerOptions } from "@/components/controllers/ControllerOptions";
 import { FirstStart } from "@/components/controllers/FirstStart";
 import { useAppNavigation } from "@/components/navigation/routes";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
+import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
 import { useAppStores, useIsAppActive, useProfileIds } from "@/lib/stores/hooks";
 import { useIsCheckingProperties, useUrgentProfileIds } from "@/lib/stores/overviewHooks";
 

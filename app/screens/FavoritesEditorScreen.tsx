@@ -6,9 +6,9 @@ import { PinnedFavorites } from "@/components/favorites/PinnedFavorites";
 import type { RootScreenProps } from "@/components/navigation/routes";
 import { ConnectionSubtitle } from "@/components/property/ConnectionSubtitle";
 import { PropertyProvider, useCurrentProfile } from "@/components/property/PropertyProvider";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
-import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { ScreenToolbar } from "@/components/ui/ScreenToolbar";
+import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
+import { SegmentedControl } from "@/components/ui/controls/SegmentedControl";
+import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
 
 type EditorPage = "pinned" | "add";
 

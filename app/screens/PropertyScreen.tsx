@@ -6,7 +6,7 @@ import { ConnectionProgress } from "@/components/property/ConnectionProgress";
 import { MissingKeyMessage } from "@/components/property/MissingKeyMessage";
 import { PropertyProvider } from "@/components/property/PropertyProvider";
 import { useAlarmAnnouncement } from "@/components/security/useAlarmAnnouncement";
-import { SheetHost } from "@/components/ui/SheetHost";
+import { SheetHost } from "@/components/ui/sheet/SheetHost";
 import { useAppStores } from "@/lib/stores/hooks";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 import { IsVisibleContext } from "@/lib/stores/IsVisibleContext";

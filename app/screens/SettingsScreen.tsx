@@ -8,8 +8,8 @@ import { TemperatureUnitItem } from "@/components/settings/TemperatureUnitItem";
 import { useSettingsActions } from "@/components/settings/useSettingsActions";
 import { AppText } from "@/components/ui/AppText";
 import { ListItem } from "@/components/ui/ListItem";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
-import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
+import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
+import { ScreenScrollView } from "@/components/ui/screen/ScreenScrollView";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useAppStores, useServices } from "@/lib/stores/hooks";
 

@@ -5,8 +5,8 @@ import { HelpStep } from "@/components/help/HelpStep";
 import { KeypadDisplay } from "@/components/help/KeypadDisplay";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { ListItem } from "@/components/ui/ListItem";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
-import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
+import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
+import { ScreenScrollView } from "@/components/ui/screen/ScreenScrollView";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { TileSurface } from "@/components/ui/TileSurface";
 

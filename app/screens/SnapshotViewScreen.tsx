@@ -6,7 +6,7 @@ import { formatSnapshotTime } from "@/components/cameras/snapshotTime";
 import { useZoom } from "@/components/cameras/useZoom";
 import { VideoLabel } from "@/components/cameras/VideoLabel";
 import type { RootScreenProps } from "@/components/navigation/routes";
-import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
+import { ConfirmationSheet } from "@/components/ui/sheet/ConfirmationSheet";
 import { useCamera, useServices, useShowToast } from "@/lib/stores/hooks";
 
 export function SnapshotViewScreen({ route, navigation }: RootScreenProps<"SnapshotView">): ReactNode {

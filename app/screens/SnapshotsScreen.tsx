@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { SnapshotGrid, SnapshotGridSkeleton } from "@/components/cameras/SnapshotGrid";
 import { useSavedSnapshots } from "@/components/cameras/useSavedSnapshots";
 import type { RootScreenProps } from "@/components/navigation/routes";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { MessageTile } from "@/components/ui/MessageTile";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
-import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
+import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
+import { ScreenScrollView } from "@/components/ui/screen/ScreenScrollView";
 import { useProfile } from "@/lib/stores/hooks";
 
 export function SnapshotsScreen({ route }: RootScreenProps<"Snapshots">): ReactNode {

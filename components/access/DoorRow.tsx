@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from "react";
 
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { ListItem } from "@/components/ui/ListItem";
-import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
+import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
 import { useEntity, useIsCurrent, usePendingCommand } from "@/lib/stores/sessionHooks";
 
 import { getLockAppearance } from "./lockAppearance";

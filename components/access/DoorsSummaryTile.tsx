@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { SummaryTile, SummaryTileSkeleton } from "@/components/ui/SummaryTile";
 import { listEntities } from "@/lib/controller/sessionState";
-import { summarizeDoors } from "@/lib/domain/accessPointText";
+import { summarizeDoors } from "@/lib/domain/access/accessPointText";
 import { useCollection, useSessionState } from "@/lib/stores/sessionHooks";
 
 import { getLockAppearance } from "./lockAppearance";

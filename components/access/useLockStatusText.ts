@@ -1,6 +1,6 @@
-import { useRemainingSeconds } from "@/components/security/useRemainingSeconds";
-import type { AccessPoint } from "@/lib/domain/accessPoint";
-import { getLockStatusText } from "@/lib/domain/accessPointText";
+import { useRemainingSeconds } from "@/components/ui/hooks/useRemainingSeconds";
+import type { AccessPoint } from "@/lib/domain/access/accessPoint";
+import { getLockStatusText } from "@/lib/domain/access/accessPointText";
 import { useIsCurrent } from "@/lib/stores/sessionHooks";
 
 /** "Locked", "Was locked" or "Unlocked · locks in 4:12". It renders the caller while a countdown runs. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { MessageTile } from "@/components/ui/MessageTile";
-import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
+import { ScreenScrollView } from "@/components/ui/screen/ScreenScrollView";
 import { useEnumeratedNumbers, useLoadState } from "@/lib/stores/sessionHooks";
 import { AudioZoneCard, AudioZoneSkeletons } from "./AudioZoneCard";
 

@@ -3,10 +3,10 @@ import { ActivityIndicator, Pressable } from "react-native";
 import { useSendCommand } from "@/components/property/useSendCommand";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import { OptionSheet } from "@/components/ui/OptionSheet";
+import { OptionSheet } from "@/components/ui/sheet/OptionSheet";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
-import { getSourceName, listSourceNumbers } from "@/lib/domain/audioSources";
-import type { AudioZone } from "@/lib/domain/audioZone";
+import { getSourceName, listSourceNumbers } from "@/lib/domain/audio/audioSources";
+import type { AudioZone } from "@/lib/domain/audio/audioZone";
 import { useCollection, usePendingCommand } from "@/lib/stores/sessionHooks";
 
 export function SourcePicker({ zone, isDisabled }: { zone: AudioZone; isDisabled: boolean }): ReactNode {

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSendCommand } from "@/components/property/useSendCommand";
 import { AppText } from "@/components/ui/AppText";
-import { IconSwitch } from "@/components/ui/IconSwitch";
-import { PercentSlider } from "@/components/ui/PercentSlider";
-import type { AudioZone } from "@/lib/domain/audioZone";
+import { IconSwitch } from "@/components/ui/controls/IconSwitch";
+import { PercentSlider } from "@/components/ui/controls/PercentSlider";
+import type { AudioZone } from "@/lib/domain/audio/audioZone";
 import { usePendingCommand } from "@/lib/stores/sessionHooks";
 
 export function VolumeControl({ zone, isDisabled }: { zone: AudioZone; isDisabled: boolean }): ReactNode {

@@ -1,5 +1,5 @@
 import { useSendCommand } from "@/components/property/useSendCommand";
-import type { AudioZone } from "@/lib/domain/audioZone";
+import type { AudioZone } from "@/lib/domain/audio/audioZone";
 import { useIsCurrent, usePendingCommand } from "@/lib/stores/sessionHooks";
 
 interface AudioPower {

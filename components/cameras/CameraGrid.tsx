@@ -2,9 +2,9 @@ import { chunk } from "es-toolkit/array/chunk";
 import { type ReactElement, type ReactNode, useCallback, useState } from "react";
 import { FlatList, View, type ViewToken } from "react-native";
 
-import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
+import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
-import { useColumnCount } from "@/components/ui/useIsCompactLayout";
+import { useColumnCount } from "@/components/ui/hooks/useIsCompactLayout";
 
 import { CameraTile } from "./CameraTile";
 

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
 import type { GlyphName } from "@/components/ui/Icon";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/controls/IconButton";
 import { SCREEN_PADDING } from "@/components/ui/theme/metrics";
 import { useServices } from "@/lib/stores/hooks";
 

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { AccessibilityInfo, ActivityIndicator, Pressable, ScrollView, View } from "react-native";
 
 import { useAppNavigation } from "@/components/navigation/routes";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { playHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/Icon";
 import { MessageTile } from "@/components/ui/MessageTile";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
-import { FormTextField } from "@/components/ui/FormTextField";
+import { FormTextField } from "@/components/ui/form/FormTextField";
 
 import { type CameraFormMethods, moveFormLogin } from "./useCameraForm";
 

@@ -5,11 +5,11 @@ import { FlatList, View } from "react-native";
 
 import { useAppNavigation } from "@/components/navigation/routes";
 import { AppText } from "@/components/ui/AppText";
-import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
+import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
 import { TileSurface } from "@/components/ui/TileSurface";
-import { useColumnCount } from "@/components/ui/useIsCompactLayout";
+import { useColumnCount } from "@/components/ui/hooks/useIsCompactLayout";
 import type { SavedSnapshot } from "@/lib/camera/SnapshotStorage";
 import { useCamera } from "@/lib/stores/hooks";
 

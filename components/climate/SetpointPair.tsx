@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSendCommand } from "@/components/property/useSendCommand";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { playHaptic } from "@/components/ui/haptics";
-import { Stepper } from "@/components/ui/Stepper";
+import { Stepper } from "@/components/ui/controls/Stepper";
 import {
   describeBlockedStep,
   describeSetpointGap,
@@ -13,8 +13,8 @@ import {
   getSetpointRange,
   type SetpointScale,
   type SetpointSide,
-} from "@/lib/domain/setpoints";
-import type { Thermostat } from "@/lib/domain/thermostat";
+} from "@/lib/domain/climate/setpoints";
+import type { Thermostat } from "@/lib/domain/climate/thermostat";
 import { useShowToast } from "@/lib/stores/hooks";
 import { useIsCurrent, usePendingCommand } from "@/lib/stores/sessionHooks";
 

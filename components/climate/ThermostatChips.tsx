@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StatusChip } from "@/components/ui/StatusChip";
-import type { Thermostat } from "@/lib/domain/thermostat";
-import { CAPABILITIES_BY_TYPE, THERMOSTAT_MODE_LABELS } from "@/lib/domain/thermostatRules";
+import type { Thermostat } from "@/lib/domain/climate/thermostat";
+import { CAPABILITIES_BY_TYPE, THERMOSTAT_MODE_LABELS } from "@/lib/domain/climate/thermostatRules";
 
 const CHIP_BY_ACTIVITY = {
   heating: { label: "Heating", tone: "warning", icon: "fire" },

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
-import type { ActiveSetpoints } from "@/lib/domain/thermostatRules";
+import type { ActiveSetpoints } from "@/lib/domain/climate/thermostatRules";
 
 const MIN_CELSIUS = 4;
 const MAX_CELSIUS = 35;

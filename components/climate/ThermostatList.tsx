@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { FlatList } from "react-native";
 import { MessageTile } from "@/components/ui/MessageTile";
-import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
+import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
 import { useLoadState, useSessionState } from "@/lib/stores/sessionHooks";
 import { SensorList } from "./SensorList";

@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { useSendCommand } from "@/components/property/useSendCommand";
 import { AppText } from "@/components/ui/AppText";
 import { InlineNotice } from "@/components/ui/InlineNotice";
-import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
-import type { Thermostat } from "@/lib/domain/thermostat";
-import { CAPABILITIES_BY_TYPE, THERMOSTAT_MODE_LABELS } from "@/lib/domain/thermostatRules";
+import { SegmentedControl } from "@/components/ui/controls/SegmentedControl";
+import { ToggleSwitch } from "@/components/ui/controls/ToggleSwitch";
+import type { Thermostat } from "@/lib/domain/climate/thermostat";
+import { CAPABILITIES_BY_TYPE, THERMOSTAT_MODE_LABELS } from "@/lib/domain/climate/thermostatRules";
 import { useIsCurrent, usePendingCommand } from "@/lib/stores/sessionHooks";
 
 const FAN_OPTIONS = [

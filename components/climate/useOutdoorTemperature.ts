@@ -1,6 +1,9 @@
 import { listEntities } from "@/lib/controller/sessionState";
-import { formatTemperature } from "@/lib/domain/temperature";
-import { findSensorOutdoorTemperature, findThermostatOutdoorTemperature } from "@/lib/domain/thermostatRules";
+import { formatTemperature } from "@/lib/domain/climate/temperature";
+import {
+  findSensorOutdoorTemperature,
+  findThermostatOutdoorTemperature,
+} from "@/lib/domain/climate/thermostatRules";
 import { useSettings } from "@/lib/stores/hooks";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 

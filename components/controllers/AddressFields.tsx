@@ -2,10 +2,14 @@ import type { ReactNode } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
 
-import { FormTextField } from "@/components/ui/FormTextField";
-import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
-import { parsePastedAddress } from "@/lib/domain/pastedAddress";
-import { DEFAULT_PORT, type ProfileFormOutput, type ProfileFormValues } from "@/lib/domain/profileForm";
+import { FormTextField } from "@/components/ui/form/FormTextField";
+import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
+import { parsePastedAddress } from "@/lib/domain/profile/pastedAddress";
+import {
+  DEFAULT_PORT,
+  type ProfileFormOutput,
+  type ProfileFormValues,
+} from "@/lib/domain/profile/profileForm";
 
 export type ProfileForm = UseFormReturn<ProfileFormValues, unknown, ProfileFormOutput>;
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { getConnectionErrorText } from "@/components/property/connectionErrorText";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import type { ConnectionTestResult } from "@/lib/controller/testConnection";
-import { getFirmwareSupport } from "@/lib/domain/firmware";
+import { getFirmwareSupport } from "@/lib/domain/system/firmware";
 
 export function ConnectionTestNotice({ result }: { result: ConnectionTestResult }): ReactNode {
   if (result.errorCode !== null) {

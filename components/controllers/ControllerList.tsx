@@ -7,20 +7,20 @@ import { useStore } from "zustand";
 
 import { useAppNavigation } from "@/components/navigation/routes";
 import { UnreadableDataNotice } from "@/components/recovery/UnreadableDataNotice";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { MessageTile } from "@/components/ui/MessageTile";
-import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
-import { SearchField } from "@/components/ui/SearchField";
+import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
+import { SearchField } from "@/components/ui/form/SearchField";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
-import { matchesSearch } from "@/lib/domain/search";
+import { matchesSearch } from "@/lib/domain/text/search";
 import { useAppStores, useProfileIds } from "@/lib/stores/hooks";
 import { useUrgentProfileIds } from "@/lib/stores/overviewHooks";
 
 import { ControllerTile } from "./ControllerTile";
 import { useStableOrder } from "./useStableOrder";
-import { ScreenToolbar } from "@/components/ui/ScreenToolbar";
-import { formatAddress } from "@/lib/domain/formatAddress";
+import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
+import { formatAddress } from "@/lib/domain/profile/formatAddress";
 
 const MIN_SEARCHABLE_PROFILE_COUNT = 7;
 

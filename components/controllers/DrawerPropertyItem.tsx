@@ -8,8 +8,8 @@ import { Pressable, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
-import type { ControllerProfile } from "@/lib/domain/profile";
+import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import { useProfile } from "@/lib/stores/hooks";
 
 import { usePropertyDescription } from "./usePropertyDescription";

@@ -6,7 +6,7 @@ import { useAppNavigation } from "@/components/navigation/routes";
 import { UnreadableDataNotice } from "@/components/recovery/UnreadableDataNotice";
 import { AppText } from "@/components/ui/AppText";
 import { BrandMark } from "@/components/ui/BrandMark";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 
 const PANEL_PADDING = 20;
 

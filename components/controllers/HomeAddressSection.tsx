@@ -6,8 +6,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { findProfileWithSameKey } from "@/lib/controller/connectionTarget";
-import type { ControllerProfile } from "@/lib/domain/profile";
-import { normalizeKey } from "@/lib/domain/profileForm";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
+import { normalizeKey } from "@/lib/domain/profile/profileForm";
 
 import { AddressFields, type ProfileForm } from "./AddressFields";
 

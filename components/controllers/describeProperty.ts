@@ -11,12 +11,12 @@ import {
   isResultOutdated,
   type OverviewResult,
 } from "@/lib/controller/overview/overviewResult";
-import type { Area } from "@/lib/domain/area";
-import { getAreaLabel, getAreaPhase, sortAreasByUrgency } from "@/lib/domain/areaSummary";
-import { formatAge } from "@/lib/domain/formatAge";
-import type { ControllerProfile } from "@/lib/domain/profile";
-import type { Trouble } from "@/lib/domain/system";
-import { TROUBLE_TEXT } from "@/lib/domain/troubleText";
+import type { Area } from "@/lib/domain/security/area";
+import { getAreaLabel, getAreaPhase, sortAreasByUrgency } from "@/lib/domain/security/areaSummary";
+import { formatAge } from "@/lib/domain/text/formatAge";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
+import type { Trouble } from "@/lib/domain/system/system";
+import { TROUBLE_TEXT } from "@/lib/domain/system/troubleText";
 import type { OverviewEntry } from "@/lib/stores/Overview";
 
 interface Headline {

@@ -1,7 +1,7 @@
 import { noop } from "es-toolkit/function/noop";
 import { use, useCallback, useSyncExternalStore } from "react";
 
-import type { ControllerProfile } from "@/lib/domain/profile";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import { useAppStores } from "@/lib/stores/hooks";
 import { IsVisibleContext } from "@/lib/stores/IsVisibleContext";
 import { useDeepEqual } from "@/lib/stores/useDeepEqual";

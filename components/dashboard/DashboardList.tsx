@@ -3,8 +3,8 @@ import { FlatList, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
-import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
-import { useColumnCount } from "@/components/ui/useIsCompactLayout";
+import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
+import { useColumnCount } from "@/components/ui/hooks/useIsCompactLayout";
 import type { SessionState } from "@/lib/controller/sessionState";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 

@@ -6,11 +6,11 @@ import { useOutdoorTemperature } from "@/components/climate/useOutdoorTemperatur
 import { FavoriteTile } from "@/components/favorites/FavoriteTile";
 import { useOpenFavoritesEditor } from "@/components/favorites/useOpenFavoritesEditor";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { ListItem } from "@/components/ui/ListItem";
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
-import { getFavoriteKey } from "@/lib/domain/favorites";
+import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
+import { getFavoriteKey } from "@/lib/domain/profile/favorites";
 
 import type { DashboardListItem } from "./dashboardRows";
 import { FavoriteCamera, type PositionListeners } from "./FavoriteCamera";

@@ -6,7 +6,7 @@ import { DoorsSummaryTile } from "@/components/access/DoorsSummaryTile";
 import { LightsSummaryTile } from "@/components/lights/LightsSummaryTile";
 import { SecurityBanner } from "@/components/security/SecurityBanner";
 import { TroubleTiles } from "@/components/security/TroubleTiles";
-import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
+import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
 
 import { FirmwareNotice } from "./FirmwareNotice";
 

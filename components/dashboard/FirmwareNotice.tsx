@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/controls/IconButton";
 import { ListItem } from "@/components/ui/ListItem";
-import { getFirmwareSupport } from "@/lib/domain/firmware";
+import { getFirmwareSupport } from "@/lib/domain/system/firmware";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
 /** Once dismissed, it stays away until the property is opened again. */

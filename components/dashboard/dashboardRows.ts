@@ -1,7 +1,7 @@
 import { chunk } from "es-toolkit/array/chunk";
 
-import { getFavoriteKey, groupFavoritesIntoRows } from "@/lib/domain/favorites";
-import type { Favorite } from "@/lib/domain/profile";
+import { getFavoriteKey, groupFavoritesIntoRows } from "@/lib/domain/profile/favorites";
+import type { Favorite } from "@/lib/domain/profile/profile";
 
 // More thermostats would push the favorites several screens down.
 const COLLAPSED_THERMOSTAT_COUNT = 6;

@@ -2,9 +2,13 @@ import type { ReactNode } from "react";
 
 import { ListItem } from "@/components/ui/ListItem";
 import { SkeletonTile } from "@/components/ui/Skeleton";
-import { useCurrentTime } from "@/components/ui/useCurrentTime";
-import { getControllerNow, getPhoneTime } from "@/lib/domain/controllerTime";
-import { describeClockOffset, formatDateWithYear, formatTimeOfDay } from "@/lib/domain/controllerTimeText";
+import { useCurrentTime } from "@/components/ui/hooks/useCurrentTime";
+import { getControllerNow, getPhoneTime } from "@/lib/domain/system/controllerTime";
+import {
+  describeClockOffset,
+  formatDateWithYear,
+  formatTimeOfDay,
+} from "@/lib/domain/system/controllerTimeText";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
 export function ControllerClockItem(): ReactNode {

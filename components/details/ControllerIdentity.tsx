@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { ListItem } from "@/components/ui/ListItem";
-import { getFirmwareSupport } from "@/lib/domain/firmware";
+import { getFirmwareSupport } from "@/lib/domain/system/firmware";
 import { useSessionState } from "@/lib/stores/sessionHooks";
-import { formatAddress } from "@/lib/domain/formatAddress";
+import { formatAddress } from "@/lib/domain/profile/formatAddress";
 
 const UNKNOWN_TEXT = "Known once connected";
 

@@ -3,8 +3,8 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import { formatDay } from "@/lib/domain/controllerTimeText";
-import type { ControllerTime } from "@/lib/domain/system";
+import { formatDay } from "@/lib/domain/system/controllerTimeText";
+import type { ControllerTime } from "@/lib/domain/system/system";
 
 import { useControllerNow } from "./useControllerNow";
 

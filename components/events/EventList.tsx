@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { FlatList, RefreshControl } from "react-native";
 
-import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
+import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
-import { filterEvents, groupEventsByDay, type EventFilter } from "@/lib/domain/eventList";
-import type { LogEvent } from "@/lib/domain/logEvent";
+import { filterEvents, groupEventsByDay, type EventFilter } from "@/lib/domain/events/eventList";
+import type { LogEvent } from "@/lib/domain/events/logEvent";
 import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
 
 import { DayHeading } from "./DayHeading";

@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { SkeletonTile } from "@/components/ui/Skeleton";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
-import { formatMonthAndDay } from "@/lib/domain/controllerTimeText";
-import type { LogEvent } from "@/lib/domain/logEvent";
+import { formatMonthAndDay } from "@/lib/domain/system/controllerTimeText";
+import type { LogEvent } from "@/lib/domain/events/logEvent";
 import { useSession, useSessionState, useIsConnected } from "@/lib/stores/sessionHooks";
 
 interface EventListStatusProps {

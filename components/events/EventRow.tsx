@@ -4,10 +4,10 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { ListItem } from "@/components/ui/ListItem";
-import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
-import { formatTimeOfDay } from "@/lib/domain/controllerTimeText";
-import { EVENT_TYPE_LABELS } from "@/lib/domain/eventList";
-import type { LogEvent } from "@/lib/domain/logEvent";
+import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
+import { formatTimeOfDay } from "@/lib/domain/system/controllerTimeText";
+import { EVENT_TYPE_LABELS } from "@/lib/domain/events/eventList";
+import type { LogEvent } from "@/lib/domain/events/logEvent";
 
 import { getEventAppearance } from "./eventAppearance";
 import type { GroupPosition } from "@/components/ui/groupPosition";

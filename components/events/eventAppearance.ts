@@ -1,7 +1,7 @@
 import { ICON_BY_ALARM_TYPE } from "@/components/security/areaAppearance";
 import type { GlyphName } from "@/components/ui/Icon";
 import type { Tone } from "@/components/ui/theme/tones";
-import type { EventDetails } from "@/lib/domain/eventRecord";
+import type { EventDetails } from "@/lib/domain/events/eventRecord";
 
 interface EventAppearance {
   icon: GlyphName;

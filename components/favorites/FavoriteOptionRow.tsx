@@ -7,7 +7,7 @@ import { playHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItemFrame } from "@/components/ui/ListItem";
-import { insertFavorite, removeFavorite } from "@/lib/domain/favorites";
+import { insertFavorite, removeFavorite } from "@/lib/domain/profile/favorites";
 
 import type { FavoriteOption } from "./useFavoriteOptions";
 import { useUpdateFavorites } from "./useUpdateFavorites";

@@ -5,11 +5,11 @@ import Sortable from "react-native-sortables";
 
 import { Icon } from "@/components/ui/Icon";
 import { ListItem } from "@/components/ui/ListItem";
-import type { OptionItemProps } from "@/components/ui/OptionItem";
-import { OptionSheet } from "@/components/ui/OptionSheet";
-import { insertFavorite, removeFavorite } from "@/lib/domain/favorites";
-import { getObjectName } from "@/lib/domain/objectNames";
-import type { Favorite } from "@/lib/domain/profile";
+import type { OptionItemProps } from "@/components/ui/sheet/OptionItem";
+import { OptionSheet } from "@/components/ui/sheet/OptionSheet";
+import { insertFavorite, removeFavorite } from "@/lib/domain/profile/favorites";
+import { getObjectName } from "@/lib/domain/system/objectNames";
+import type { Favorite } from "@/lib/domain/profile/profile";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
 import { getAbsenceText } from "./absenceText";

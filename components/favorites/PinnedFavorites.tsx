@@ -5,12 +5,12 @@ import Sortable, { type SortableGridDragEndParams } from "react-native-sortables
 
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { MessageTile } from "@/components/ui/MessageTile";
-import { ScreenScrollView, useScreenContentStyle } from "@/components/ui/ScreenScrollView";
+import { ScreenScrollView, useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
-import { getFavoriteKey } from "@/lib/domain/favorites";
-import type { Favorite } from "@/lib/domain/profile";
+import { getFavoriteKey } from "@/lib/domain/profile/favorites";
+import type { Favorite } from "@/lib/domain/profile/profile";
 
 import { PinnedFavoriteRow } from "./PinnedFavoriteRow";
 import { useFavoriteOptions } from "./useFavoriteOptions";

@@ -1,5 +1,5 @@
 import type { SessionState } from "@/lib/controller/sessionState";
-import type { ControllerFavorite } from "@/lib/domain/favorites";
+import type { ControllerFavorite } from "@/lib/domain/profile/favorites";
 
 /** Why the session has no object for a favorite of `objectType`. Null while it may still load. */
 export function getAbsenceText(

@@ -4,10 +4,10 @@ import { getUnitIcon } from "@/components/lights/unitAppearance";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import type { GlyphName } from "@/components/ui/Icon";
 import { listEntities } from "@/lib/controller/sessionState";
-import type { NamedObject } from "@/lib/domain/controllerObjects";
-import { getFavoriteKey, type ControllerFavorite } from "@/lib/domain/favorites";
-import type { Favorite } from "@/lib/domain/profile";
-import { getUnitKind } from "@/lib/domain/unitRules";
+import type { NamedObject } from "@/lib/domain/system/controllerObjects";
+import { getFavoriteKey, type ControllerFavorite } from "@/lib/domain/profile/favorites";
+import type { Favorite } from "@/lib/domain/profile/profile";
+import { getUnitKind } from "@/lib/domain/lights/unitRules";
 import { useCameras } from "@/lib/stores/hooks";
 import { useCollection } from "@/lib/stores/sessionHooks";
 

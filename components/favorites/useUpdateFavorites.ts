@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
-import type { Favorite } from "@/lib/domain/profile";
+import type { Favorite } from "@/lib/domain/profile/profile";
 import { useAppStores } from "@/lib/stores/hooks";
 
 /** Resolves with whether the result of `getUpdated` was saved. A toast reports a failure. */

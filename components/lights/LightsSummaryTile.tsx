@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { SummaryTile, SummaryTileSkeleton } from "@/components/ui/SummaryTile";
-import { formatCount } from "@/lib/domain/formatCount";
+import { formatCount } from "@/lib/domain/text/formatCount";
 import { useIsCurrent, useLoadState } from "@/lib/stores/sessionHooks";
 import { useLightCounts } from "./useLightCounts";
 

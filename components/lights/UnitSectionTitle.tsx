@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ListItem } from "@/components/ui/ListItem";
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import type { UnitSection } from "@/lib/domain/unitList";
+import type { UnitSection } from "@/lib/domain/lights/unitList";
 import { useIsCurrent } from "@/lib/stores/sessionHooks";
 import { useLightCounts } from "./useLightCounts";
 import { useLightsAllOff } from "./useLightsAllOff";

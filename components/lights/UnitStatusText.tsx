@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useCurrentTime } from "@/components/ui/useCurrentTime";
-import type { Unit, UnitKind } from "@/lib/domain/unit";
-import { formatUnitStatus } from "@/lib/domain/unitRules";
+import { useCurrentTime } from "@/components/ui/hooks/useCurrentTime";
+import type { Unit, UnitKind } from "@/lib/domain/lights/unit";
+import { formatUnitStatus } from "@/lib/domain/lights/unitRules";
 import { useIsCurrent } from "@/lib/stores/sessionHooks";
 
 interface UnitStatusTextProps {

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import type { Unit } from "@/lib/domain/unit";
+import { Button } from "@/components/ui/controls/Button";
+import { SegmentedControl } from "@/components/ui/controls/SegmentedControl";
+import type { Unit } from "@/lib/domain/lights/unit";
 import type { UnitControl } from "./useUnitControl";
-import { formatDuration } from "@/lib/domain/formatDuration";
+import { formatDuration } from "@/lib/domain/text/formatDuration";
 
 const DURATIONS_SECONDS = [5, 15, 30, 60, 120, 480].map((minutes) => minutes * 60);
 

@@ -1,7 +1,7 @@
 import type { GlyphName } from "@/components/ui/Icon";
 import type { Tone } from "@/components/ui/theme/tones";
-import type { Unit, UnitKind } from "@/lib/domain/unit";
-import { isLightKind } from "@/lib/domain/unitRules";
+import type { Unit, UnitKind } from "@/lib/domain/lights/unit";
+import { isLightKind } from "@/lib/domain/lights/unitRules";
 
 type IconRule = [namePattern: RegExp, icon: GlyphName];
 

@@ -1,7 +1,7 @@
 import { useShallow } from "zustand/react/shallow";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { listEntities } from "@/lib/controller/sessionState";
-import { listLights, listLightsOn } from "@/lib/domain/unitRules";
+import { listLights, listLightsOn } from "@/lib/domain/lights/unitRules";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
 /** Each count is null until it is known. */

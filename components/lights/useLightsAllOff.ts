@@ -1,6 +1,6 @@
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { listEntities } from "@/lib/controller/sessionState";
-import { listLightsOn } from "@/lib/domain/unitRules";
+import { listLightsOn } from "@/lib/domain/lights/unitRules";
 import type { AllOffAction } from "@/components/property/allOffAction";
 
 export function useLightsAllOff(): AllOffAction {

@@ -1,7 +1,7 @@
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { useSendCommand } from "@/components/property/useSendCommand";
-import type { Unit, UnitKind } from "@/lib/domain/unit";
-import { getUnitKind } from "@/lib/domain/unitRules";
+import type { Unit, UnitKind } from "@/lib/domain/lights/unit";
+import { getUnitKind } from "@/lib/domain/lights/unitRules";
 import { useIsCurrent, usePendingCommand } from "@/lib/stores/sessionHooks";
 
 export interface UnitControl {

@@ -8,9 +8,9 @@ import {
   Platform,
   TextInput,
 } from "react-native";
-import { Button } from "@/components/ui/Button";
-import { Sheet } from "@/components/ui/Sheet";
-import { SheetHost } from "@/components/ui/SheetHost";
+import { Button } from "@/components/ui/controls/Button";
+import { Sheet } from "@/components/ui/sheet/Sheet";
+import { SheetHost } from "@/components/ui/sheet/SheetHost";
 import { AppStoresProvider } from "@/lib/stores/AppStoresProvider";
 import { useShowToast } from "@/lib/stores/hooks";
 import { advanceTime } from "@/tests/support/renderApp";

@@ -2,7 +2,7 @@ import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { BrandMark } from "@/components/ui/BrandMark";
-import { GradientBackground } from "@/components/ui/GradientBackground";
+import { GradientBackground } from "@/components/ui/screen/GradientBackground";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { useAppStores, useSettings } from "@/lib/stores/hooks";
 import { LockScreen } from "./LockScreen";

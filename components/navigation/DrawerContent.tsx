@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { DrawerPropertyItem } from "@/components/controllers/DrawerPropertyItem";
 import { AppText } from "@/components/ui/AppText";
 import { BrandIcon } from "@/components/ui/BrandMark";
-import { OptionItem } from "@/components/ui/OptionItem";
+import { OptionItem } from "@/components/ui/sheet/OptionItem";
 import { MAX_FIXED_FONT_SCALE } from "@/components/ui/theme/typography";
 import { useAppStores, useProfileIds } from "@/lib/stores/hooks";
 

@@ -4,7 +4,7 @@ import { Platform, Pressable, useWindowDimensions, View, type ViewProps } from "
 import { UrgentAreaBadge } from "@/components/security/UrgentAreaBadge";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type GlyphName } from "@/components/ui/Icon";
-import { SelectionHighlight } from "@/components/ui/SelectionHighlight";
+import { SelectionHighlight } from "@/components/ui/controls/SelectionHighlight";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import type { PropertyTabParamList } from "./routes";
 

@@ -1,20 +1,20 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { playHaptic } from "@/components/ui/haptics";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { ProgressBar } from "@/components/ui/ProgressBar";
-import { Sheet } from "@/components/ui/Sheet";
+import { Sheet } from "@/components/ui/sheet/Sheet";
 import { sendBatch } from "@/lib/controller/commands/sendBatch";
 import { selectIsConnected } from "@/lib/controller/sessionState";
-import { formatCount } from "@/lib/domain/formatCount";
+import { formatCount } from "@/lib/domain/text/formatCount";
 import { useShowToast } from "@/lib/stores/hooks";
 import { useSession } from "@/lib/stores/sessionHooks";
 import { useCurrentProfile } from "./PropertyProvider";
 import { useShowPropertyToast } from "./useShowPropertyToast";
 import { useAllOffCount, type AllOffAction } from "./allOffAction";
-import { useIsMountedRef } from "@/components/ui/useIsMountedRef";
+import { useIsMountedRef } from "@/components/ui/hooks/useIsMountedRef";
 
 const MAX_TOAST_NAME_COUNT = 3;
 

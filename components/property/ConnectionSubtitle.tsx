@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { HeaderSubtitle } from "@/components/ui/ScreenHeader";
+import { HeaderSubtitle } from "@/components/ui/screen/ScreenHeader";
 import { getLoadPercent, isFullyLoaded } from "@/lib/controller/loadProgress";
 import type { SessionState } from "@/lib/controller/sessionState";
 import { useSessionState, useIsConnected } from "@/lib/stores/sessionHooks";

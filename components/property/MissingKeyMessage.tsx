@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
 import { useAppNavigation } from "@/components/navigation/routes";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { MessageTile } from "@/components/ui/MessageTile";
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
-import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
+import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
+import { ScreenScrollView } from "@/components/ui/screen/ScreenScrollView";
 import { useProfile } from "@/lib/stores/hooks";
 
 export function MissingKeyMessage({ profileId }: { profileId: string }): ReactNode {

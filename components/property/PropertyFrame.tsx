@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { ScreenFrame } from "@/components/ui/ScreenFrame";
-import type { HeaderAction } from "@/components/ui/ScreenHeader";
+import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
+import type { HeaderAction } from "@/components/ui/screen/ScreenHeader";
 
 import { ConnectionBanner } from "./ConnectionBanner";
 import { ConnectionSubtitle } from "./ConnectionSubtitle";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { TextProps } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { useCurrentTime } from "@/components/ui/useCurrentTime";
+import { useCurrentTime } from "@/components/ui/hooks/useCurrentTime";
 import type { Connection } from "@/lib/controller/sessionState";
 
 function getRetryText({ status, nextRetryAt }: Connection, nowMs: number): string | null {

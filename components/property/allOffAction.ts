@@ -1,6 +1,6 @@
 import type { DeviceCommand } from "@/lib/controller/ControllerCommand";
 import type { Collections } from "@/lib/controller/sessionState";
-import type { NamedObject } from "@/lib/domain/controllerObjects";
+import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
 /** What one tab's "All off" does. */

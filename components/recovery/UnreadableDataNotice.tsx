@@ -3,11 +3,11 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
+import { Button } from "@/components/ui/controls/Button";
+import { ConfirmationSheet } from "@/components/ui/sheet/ConfirmationSheet";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { TileSurface } from "@/components/ui/TileSurface";
-import { useHasRoomForIcon } from "@/components/ui/useIsCompactLayout";
+import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
 import { useAppStores, useShowToast } from "@/lib/stores/hooks";
 import { describeUnreadableRecords } from "./describeUnreadableRecords";
 

@@ -1,4 +1,4 @@
-import { formatCount } from "@/lib/domain/formatCount";
+import { formatCount } from "@/lib/domain/text/formatCount";
 import type { ReadFailure } from "@/lib/stores/persistence/RecordStorage";
 import type { UnreadableRecord } from "@/lib/stores/persistence/Repository";
 import { CAMERA_PREFIX, PROFILE_PREFIX, SETTINGS_KEY } from "@/lib/stores/persistence/storageKeys";

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { ProgressBar } from "@/components/ui/ProgressBar";
-import type { Area } from "@/lib/domain/area";
-import { getAlarmModeText, getAreaPhase, getDelayText } from "@/lib/domain/areaSummary";
-import { getZoneSummaryText, isZoneBlockingArming } from "@/lib/domain/zoneSummary";
+import type { Area } from "@/lib/domain/security/area";
+import { getAlarmModeText, getAreaPhase, getDelayText } from "@/lib/domain/security/areaSummary";
+import { getZoneSummaryText, isZoneBlockingArming } from "@/lib/domain/security/zoneSummary";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
 import {
@@ -13,7 +13,7 @@ import {
   selectTrippedZoneNames,
   selectZoneCoverage,
 } from "./securitySelectors";
-import { useRemainingSeconds } from "./useRemainingSeconds";
+import { useRemainingSeconds } from "@/components/ui/hooks/useRemainingSeconds";
 
 /** The lines below the label of an area whose status is current. */
 export function AreaDetail({ area }: { area: Area }): ReactNode {

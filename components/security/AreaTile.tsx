@@ -2,12 +2,17 @@ import { memo, type ReactNode, type ComponentProps } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { FadeInView } from "@/components/ui/FadeInView";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { TileSurface } from "@/components/ui/TileSurface";
-import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
-import { getAreaLabel, getAreaPhase, getPastAreaLabel, isAreaUrgent } from "@/lib/domain/areaSummary";
+import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
+import {
+  getAreaLabel,
+  getAreaPhase,
+  getPastAreaLabel,
+  isAreaUrgent,
+} from "@/lib/domain/security/areaSummary";
 import { useEntity, useIsCurrent, usePendingCommand, useSessionState } from "@/lib/stores/sessionHooks";
 
 import {

@@ -4,10 +4,10 @@ import { useShallow } from "zustand/react/shallow";
 
 import { AppText } from "@/components/ui/AppText";
 import { InlineNotice } from "@/components/ui/InlineNotice";
-import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
-import { AREA_MODE_LABELS } from "@/lib/domain/securityLabels";
-import { isSecurityZone, isZoneBlockingArming } from "@/lib/domain/zoneSummary";
-import { joinZoneNames } from "@/lib/domain/zoneText";
+import { ToggleSwitch } from "@/components/ui/controls/ToggleSwitch";
+import { AREA_MODE_LABELS } from "@/lib/domain/security/securityLabels";
+import { isSecurityZone, isZoneBlockingArming } from "@/lib/domain/security/zoneSummary";
+import { joinZoneNames } from "@/lib/domain/security/zoneText";
 import { useSession, useSessionState, useIsConnected } from "@/lib/stores/sessionHooks";
 
 import { CodeForm } from "./CodeForm";

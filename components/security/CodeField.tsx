@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
-import { extractUserCode, USER_CODE_LENGTH } from "@/lib/domain/userCode";
+import { extractUserCode, USER_CODE_LENGTH } from "@/lib/domain/security/userCode";
 
 // iOS gives neither touches nor screen reader focus to a view whose opacity is below 0.01.
 const INPUT_OPACITY = 0.02;

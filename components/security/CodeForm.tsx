@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { InlineNotice } from "@/components/ui/InlineNotice";
-import { USER_CODE_LENGTH } from "@/lib/domain/userCode";
+import { USER_CODE_LENGTH } from "@/lib/domain/security/userCode";
 import { useIsAppActive } from "@/lib/stores/hooks";
 import { useIsConnected } from "@/lib/stores/sessionHooks";
 

@@ -5,9 +5,9 @@ import { Pressable, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { playHaptic } from "@/components/ui/haptics";
 import { Icon, type GlyphName } from "@/components/ui/Icon";
-import type { ArmedMode, HouseMode } from "@/lib/domain/area";
-import { AREA_MODE_LABELS } from "@/lib/domain/securityLabels";
-import type { SystemInformation } from "@/lib/domain/system";
+import type { ArmedMode, HouseMode } from "@/lib/domain/security/area";
+import { AREA_MODE_LABELS } from "@/lib/domain/security/securityLabels";
+import type { SystemInformation } from "@/lib/domain/system/system";
 
 export type SelectableMode = ArmedMode | HouseMode;
 

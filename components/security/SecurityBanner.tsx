@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { SummaryTile } from "@/components/ui/SummaryTile";
-import { useIsCompactLayout } from "@/components/ui/useIsCompactLayout";
+import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
 import { listEntities } from "@/lib/controller/sessionState";
-import { getAreaLabel, getPastAreaLabel, sortAreasByUrgency } from "@/lib/domain/areaSummary";
-import { getZoneProblemText } from "@/lib/domain/zoneSummary";
+import { getAreaLabel, getPastAreaLabel, sortAreasByUrgency } from "@/lib/domain/security/areaSummary";
+import { getZoneProblemText } from "@/lib/domain/security/zoneSummary";
 import { useEntity, useIsCurrent, useSessionState } from "@/lib/stores/sessionHooks";
 
 import { getMainAreaAction, type AreaRequest } from "./areaActions";

@@ -3,7 +3,7 @@ import { FlatList, View } from "react-native";
 
 import { DoorRow } from "@/components/access/DoorRow";
 import { DoorSheet } from "@/components/access/DoorSheet";
-import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
+import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 import { useDeepEqual } from "@/lib/stores/useDeepEqual";

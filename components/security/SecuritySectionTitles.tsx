@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import { getSecureCountText } from "@/lib/domain/zoneSummary";
+import { getSecureCountText } from "@/lib/domain/security/zoneSummary";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
 import { selectAreaZones, selectZoneCoverage } from "./securitySelectors";

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { FadeInView } from "@/components/ui/FadeInView";
 import type { GlyphName } from "@/components/ui/Icon";
 import { ListItem } from "@/components/ui/ListItem";
-import type { Trouble } from "@/lib/domain/system";
-import { TROUBLE_TEXT } from "@/lib/domain/troubleText";
+import type { Trouble } from "@/lib/domain/system/system";
+import { TROUBLE_TEXT } from "@/lib/domain/system/troubleText";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 import { getGroupPosition } from "@/components/ui/groupPosition";
 

@@ -2,8 +2,8 @@ import { memo, type ReactNode } from "react";
 
 import { ListItem } from "@/components/ui/ListItem";
 import { StatusChip } from "@/components/ui/StatusChip";
-import { isSecurityZone } from "@/lib/domain/zoneSummary";
-import { getZoneDetailText, getZoneStatusLabel } from "@/lib/domain/zoneText";
+import { isSecurityZone } from "@/lib/domain/security/zoneSummary";
+import { getZoneDetailText, getZoneStatusLabel } from "@/lib/domain/security/zoneText";
 import { useEntity, useIsCurrent, usePendingCommand, useSessionState } from "@/lib/stores/sessionHooks";
 
 import { selectFamily } from "./securitySelectors";

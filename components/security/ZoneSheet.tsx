@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { InlineNotice } from "@/components/ui/InlineNotice";
-import { Sheet } from "@/components/ui/Sheet";
-import type { Zone } from "@/lib/domain/zone";
+import { Sheet } from "@/components/ui/sheet/Sheet";
+import type { Zone } from "@/lib/domain/security/zone";
 import { useEntity, useSession, useSessionState } from "@/lib/stores/sessionHooks";
 
 import { CodeForm } from "./CodeForm";

@@ -1,6 +1,6 @@
-import type { AreaStatus } from "@/lib/domain/area";
-import { getAreaPhase, type AreaPhase } from "@/lib/domain/areaSummary";
-import type { SystemInformation } from "@/lib/domain/system";
+import type { AreaStatus } from "@/lib/domain/security/area";
+import { getAreaPhase, type AreaPhase } from "@/lib/domain/security/areaSummary";
+import type { SystemInformation } from "@/lib/domain/system/system";
 
 /** What the user asked for. It stays fixed while the sheet is open, whatever the area does. */
 export type AreaIntent = "arm" | "changeMode" | "disarm";

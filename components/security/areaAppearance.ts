@@ -1,8 +1,8 @@
 import type { GlyphName } from "@/components/ui/Icon";
 import type { PaletteName } from "@/components/ui/theme/palettes";
 import type { Tone } from "@/components/ui/theme/tones";
-import type { AlarmType, AreaStatus } from "@/lib/domain/area";
-import { getAreaPhase, type AreaPhase } from "@/lib/domain/areaSummary";
+import type { AlarmType, AreaStatus } from "@/lib/domain/security/area";
+import { getAreaPhase, type AreaPhase } from "@/lib/domain/security/areaSummary";
 
 interface Appearance {
   icon: GlyphName;

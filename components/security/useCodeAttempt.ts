@@ -5,7 +5,7 @@ import { playHaptic } from "@/components/ui/haptics";
 
 import type { FailureText } from "./securityFailureText";
 import { useShowPropertyToast } from "@/components/property/useShowPropertyToast";
-import { useIsMountedRef } from "@/components/ui/useIsMountedRef";
+import { useIsMountedRef } from "@/components/ui/hooks/useIsMountedRef";
 
 /** Null when a newer command has replaced the attempt and reports the result itself. */
 export type AttemptResult = { successMessage: string } | { failure: FailureText } | null;

@@ -1,7 +1,7 @@
 import type { GlyphName } from "@/components/ui/Icon";
 import type { Tone } from "@/components/ui/theme/tones";
-import type { Zone, ZoneCategory } from "@/lib/domain/zone";
-import { isSecurityZone } from "@/lib/domain/zoneSummary";
+import type { Zone, ZoneCategory } from "@/lib/domain/security/zone";
+import { isSecurityZone } from "@/lib/domain/security/zoneSummary";
 
 const ICON_BY_CATEGORY: Partial<Record<ZoneCategory, GlyphName>> = {
   entry: "door",

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { GlyphName } from "@/components/ui/Icon";
 import { ListItem } from "@/components/ui/ListItem";
-import { ToggleSwitch } from "@/components/ui/ToggleSwitch";
+import { ToggleSwitch } from "@/components/ui/controls/ToggleSwitch";
 import type { GroupPosition } from "@/components/ui/groupPosition";
 
 interface SwitchItemProps {

@@ -6,8 +6,8 @@ import { AppText } from "./AppText";
 import { Icon, type GlyphName } from "./Icon";
 import { useThemeColors } from "./theme/PaletteContext";
 import { TONE_COLORS } from "./theme/tones";
-import { useAnnouncement } from "./useAnnouncement";
-import { useHasRoomForIcon } from "./useIsCompactLayout";
+import { useAnnouncement } from "@/components/ui/hooks/useAnnouncement";
+import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
 
 const ICON_BY_TONE = {
   neutral: "help-circle-outline",

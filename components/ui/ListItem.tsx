@@ -7,7 +7,7 @@ import { IconBadge } from "./IconBadge";
 import { getPaletteVariables, PaletteContext, usePalette } from "./theme/PaletteContext";
 import type { PaletteName } from "./theme/palettes";
 import type { Tone } from "./theme/tones";
-import { useHasRoomForIcon, useIsCompactLayout } from "./useIsCompactLayout";
+import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
 import { type GroupPosition, isFirstInGroup, isLastInGroup } from "./groupPosition";
 
 interface ListItemProps {

@@ -11,7 +11,7 @@ import { Icon, type GlyphName } from "./Icon";
 import { TRANSITION_DURATION_MS } from "./theme/metrics";
 import { PaletteContext, useInversePalette } from "./theme/PaletteContext";
 import type { ColorToken } from "./theme/palettes";
-import { useKeyboardHeight } from "./useKeyboardHeight";
+import { useKeyboardHeight } from "@/components/ui/hooks/useKeyboardHeight";
 
 export const TOAST_DURATION_MS = 5_000;
 const TAB_BAR_CLEARANCE = 76;

@@ -6,7 +6,7 @@ import { type VerifyClientCallbackSync, type WebSocket, WebSocketServer } from "
 import { relayCameraRequest } from "@/dev/cameras/cameraRelay";
 import { CAMERA_RELAY_PATH } from "@/dev/cameras/relayFetch";
 import { connectNodeSocket } from "@/dev/node/nodeSocket";
-import type { ControllerAddress } from "@/lib/domain/profile";
+import type { ControllerAddress } from "@/lib/domain/profile/profile";
 import type { SocketFactory } from "@/lib/omnilink/transport";
 
 import { getLoopbackHost, LOOPBACK_HOST } from "./loopbackHost";

@@ -1,4 +1,4 @@
-import type { TemperatureUnit } from "@/lib/domain/temperature";
+import type { TemperatureUnit } from "@/lib/domain/climate/temperature";
 
 import { FakeAuthenticator } from "./FakeAuthenticator";
 import { FakeCrashReporter } from "./FakeCrashReporter";

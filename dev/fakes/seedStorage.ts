@@ -1,6 +1,6 @@
 import { createMemorySnapshotStorage } from "@/dev/cameras/memorySnapshotStorage";
 import type { Camera } from "@/lib/domain/camera";
-import type { ControllerProfile } from "@/lib/domain/profile";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import type { Settings } from "@/lib/domain/settings";
 import { Repository, type StorageServices } from "@/lib/stores/persistence/Repository";
 import { buildProfile } from "@/lib/stores/profileStore";

@@ -3,7 +3,7 @@ import { ControllerError } from "@/lib/controller/ControllerError";
 import { ControllerSession } from "@/lib/controller/ControllerSession";
 import { isFullyLoaded } from "@/lib/controller/loadProgress";
 import type { SessionState } from "@/lib/controller/sessionState";
-import type { ControllerAddress } from "@/lib/domain/profile";
+import type { ControllerAddress } from "@/lib/domain/profile/profile";
 import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
 
 import { createNodeCipher } from "./nodeCipher";

@@ -1,10 +1,10 @@
 import { mapValues, pick } from "es-toolkit/object";
 
 import { listEntities, type SessionState } from "@/lib/controller/sessionState";
-import { convertToWallClockMs } from "@/lib/domain/controllerTime";
-import type { ControllerTime } from "@/lib/domain/system";
-import { convertToDisplayTemperature } from "@/lib/domain/temperature";
-import type { Thermostat } from "@/lib/domain/thermostat";
+import { convertToWallClockMs } from "@/lib/domain/system/controllerTime";
+import type { ControllerTime } from "@/lib/domain/system/system";
+import { convertToDisplayTemperature } from "@/lib/domain/climate/temperature";
+import type { Thermostat } from "@/lib/domain/climate/thermostat";
 
 function convertThermostatToFahrenheit(thermostat: Thermostat): Thermostat {
   const temperatures = pick(thermostat, ["currentTemp", "heatSetpoint", "coolSetpoint", "outdoorTemp"]);

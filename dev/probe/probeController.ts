@@ -3,7 +3,7 @@ import { parseArgs } from "node:util";
 import { createNodeSession, measureLoading, waitForState } from "@/dev/node/nodeSession";
 import { ControllerError } from "@/lib/controller/ControllerError";
 import type { ControllerSession } from "@/lib/controller/ControllerSession";
-import { connectionSchema, getProfileFormValues } from "@/lib/domain/profileForm";
+import { connectionSchema, getProfileFormValues } from "@/lib/domain/profile/profileForm";
 
 import { createControllerReport } from "./createControllerReport";
 

@@ -1,7 +1,7 @@
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
-import type { ObjectType } from "@/lib/domain/controllerObjects";
-import type { EventActor, EventDetails } from "@/lib/domain/eventRecord";
-import type { Trouble } from "@/lib/domain/system";
+import type { ObjectType } from "@/lib/domain/system/controllerObjects";
+import type { EventActor, EventDetails } from "@/lib/domain/events/eventRecord";
+import type { Trouble } from "@/lib/domain/system/system";
 
 import { ClientConnection, type ConnectionHost, type FrontEnd } from "./ClientConnection";
 import { type InstallationFixture, InstallationState } from "./InstallationState";

@@ -1,9 +1,9 @@
 import { isEqual } from "es-toolkit/predicate";
 
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
-import type { ObjectType } from "@/lib/domain/controllerObjects";
-import type { EventDetails, EventRecord } from "@/lib/domain/eventRecord";
-import type { ControllerTime, Trouble } from "@/lib/domain/system";
+import type { ObjectType } from "@/lib/domain/system/controllerObjects";
+import type { EventDetails, EventRecord } from "@/lib/domain/events/eventRecord";
+import type { ControllerTime, Trouble } from "@/lib/domain/system/system";
 
 import type { ControllerNotification } from "./messages";
 import { type Model, MODEL_BY_NAME } from "./models";

@@ -1,8 +1,8 @@
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
 import type { AudioMetadataField } from "@/lib/controller/ControllerLink";
-import type { ObjectType, StatusObjectType } from "@/lib/domain/controllerObjects";
-import type { EventRecord } from "@/lib/domain/eventRecord";
-import type { Trouble } from "@/lib/domain/system";
+import type { ObjectType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
+import type { EventRecord } from "@/lib/domain/events/eventRecord";
+import type { Trouble } from "@/lib/domain/system/system";
 
 /** -1 is the previous item, 0 the item itself and 1 the next item. */
 export type Direction = -1 | 0 | 1;

@@ -1,5 +1,5 @@
-import type { ObjectType } from "@/lib/domain/controllerObjects";
-import type { SystemInformation } from "@/lib/domain/system";
+import type { ObjectType } from "@/lib/domain/system/controllerObjects";
+import type { SystemInformation } from "@/lib/domain/system/system";
 
 export type ModelName = "OmniPro II" | "Omni IIe" | "Lumina" | "Lumina Pro" | "Model 99";
 

@@ -1,4 +1,4 @@
-import type { ObjectType } from "@/lib/domain/controllerObjects";
+import type { ObjectType } from "@/lib/domain/system/controllerObjects";
 
 import type { ControllerRequest } from "./messages";
 import type { ModelName } from "./models";

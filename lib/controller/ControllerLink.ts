@@ -3,10 +3,10 @@ import type {
   PropertiesByType,
   StatusByType,
   StatusObjectType,
-} from "@/lib/domain/controllerObjects";
-import type { EventRecord } from "@/lib/domain/eventRecord";
-import type { ControllerAddress } from "@/lib/domain/profile";
-import type { ClockTime, SystemInformation, Trouble } from "@/lib/domain/system";
+} from "@/lib/domain/system/controllerObjects";
+import type { EventRecord } from "@/lib/domain/events/eventRecord";
+import type { ControllerAddress } from "@/lib/domain/profile/profile";
+import type { ClockTime, SystemInformation, Trouble } from "@/lib/domain/system/system";
 
 import type { ControllerCommand } from "./ControllerCommand";
 import type { ControllerError } from "./ControllerError";

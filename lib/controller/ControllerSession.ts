@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { ObjectReference } from "@/lib/domain/controllerObjects";
+import type { ObjectReference } from "@/lib/domain/system/controllerObjects";
 
 import { ObjectCache } from "./cache/ObjectCache";
 import type { CommandOutcome } from "./commands/commandOutcome";

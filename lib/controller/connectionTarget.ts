@@ -1,4 +1,4 @@
-import type { ControllerAddress, ControllerProfile } from "@/lib/domain/profile";
+import type { ControllerAddress, ControllerProfile } from "@/lib/domain/profile/profile";
 
 export interface ConnectionTarget {
   address: ControllerAddress;

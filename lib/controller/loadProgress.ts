@@ -1,6 +1,6 @@
 import { sum } from "es-toolkit/math/sum";
 
-import type { EntityType } from "@/lib/domain/controllerObjects";
+import type { EntityType } from "@/lib/domain/system/controllerObjects";
 
 import type { Collections } from "./sessionState";
 

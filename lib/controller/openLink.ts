@@ -1,6 +1,6 @@
-import { getFirmwareSupport } from "@/lib/domain/firmware";
-import type { ControllerAddress } from "@/lib/domain/profile";
-import type { SystemInformation } from "@/lib/domain/system";
+import { getFirmwareSupport } from "@/lib/domain/system/firmware";
+import type { ControllerAddress } from "@/lib/domain/profile/profile";
+import type { SystemInformation } from "@/lib/domain/system/system";
 
 import type { ConnectionTarget } from "./connectionTarget";
 import { ControllerError } from "./ControllerError";

@@ -1,4 +1,4 @@
-import type { TemperatureUnit } from "./temperature";
+import type { TemperatureUnit } from "@/lib/domain/climate/temperature";
 
 export interface Settings {
   tempUnit: TemperatureUnit;

@@ -1,4 +1,4 @@
-import { convertToCelsius } from "@/lib/domain/temperature";
+import { convertToCelsius } from "@/lib/domain/climate/temperature";
 import {
   ACKNOWLEDGE,
   createLoggedInLink,

@@ -1,6 +1,6 @@
 import { bytesToHex } from "@noble/hashes/utils.js";
 
-import { getFirmwareSupport } from "@/lib/domain/firmware";
+import { getFirmwareSupport } from "@/lib/domain/system/firmware";
 import {
   createFrame,
   createLoggedInLink,

@@ -1,4 +1,4 @@
-import type { SystemInformation } from "@/lib/domain/system";
+import type { SystemInformation } from "@/lib/domain/system/system";
 
 export type Family = SystemInformation["family"];
 export type CapacityObjectType = "area" | "zone" | "unit" | "thermostat";

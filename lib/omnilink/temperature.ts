@@ -1,4 +1,4 @@
-import { convertToCelsius, convertToDisplayTemperature } from "@/lib/domain/temperature";
+import { convertToCelsius, convertToDisplayTemperature } from "@/lib/domain/climate/temperature";
 
 import { isInRange, requireInteger } from "./range";
 

@@ -1,4 +1,4 @@
-import type { ControllerAddress } from "@/lib/domain/profile";
+import type { ControllerAddress } from "@/lib/domain/profile/profile";
 
 /** Methods are called asynchronously, and never after `onClose` or `TcpSocket.close`. */
 export interface SocketListener {

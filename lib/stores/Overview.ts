@@ -12,8 +12,8 @@ import {
   type OverviewResult,
 } from "@/lib/controller/overview/overviewResult";
 import type { SessionState } from "@/lib/controller/sessionState";
-import type { ControllerProfile } from "@/lib/domain/profile";
-import type { SystemInformation } from "@/lib/domain/system";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
+import type { SystemInformation } from "@/lib/domain/system/system";
 import type { Services } from "@/services/Services";
 
 import type { ActivityState } from "./activityStore";

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { getConnectionTarget, type ConnectionTarget } from "@/lib/controller/connectionTarget";
 import { isPermanentError } from "@/lib/controller/ControllerError";
 import { ControllerSession } from "@/lib/controller/ControllerSession";
-import type { ControllerProfile } from "@/lib/domain/profile";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import type { Services } from "@/services/Services";
 
 import type { ActivityState } from "./activityStore";

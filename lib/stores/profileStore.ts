@@ -1,7 +1,7 @@
 import { nanoid } from "nanoid/non-secure";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { ControllerProfile } from "@/lib/domain/profile";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
 
 import type { Repository } from "./persistence/Repository";
 import { getProfileKey } from "./persistence/storageKeys";

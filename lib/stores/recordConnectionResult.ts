@@ -1,7 +1,7 @@
 import { noop } from "es-toolkit/function/noop";
 import type { StoreApi } from "zustand/vanilla";
 
-import type { SystemInformation } from "@/lib/domain/system";
+import type { SystemInformation } from "@/lib/domain/system/system";
 
 import type { ProfileChanges, ProfileState } from "./profileStore";
 

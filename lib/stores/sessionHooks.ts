@@ -11,7 +11,7 @@ import {
   type SessionState,
   selectIsConnected,
 } from "@/lib/controller/sessionState";
-import type { EntityByType, EntityType } from "@/lib/domain/controllerObjects";
+import type { EntityByType, EntityType } from "@/lib/domain/system/controllerObjects";
 
 import { IsVisibleContext } from "./IsVisibleContext";
 

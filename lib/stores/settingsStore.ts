@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Settings } from "@/lib/domain/settings";
-import type { TemperatureUnit } from "@/lib/domain/temperature";
+import type { TemperatureUnit } from "@/lib/domain/climate/temperature";
 
 import type { Repository, StoredData } from "./persistence/Repository";
 

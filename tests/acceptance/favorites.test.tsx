@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { View } from "react-native";
 
 import { Installation, MAXIMUM_FIXTURE, SMALL_FIXTURE } from "@/dev/simulator";
-import type { Favorite } from "@/lib/domain/profile";
+import type { Favorite } from "@/lib/domain/profile/profile";
 import { TEST_CAMERA } from "@/tests/support/cameraApp";
 import { openProperty, openTab } from "@/tests/support/navigation";
 import { advanceTime, renderApp, TEST_PROFILE } from "@/tests/support/renderApp";

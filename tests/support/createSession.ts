@@ -9,7 +9,7 @@ import {
 import { ControllerSession } from "@/lib/controller/ControllerSession";
 import { isFullyLoaded } from "@/lib/controller/loadProgress";
 import { listEntities } from "@/lib/controller/sessionState";
-import type { EntityType } from "@/lib/domain/controllerObjects";
+import type { EntityType } from "@/lib/domain/system/controllerObjects";
 
 export const ROUND_TRIP_MS = 10;
 

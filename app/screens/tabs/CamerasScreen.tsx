@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { CameraGrid } from "@/components/cameras/CameraGrid";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { PropertyFrame } from "@/components/property/PropertyFrame";
-import { Button } from "@/components/ui/Button";
+import { Button } from "@/components/ui/controls/Button";
 import { ListItem } from "@/components/ui/ListItem";
 import { MessageTile } from "@/components/ui/MessageTile";
-import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
+import { ScreenScrollView } from "@/components/ui/screen/ScreenScrollView";
 import { useCameras } from "@/lib/stores/hooks";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { PropertyFrame } from "@/components/property/PropertyFrame";
 import { useVisibleScreen } from "@/components/property/useVisibleScreen";
 import { SecurityList } from "@/components/security/SecurityList";
-import { SearchField } from "@/components/ui/SearchField";
-import { useHeaderSearch } from "@/components/ui/useHeaderSearch";
+import { SearchField } from "@/components/ui/form/SearchField";
+import { useHeaderSearch } from "@/components/ui/screen/useHeaderSearch";
 import { useSessionState } from "@/lib/stores/sessionHooks";
-import { ScreenToolbar } from "@/components/ui/ScreenToolbar";
+import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
 
 const MIN_SEARCHABLE_ROW_COUNT = 12;
 

@@ -8,9 +8,9 @@ import {
   type ControllerLinkOptions,
   type EventCursor,
 } from "@/lib/controller/ControllerLink";
-import type { ObjectType, PropertiesByType, StatusObjectType } from "@/lib/domain/controllerObjects";
-import type { EventRecord } from "@/lib/domain/eventRecord";
-import type { ClockTime, SystemInformation, Trouble } from "@/lib/domain/system";
+import type { ObjectType, PropertiesByType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
+import type { EventRecord } from "@/lib/domain/events/eventRecord";
+import type { ClockTime, SystemInformation, Trouble } from "@/lib/domain/system/system";
 import { createCommandQuery } from "@/lib/omnilink/command";
 import { getMaxRecordCount } from "@/lib/omnilink/status";
 import { createCodeValidationQuery } from "@/lib/omnilink/userCode";

@@ -1,16 +1,16 @@
 import { omit, pick } from "es-toolkit/object";
 
-import type { AreaStatus, ArmState } from "@/lib/domain/area";
+import type { AreaStatus, ArmState } from "@/lib/domain/security/area";
 import type {
   ObjectType,
   PropertiesByType,
   StatusByType,
   StatusObjectType,
-} from "@/lib/domain/controllerObjects";
-import type { SensorStatus } from "@/lib/domain/sensor";
-import { convertToCelsius, convertToDisplayTemperature } from "@/lib/domain/temperature";
-import type { ThermostatStatus } from "@/lib/domain/thermostat";
-import type { UnitStatus } from "@/lib/domain/unit";
+} from "@/lib/domain/system/controllerObjects";
+import type { SensorStatus } from "@/lib/domain/climate/sensor";
+import { convertToCelsius, convertToDisplayTemperature } from "@/lib/domain/climate/temperature";
+import type { ThermostatStatus } from "@/lib/domain/climate/thermostat";
+import type { UnitStatus } from "@/lib/domain/lights/unit";
 
 import type { InstallationState } from "../InstallationState";
 import {

@@ -3,8 +3,8 @@ import type {
   PropertiesByType,
   StatusByType,
   StatusObjectType,
-} from "@/lib/domain/controllerObjects";
-import type { ClockTime, SystemInformation } from "@/lib/domain/system";
+} from "@/lib/domain/system/controllerObjects";
+import type { ClockTime, SystemInformation } from "@/lib/domain/system/system";
 
 import type { Installation } from "../Installation";
 import { convertToControllerTime, type InstallationState } from "../InstallationState";

@@ -1,5 +1,5 @@
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
-import type { SystemInformation } from "@/lib/domain/system";
+import type { SystemInformation } from "@/lib/domain/system/system";
 
 import { MODES_BY_FAMILY } from "../rules/security";
 import { decodeHumidity, decodeTemperature, FAN_MODES, THERMOSTAT_MODES } from "./wireValues";

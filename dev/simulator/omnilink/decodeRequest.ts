@@ -1,6 +1,6 @@
 import { findKey } from "es-toolkit/object";
 
-import type { ObjectType } from "@/lib/domain/controllerObjects";
+import type { ObjectType } from "@/lib/domain/system/controllerObjects";
 import { readUint16, readUint8 } from "@/lib/omnilink/bytes";
 import { MAX_DATA_SIZE, type Message, MessageType } from "@/lib/omnilink/message";
 

@@ -1,4 +1,4 @@
-import type { EventActor, EventDetails, EventRecord } from "@/lib/domain/eventRecord";
+import type { EventActor, EventDetails, EventRecord } from "@/lib/domain/events/eventRecord";
 import { encodeUint16 } from "@/lib/omnilink/bytes";
 
 import type { InstallationState } from "../InstallationState";

@@ -1,8 +1,8 @@
 import { getISODay } from "date-fns/getISODay";
 import { range, sum } from "es-toolkit/math";
 
-import type { StatusObjectType } from "@/lib/domain/controllerObjects";
-import type { Trouble } from "@/lib/domain/system";
+import type { StatusObjectType } from "@/lib/domain/system/controllerObjects";
+import type { Trouble } from "@/lib/domain/system/system";
 import { encodeUint16 } from "@/lib/omnilink/bytes";
 import { type Message, MessageType } from "@/lib/omnilink/message";
 

@@ -1,5 +1,5 @@
-import type { ObjectType, StatusObjectType } from "@/lib/domain/controllerObjects";
-import type { ZoneCategory } from "@/lib/domain/zone";
+import type { ObjectType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
+import type { ZoneCategory } from "@/lib/domain/security/zone";
 import { encodeUint16 } from "@/lib/omnilink/bytes";
 
 import type { InstallationState } from "../InstallationState";

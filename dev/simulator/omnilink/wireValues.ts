@@ -1,5 +1,5 @@
-import type { ObjectType } from "@/lib/domain/controllerObjects";
-import type { FanMode, ThermostatMode } from "@/lib/domain/thermostat";
+import type { ObjectType } from "@/lib/domain/system/controllerObjects";
+import type { FanMode, ThermostatMode } from "@/lib/domain/climate/thermostat";
 
 // The simulator shares no record layout or value table with the client, so that each checks the other.
 

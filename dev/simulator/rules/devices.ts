@@ -1,5 +1,5 @@
 import type { DeviceCommand } from "@/lib/controller/ControllerCommand";
-import type { ThermostatActivity } from "@/lib/domain/thermostat";
+import type { ThermostatActivity } from "@/lib/domain/climate/thermostat";
 
 import type { InstallationState } from "../InstallationState";
 import type { SimulatedThermostat } from "../objects";

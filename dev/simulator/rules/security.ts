@@ -1,6 +1,6 @@
 import type { SecurityCommand } from "@/lib/controller/ControllerCommand";
-import type { AreaMode } from "@/lib/domain/area";
-import type { EventActor, EventDetails } from "@/lib/domain/eventRecord";
+import type { AreaMode } from "@/lib/domain/security/area";
+import type { EventActor, EventDetails } from "@/lib/domain/events/eventRecord";
 
 import type { InstallationState } from "../InstallationState";
 import { DURESS_CODE_NUMBER, type SimulatedAlarmType, type SimulatedZone } from "../objects";

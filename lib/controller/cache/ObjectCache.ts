@@ -1,6 +1,6 @@
 import { throttle } from "es-toolkit/function/throttle";
 
-import type { ObjectType } from "@/lib/domain/controllerObjects";
+import type { ObjectType } from "@/lib/domain/system/controllerObjects";
 
 import type { StatusUpdate } from "../ControllerLink";
 import type { Collections } from "../sessionState";

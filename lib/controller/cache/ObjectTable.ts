@@ -1,7 +1,7 @@
 import { isEqual } from "es-toolkit/predicate/isEqual";
 
-import type { ObjectType, PropertiesByType } from "@/lib/domain/controllerObjects";
-import { getObjectName } from "@/lib/domain/objectNames";
+import type { ObjectType, PropertiesByType } from "@/lib/domain/system/controllerObjects";
+import { getObjectName } from "@/lib/domain/system/objectNames";
 
 import { createEmptyCollection, type Collection } from "../sessionState";
 import { ENTITY_RULES, type EntityOf, type EntityRules, type StatusOf } from "./entityRules";

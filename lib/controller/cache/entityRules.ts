@@ -4,9 +4,9 @@ import type {
   ObjectType,
   PropertiesByType,
   StatusByType,
-} from "@/lib/domain/controllerObjects";
-import type { ExtendedThermostatFields } from "@/lib/domain/thermostat";
-import type { Unit, UnitProperties, UnitStatus } from "@/lib/domain/unit";
+} from "@/lib/domain/system/controllerObjects";
+import type { ExtendedThermostatFields } from "@/lib/domain/climate/thermostat";
+import type { Unit, UnitProperties, UnitStatus } from "@/lib/domain/lights/unit";
 
 export type StatusOf<Type extends ObjectType> = Type extends keyof StatusByType ? StatusByType[Type] : never;
 export type EntityOf<Type extends ObjectType> = Type extends keyof EntityByType

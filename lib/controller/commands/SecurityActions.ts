@@ -1,4 +1,4 @@
-import type { AreaMode, AreaStatus } from "@/lib/domain/area";
+import type { AreaMode, AreaStatus } from "@/lib/domain/security/area";
 
 import type { LoadContext } from "../loading/LoadContext";
 import type { Loader } from "../loading/Loader";

@@ -1,4 +1,4 @@
-import type { StatusObjectType } from "@/lib/domain/controllerObjects";
+import type { StatusObjectType } from "@/lib/domain/system/controllerObjects";
 
 import type { ObjectTables } from "../cache/ObjectCache";
 import type { ControllerCommand } from "../ControllerCommand";

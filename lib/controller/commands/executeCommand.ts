@@ -1,6 +1,6 @@
 import { delay } from "es-toolkit/promise/delay";
 
-import type { StatusObjectType } from "@/lib/domain/controllerObjects";
+import type { StatusObjectType } from "@/lib/domain/system/controllerObjects";
 
 import type { ObjectTables } from "../cache/ObjectCache";
 import type { ControllerCommand } from "../ControllerCommand";

@@ -1,10 +1,10 @@
 import { isEqual } from "es-toolkit/predicate/isEqual";
 import type { StoreApi } from "zustand/vanilla";
 
-import { getControllerNow, getPhoneTime, inferYear } from "@/lib/domain/controllerTime";
-import type { EventRecord } from "@/lib/domain/eventRecord";
-import type { LogEvent } from "@/lib/domain/logEvent";
-import type { ControllerTime } from "@/lib/domain/system";
+import { getControllerNow, getPhoneTime, inferYear } from "@/lib/domain/system/controllerTime";
+import type { EventRecord } from "@/lib/domain/events/eventRecord";
+import type { LogEvent } from "@/lib/domain/events/logEvent";
+import type { ControllerTime } from "@/lib/domain/system/system";
 
 import { hasErrorCode } from "../ControllerError";
 import type { EventCursor } from "../ControllerLink";

@@ -1,7 +1,7 @@
-import type { ObjectReference, ObjectType } from "@/lib/domain/controllerObjects";
-import { describeEvent, listNamedObjects, type EventDescription } from "@/lib/domain/describeEvent";
-import type { EventDetails } from "@/lib/domain/eventRecord";
-import { getObjectName } from "@/lib/domain/objectNames";
+import type { ObjectReference, ObjectType } from "@/lib/domain/system/controllerObjects";
+import { describeEvent, listNamedObjects, type EventDescription } from "@/lib/domain/events/describeEvent";
+import type { EventDetails } from "@/lib/domain/events/eventRecord";
+import { getObjectName } from "@/lib/domain/system/objectNames";
 
 import { hasErrorCode } from "../ControllerError";
 import type { LoadContext } from "../loading/LoadContext";

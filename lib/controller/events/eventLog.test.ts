@@ -1,5 +1,5 @@
 import { MEDIUM_FIXTURE, SMALL_FIXTURE, type InstallationFixture } from "@/dev/simulator";
-import type { EventDetails } from "@/lib/domain/eventRecord";
+import type { EventDetails } from "@/lib/domain/events/eventRecord";
 import { advanceTime, createLoadedSession } from "@/tests/support/createSession";
 
 const MINUTES_PER_DAY = 1_440;

@@ -1,4 +1,4 @@
-import type { EntityType, ObjectReference, StatusObjectType } from "@/lib/domain/controllerObjects";
+import type { EntityType, ObjectReference, StatusObjectType } from "@/lib/domain/system/controllerObjects";
 
 import type { StatusUpdate } from "../ControllerLink";
 import { readClock } from "../events/readClock";

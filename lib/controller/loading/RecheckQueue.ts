@@ -1,4 +1,4 @@
-import type { StatusObjectType } from "@/lib/domain/controllerObjects";
+import type { StatusObjectType } from "@/lib/domain/system/controllerObjects";
 
 import type { ControllerLink } from "../ControllerLink";
 import type { LoadTask } from "./LoadScheduler";

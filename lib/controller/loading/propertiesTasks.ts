@@ -1,4 +1,4 @@
-import type { ObjectType } from "@/lib/domain/controllerObjects";
+import type { ObjectType } from "@/lib/domain/system/controllerObjects";
 
 import { MAX_OBJECT_NUMBER, type ObjectTable } from "../cache/ObjectTable";
 import type { LoadContext } from "./LoadContext";

@@ -1,4 +1,4 @@
-import type { EntityType, StatusObjectType } from "@/lib/domain/controllerObjects";
+import type { EntityType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
 
 import { hasErrorCode } from "../ControllerError";
 import type { LoadContext } from "./LoadContext";

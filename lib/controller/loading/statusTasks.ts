@@ -1,6 +1,6 @@
 import { range } from "es-toolkit/math/range";
 
-import type { StatusObjectType } from "@/lib/domain/controllerObjects";
+import type { StatusObjectType } from "@/lib/domain/system/controllerObjects";
 
 import { hasErrorCode } from "../ControllerError";
 import type { ControllerLink } from "../ControllerLink";

@@ -1,7 +1,7 @@
 import { partition } from "es-toolkit/array/partition";
 import { uniq } from "es-toolkit/array/uniq";
 
-import type { EntityType, StatusObjectType } from "@/lib/domain/controllerObjects";
+import type { EntityType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
 
 export type VisibleScreen =
   "dashboard" | "lights" | "scenes" | "climate" | "security" | "cameras" | "audio" | "events" | "details";

@@ -1,7 +1,7 @@
 import { noop } from "es-toolkit/function/noop";
 import { range } from "es-toolkit/math/range";
 
-import type { SystemInformation } from "@/lib/domain/system";
+import type { SystemInformation } from "@/lib/domain/system/system";
 
 import { ObjectCache } from "../cache/ObjectCache";
 import type { ConnectionTarget } from "../connectionTarget";

@@ -1,7 +1,7 @@
-import type { Area } from "@/lib/domain/area";
-import { getAreaPhase } from "@/lib/domain/areaSummary";
-import type { ControllerProfile } from "@/lib/domain/profile";
-import type { Trouble } from "@/lib/domain/system";
+import type { Area } from "@/lib/domain/security/area";
+import { getAreaPhase } from "@/lib/domain/security/areaSummary";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
+import type { Trouble } from "@/lib/domain/system/system";
 
 import type { ControllerErrorCode } from "../ControllerError";
 import { listEntities, type SessionState } from "../sessionState";

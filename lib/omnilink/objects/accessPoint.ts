@@ -1,4 +1,4 @@
-import type { AccessPointStatus } from "@/lib/domain/accessPoint";
+import type { AccessPointStatus } from "@/lib/domain/access/accessPoint";
 import { readUint16, readUint8 } from "@/lib/omnilink/bytes";
 
 const IS_LOCKED_BY_STATE: Partial<Record<number, boolean>> = { 0: true, 1: false };

@@ -1,5 +1,5 @@
-import type { AlarmType, AreaMode, AreaProperties, AreaStatus, ArmState } from "@/lib/domain/area";
-import type { NamedObject } from "@/lib/domain/controllerObjects";
+import type { AlarmType, AreaMode, AreaProperties, AreaStatus, ArmState } from "@/lib/domain/security/area";
+import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import { decodeBitFlags, readUint16, readUint8 } from "@/lib/omnilink/bytes";
 import type { Family } from "@/lib/omnilink/models";
 

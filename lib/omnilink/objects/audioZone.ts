@@ -1,4 +1,4 @@
-import type { AudioZoneStatus } from "@/lib/domain/audioZone";
+import type { AudioZoneStatus } from "@/lib/domain/audio/audioZone";
 import { readUint16, readUint8 } from "@/lib/omnilink/bytes";
 
 export function decodeAudioZoneStatus(record: Uint8Array): AudioZoneStatus {

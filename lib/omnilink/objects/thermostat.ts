@@ -1,4 +1,4 @@
-import type { NamedObject } from "@/lib/domain/controllerObjects";
+import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import type {
   BasicThermostatStatus,
   ExtendedThermostatFields,
@@ -6,7 +6,7 @@ import type {
   ThermostatProperties,
   ThermostatStatus,
   ThermostatType,
-} from "@/lib/domain/thermostat";
+} from "@/lib/domain/climate/thermostat";
 import { decodeBitFlags, readUint16, readUint8 } from "@/lib/omnilink/bytes";
 import { decodeHumidity, decodeTemperature } from "@/lib/omnilink/temperature";
 

@@ -5,7 +5,7 @@ import pLimit from "p-limit";
 import type { ZodType } from "zod";
 
 import type { Camera } from "@/lib/domain/camera";
-import type { ControllerProfile } from "@/lib/domain/profile";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import type { Settings } from "@/lib/domain/settings";
 import type { Services } from "@/services/Services";
 
