@@ -33,6 +33,21 @@ module.exports = defineConfig([
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   {
     files: ["**/*.{ts,tsx}"],
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: "asc", caseInsensitive: true },
+          "newlines-between": "never",
+        },
+      ],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
     ignores: TEST_FILES,
     languageOptions: {
       parser: typescriptEslint.parser,

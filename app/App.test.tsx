@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { renderApp } from "@/tests/support/renderApp";
 import { openSettings } from "@/tests/support/navigation";
+import { renderApp } from "@/tests/support/renderApp";
 
 beforeEach(() => jest.useFakeTimers());
 

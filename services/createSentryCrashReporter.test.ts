@@ -1,7 +1,6 @@
-import * as Sentry from "@sentry/react-native";
 import { Buffer } from "node:buffer";
+import * as Sentry from "@sentry/react-native";
 import { NativeModules, Platform } from "react-native";
-
 import { createSentryCrashReporter } from "./createSentryCrashReporter";
 
 // The real JavaScript client runs. Only the native module, which would send each envelope, is replaced.

@@ -1,6 +1,5 @@
 import * as Sentry from "@sentry/react-native";
 import pLimit from "p-limit";
-
 import { buildCrashEvent } from "./buildCrashEvent";
 import type { CrashReporter } from "./Services";
 

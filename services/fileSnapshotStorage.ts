@@ -1,6 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-
 import type { SnapshotStorage } from "@/lib/camera/SnapshotStorage";
 
 // Paths hold generated ids and timestamps only, never text that a user typed.

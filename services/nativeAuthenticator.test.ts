@@ -1,6 +1,5 @@
 import { authenticateAsync } from "expo-local-authentication";
 import { Platform } from "react-native";
-
 import { nativeAuthenticator } from "./nativeAuthenticator";
 
 jest.mock("expo-local-authentication", () => ({ authenticateAsync: jest.fn() }));

@@ -1,6 +1,5 @@
 import { authenticateAsync, type LocalAuthenticationError } from "expo-local-authentication";
 import { Platform } from "react-native";
-
 import type { DeviceAuthenticator } from "./Services";
 
 // getEnrolledLevelAsync cannot replace this: on iOS it also reports NONE for unrelated errors, which would

@@ -2,7 +2,6 @@ import { fetch } from "expo/fetch";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { lockAsync, OrientationLock } from "expo-screen-orientation";
 import { fromByteArray } from "react-native-quick-base64";
-
 import { fileSnapshotStorage } from "./fileSnapshotStorage";
 import type { CameraServices } from "./Services";
 

@@ -1,7 +1,5 @@
 import { bytesToHex, hexToBytes } from "@noble/hashes/utils.js";
-
 import vectors from "@/lib/omnilink/fixtures/vectors.json";
-
 import { createNativeCipher } from "./nativeCipher";
 
 // The library wraps OpenSSL as node:crypto does, but converts the IV to an ArrayBuffer, which throws for null.

@@ -1,5 +1,4 @@
 import { createCipheriv, createDecipheriv } from "react-native-quick-crypto";
-
 import type { CipherFactory } from "@/lib/omnilink/transport";
 
 // Unlike node:crypto, react-native-quick-crypto throws for a null IV.

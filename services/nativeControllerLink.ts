@@ -1,6 +1,5 @@
 import type { ControllerLinkFactory } from "@/lib/controller/ControllerLink";
 import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
-
 import { createNativeCipher } from "./nativeCipher";
 import { connectNativeSocket } from "./nativeSocket";
 

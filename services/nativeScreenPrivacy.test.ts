@@ -1,5 +1,4 @@
 import { Platform } from "react-native";
-
 import { nativeScreenPrivacy } from "./nativeScreenPrivacy";
 
 const mockProtection = { isBlurred: false, isSecure: false };

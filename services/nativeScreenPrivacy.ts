@@ -6,7 +6,6 @@ import {
 } from "expo-screen-capture";
 import pLimit from "p-limit";
 import { Platform } from "react-native";
-
 import type { ScreenPrivacy } from "./Services";
 
 const MAXIMUM_BLUR_INTENSITY = 1;

@@ -1,6 +1,5 @@
 import Constants from "expo-constants";
 import { getLocales } from "expo-localization";
-
 import { createSentryCrashReporter } from "./createSentryCrashReporter";
 import { nativeAuthenticator } from "./nativeAuthenticator";
 import { nativeCameraServices } from "./nativeCameraServices";

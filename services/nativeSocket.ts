@@ -1,5 +1,4 @@
 import TcpSockets from "react-native-tcp-socket";
-
 import { CONNECT_TIMEOUT_MS } from "@/lib/controller/ControllerLink";
 import type { SocketFactory } from "@/lib/omnilink/transport";
 

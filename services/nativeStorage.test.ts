@@ -1,5 +1,4 @@
 import { setItemAsync } from "expo-secure-store";
-
 import { nativeSecureStorage } from "./nativeStorage";
 
 jest.mock("@react-native-async-storage/async-storage", () =>

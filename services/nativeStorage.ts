@@ -5,7 +5,6 @@ import {
   setItemAsync,
   WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 } from "expo-secure-store";
-
 import type { KeyValueStorage, ListableStorage } from "./Services";
 
 const SECURE_STORE_OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };

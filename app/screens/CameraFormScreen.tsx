@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-
 import { CameraForm } from "@/components/cameras/CameraForm";
 import type { RootScreenProps } from "@/components/navigation/routes";
 import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";

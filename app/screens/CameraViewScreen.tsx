@@ -1,6 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { type ReactNode, useCallback } from "react";
-
 import { LiveView } from "@/components/cameras/LiveView";
 import type { RootScreenProps } from "@/components/navigation/routes";
 import { useCamera } from "@/lib/stores/hooks";

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-
 import { ControllerCondition } from "@/components/details/ControllerCondition";
 import { ControllerIdentity } from "@/components/details/ControllerIdentity";
 import type { RootScreenProps } from "@/components/navigation/routes";

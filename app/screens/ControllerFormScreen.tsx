@@ -10,9 +10,9 @@ import type { RootScreenProps } from "@/components/navigation/routes";
 import { Button } from "@/components/ui/controls/Button";
 import { FormPanel } from "@/components/ui/form/FormPanel";
 import { FormTextField } from "@/components/ui/form/FormTextField";
+import { useDiscardConfirmation } from "@/components/ui/form/useDiscardConfirmation";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
-import { useDiscardConfirmation } from "@/components/ui/form/useDiscardConfirmation";
 import { getConnectionTarget } from "@/lib/controller/connectionTarget";
 import {
   CONNECTION_FIELD_NAMES,

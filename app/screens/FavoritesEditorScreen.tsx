@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-
 import { FavoritePicker } from "@/components/favorites/FavoritePicker";
 import { PinnedFavorites } from "@/components/favorites/PinnedFavorites";
 import type { RootScreenProps } from "@/components/navigation/routes";
 import { ConnectionSubtitle } from "@/components/property/ConnectionSubtitle";
 import { PropertyProvider, useCurrentProfile } from "@/components/property/PropertyProvider";
-import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
 import { SegmentedControl } from "@/components/ui/controls/SegmentedControl";
+import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
 import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
 
 type EditorPage = "pinned" | "add";

@@ -8,8 +8,8 @@ import { PropertyProvider } from "@/components/property/PropertyProvider";
 import { useAlarmAnnouncement } from "@/components/security/useAlarmAnnouncement";
 import { SheetHost } from "@/components/ui/sheet/SheetHost";
 import { useAppStores } from "@/lib/stores/hooks";
-import { useSessionState } from "@/lib/stores/sessionHooks";
 import { IsVisibleContext } from "@/lib/stores/IsVisibleContext";
+import { useSessionState } from "@/lib/stores/sessionHooks";
 
 export function PropertyScreen({ route }: DrawerScreenProps<DrawerParamList, "Property">): ReactNode {
   const { profileId } = route.params;

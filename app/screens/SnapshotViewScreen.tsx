@@ -1,6 +1,5 @@
 import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
-
 import { FullScreenViewer, ViewerButton } from "@/components/cameras/FullScreenViewer";
 import { formatSnapshotTime } from "@/components/cameras/snapshotTime";
 import { useZoom } from "@/components/cameras/useZoom";

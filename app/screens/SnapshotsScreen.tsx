@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-
 import { SnapshotGrid, SnapshotGridSkeleton } from "@/components/cameras/SnapshotGrid";
 import { useSavedSnapshots } from "@/components/cameras/useSavedSnapshots";
 import type { RootScreenProps } from "@/components/navigation/routes";

@@ -1,13 +1,11 @@
 import { memo, type ReactNode } from "react";
-
 import { Button } from "@/components/ui/controls/Button";
-import { ListItem } from "@/components/ui/ListItem";
+import type { GroupPosition } from "@/components/ui/groupPosition";
 import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
+import { ListItem } from "@/components/ui/ListItem";
 import { useEntity, useIsCurrent, usePendingCommand } from "@/lib/stores/sessionHooks";
-
 import { getLockAppearance } from "./lockAppearance";
 import { useLockStatusText } from "./useLockStatusText";
-import type { GroupPosition } from "@/components/ui/groupPosition";
 
 // The window width at which the button fits beside a door's name.
 const MIN_SIDE_BUTTON_WIDTH = 300;

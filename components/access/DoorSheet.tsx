@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from "react";
-
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { useSendCommand } from "@/components/property/useSendCommand";
 import { AppText } from "@/components/ui/AppText";
-import { ConfirmationSheet } from "@/components/ui/sheet/ConfirmationSheet";
+import { SegmentedControl } from "@/components/ui/controls/SegmentedControl";
 import { playHaptic } from "@/components/ui/haptics";
 import { InlineNotice } from "@/components/ui/InlineNotice";
-import { SegmentedControl } from "@/components/ui/controls/SegmentedControl";
+import { ConfirmationSheet } from "@/components/ui/sheet/ConfirmationSheet";
 import { useEntity, useIsCurrent } from "@/lib/stores/sessionHooks";
 
 const UNLOCK_DURATIONS = {

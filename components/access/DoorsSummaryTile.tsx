@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
-
 import { useAppNavigation } from "@/components/navigation/routes";
 import { SummaryTile, SummaryTileSkeleton } from "@/components/ui/SummaryTile";
 import { listEntities } from "@/lib/controller/sessionState";
 import { summarizeDoors } from "@/lib/domain/access/accessPointText";
 import { useCollection, useSessionState } from "@/lib/stores/sessionHooks";
-
 import { getLockAppearance } from "./lockAppearance";
 
 /** Opens Security. Renders nothing for a property without doors. */

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { ToggleSwitch } from "@/components/ui/controls/ToggleSwitch";
 import { FadeInView } from "@/components/ui/FadeInView";
+import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { TileSurface } from "@/components/ui/TileSurface";
-import { ToggleSwitch } from "@/components/ui/controls/ToggleSwitch";
-import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
 import type { AudioZone } from "@/lib/domain/audio/audioZone";
 import { useEntity, useSessionState } from "@/lib/stores/sessionHooks";
 import { SourcePicker } from "./SourcePicker";

@@ -2,17 +2,15 @@ import { clsx } from "clsx";
 import { type ReactNode, useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { Pressable } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
+import { SegmentedControl } from "@/components/ui/controls/SegmentedControl";
+import { FieldFrame } from "@/components/ui/form/FieldFrame";
 import { FormTextField } from "@/components/ui/form/FormTextField";
 import { Icon } from "@/components/ui/Icon";
 import { OptionSheet } from "@/components/ui/sheet/OptionSheet";
-import { SegmentedControl } from "@/components/ui/controls/SegmentedControl";
 import { CAMERA_BRANDS, type CameraBrand, findCameraBrand } from "@/lib/camera/cameraBrands";
-
 import { LocationField } from "./LocationField";
 import type { CameraFormMethods } from "./useCameraForm";
-import { FieldFrame } from "@/components/ui/form/FieldFrame";
 
 const MODE_OPTIONS = [
   { value: "mjpeg", label: "Live video" },

@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-
-import { FormTextField } from "@/components/ui/form/FormTextField";
 import { SegmentedControl } from "@/components/ui/controls/SegmentedControl";
 import { Stepper } from "@/components/ui/controls/Stepper";
+import { FormTextField } from "@/components/ui/form/FormTextField";
 import { MAX_REFRESH_SEC, MIN_REFRESH_SEC } from "@/lib/camera/cameraFormValues";
-
 import { BrandFields } from "./BrandFields";
 import { LocationField } from "./LocationField";
 import { type CameraFormMethods, moveFormLogin } from "./useCameraForm";

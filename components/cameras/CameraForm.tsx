@@ -1,16 +1,14 @@
 import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Keyboard, View } from "react-native";
-
 import { Button } from "@/components/ui/controls/Button";
-import { ConfirmationSheet } from "@/components/ui/sheet/ConfirmationSheet";
 import { FormPanel } from "@/components/ui/form/FormPanel";
 import { useDiscardConfirmation } from "@/components/ui/form/useDiscardConfirmation";
+import { ConfirmationSheet } from "@/components/ui/sheet/ConfirmationSheet";
 import { type CameraFormOutput, resolveCameraSource } from "@/lib/camera/cameraFormSchema";
 import type { CameraFormValues } from "@/lib/camera/cameraFormValues";
 import type { Camera } from "@/lib/domain/camera";
 import { useAppStores, useProfile, useShowToast } from "@/lib/stores/hooks";
-
 import { CameraFields } from "./CameraFields";
 import { CameraTestReport } from "./CameraTestReport";
 import { moveFormLogin, useCameraForm } from "./useCameraForm";

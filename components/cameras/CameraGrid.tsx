@@ -1,11 +1,9 @@
 import { chunk } from "es-toolkit/array/chunk";
 import { type ReactElement, type ReactNode, useCallback, useState } from "react";
 import { FlatList, View, type ViewToken } from "react-native";
-
+import { useColumnCount } from "@/components/ui/hooks/useIsCompactLayout";
 import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
-import { useColumnCount } from "@/components/ui/hooks/useIsCompactLayout";
-
 import { CameraTile } from "./CameraTile";
 
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 0 };

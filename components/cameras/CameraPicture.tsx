@@ -2,7 +2,6 @@ import { Image, type ImageContentFit } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
-
 import type { FrameDisplay } from "@/lib/camera/FrameDisplay";
 
 interface CameraPictureProps {

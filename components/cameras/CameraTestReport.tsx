@@ -1,7 +1,6 @@
 import { Image } from "expo-image";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
-
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import type { CameraErrorCode } from "@/lib/camera/CameraError";
 import { describeCameraError } from "@/lib/camera/cameraErrorText";

@@ -1,13 +1,11 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable, View } from "react-native";
-
 import { useAppNavigation } from "@/components/navigation/routes";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import { TileSurface } from "@/components/ui/TileSurface";
 import type { Camera } from "@/lib/domain/camera";
 import { useCamera } from "@/lib/stores/hooks";
-
 import { CameraPicture } from "./CameraPicture";
 import { CameraTileFailure } from "./CameraTileFailure";
 import { useCameraViewer } from "./useCameraViewer";

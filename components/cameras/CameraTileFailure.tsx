@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/controls/Button";
-import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/controls/IconButton";
-
+import { Icon } from "@/components/ui/Icon";
 import type { CameraFailure } from "./useCameraViewer";
 
 interface CameraTileFailureProps {

@@ -5,13 +5,11 @@ import { useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-
 import { AppText } from "@/components/ui/AppText";
-import type { GlyphName } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/controls/IconButton";
+import type { GlyphName } from "@/components/ui/Icon";
 import { SCREEN_PADDING } from "@/components/ui/theme/metrics";
 import { useServices } from "@/lib/stores/hooks";
-
 import { useDeviceMode } from "./useDeviceMode";
 import type { Zoom } from "./useZoom";
 

@@ -1,7 +1,6 @@
 import { clsx } from "clsx";
 import { type ReactNode, useEffect, useState } from "react";
 import { AccessibilityInfo, ActivityIndicator, Pressable, ScrollView, View } from "react-native";
-
 import { useAppNavigation } from "@/components/navigation/routes";
 import { Button } from "@/components/ui/controls/Button";
 import { playHaptic } from "@/components/ui/haptics";
@@ -10,7 +9,6 @@ import { MessageTile } from "@/components/ui/MessageTile";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import type { Camera } from "@/lib/domain/camera";
 import { useServices, useSettings, useShowToast } from "@/lib/stores/hooks";
-
 import { CameraPicture } from "./CameraPicture";
 import { FullScreenViewer, ViewerButton } from "./FullScreenViewer";
 import { useCameraViewer } from "./useCameraViewer";

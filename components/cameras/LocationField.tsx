@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-
 import { FormTextField } from "@/components/ui/form/FormTextField";
-
 import { type CameraFormMethods, moveFormLogin } from "./useCameraForm";
 
 interface LocationFieldProps {

@@ -2,17 +2,15 @@ import { chunk } from "es-toolkit/array/chunk";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { FlatList, View } from "react-native";
-
 import { useAppNavigation } from "@/components/navigation/routes";
 import { AppText } from "@/components/ui/AppText";
+import { useColumnCount } from "@/components/ui/hooks/useIsCompactLayout";
 import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
 import { TileSurface } from "@/components/ui/TileSurface";
-import { useColumnCount } from "@/components/ui/hooks/useIsCompactLayout";
 import type { SavedSnapshot } from "@/lib/camera/SnapshotStorage";
 import { useCamera } from "@/lib/stores/hooks";
-
 import { formatSnapshotTime } from "./snapshotTime";
 
 const PICTURE_ASPECT_RATIO = 3 / 2;

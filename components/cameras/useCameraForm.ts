@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type UseFormReturn } from "react-hook-form";
-
 import { type CameraFormOutput, cameraFormSchema } from "@/lib/camera/cameraFormSchema";
 import {
   type CameraFormValues,

@@ -1,5 +1,4 @@
 import { useEffect, useState } from "react";
-
 import { type CameraSource, getSourceKey } from "@/lib/camera/CameraSource";
 import { type CameraTestResult, testCameraFeed } from "@/lib/camera/testCameraFeed";
 import { useAppStores } from "@/lib/stores/hooks";

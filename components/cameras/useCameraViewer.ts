@@ -1,7 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo } from "react";
 import { useStore } from "zustand";
-
 import { type CameraErrorText, describeCameraError } from "@/lib/camera/cameraErrorText";
 import { FrameDisplay } from "@/lib/camera/FrameDisplay";
 import type { Camera } from "@/lib/domain/camera";

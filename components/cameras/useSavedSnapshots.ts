@@ -1,6 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-
 import type { SavedSnapshot } from "@/lib/camera/SnapshotStorage";
 import { useCameras, useServices } from "@/lib/stores/hooks";
 

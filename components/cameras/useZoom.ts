@@ -1,9 +1,7 @@
 import type { LayoutChangeEvent, ViewStyle } from "react-native";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 import { type AnimatedStyle, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
-
 import { TRANSITION_DURATION_MS } from "@/components/ui/theme/metrics";
-
 import { applyZoom, NO_ZOOM, type Size } from "./zoomGeometry";
 
 const TOGGLE_SCALE = 2.5;

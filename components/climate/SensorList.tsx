@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { AppText } from "@/components/ui/AppText";
+import { getGroupPosition, type GroupPosition } from "@/components/ui/groupPosition";
 import { ListItem } from "@/components/ui/ListItem";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { StatusChip } from "@/components/ui/StatusChip";
@@ -11,7 +12,6 @@ import { formatTemperature } from "@/lib/domain/climate/temperature";
 import { findThermostatOutdoorTemperature } from "@/lib/domain/climate/thermostatRules";
 import { useSettings } from "@/lib/stores/hooks";
 import { useIsCurrent, useLoadState, useSessionState } from "@/lib/stores/sessionHooks";
-import { getGroupPosition, type GroupPosition } from "@/components/ui/groupPosition";
 
 const APPEARANCE_BY_KIND = {
   outdoorTemperature: { icon: "sun-thermometer", subtitle: "Outdoor temperature" },

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { useSendCommand } from "@/components/property/useSendCommand";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/controls/Button";
-import { playHaptic } from "@/components/ui/haptics";
 import { Stepper } from "@/components/ui/controls/Stepper";
+import { playHaptic } from "@/components/ui/haptics";
 import {
   describeBlockedStep,
   describeSetpointGap,

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
-
 import { FormTextField } from "@/components/ui/form/FormTextField";
 import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
 import { parsePastedAddress } from "@/lib/domain/profile/pastedAddress";

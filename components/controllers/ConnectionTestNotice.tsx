@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-
 import { getConnectionErrorText } from "@/components/property/connectionErrorText";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import type { ConnectionTestResult } from "@/lib/controller/testConnection";

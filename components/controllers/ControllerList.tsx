@@ -4,23 +4,21 @@ import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { RefreshControl, View } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { useStore } from "zustand";
-
 import { useAppNavigation } from "@/components/navigation/routes";
 import { UnreadableDataNotice } from "@/components/recovery/UnreadableDataNotice";
 import { Button } from "@/components/ui/controls/Button";
+import { SearchField } from "@/components/ui/form/SearchField";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
-import { SearchField } from "@/components/ui/form/SearchField";
+import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
+import { formatAddress } from "@/lib/domain/profile/formatAddress";
 import { matchesSearch } from "@/lib/domain/text/search";
 import { useAppStores, useProfileIds } from "@/lib/stores/hooks";
 import { useUrgentProfileIds } from "@/lib/stores/overviewHooks";
-
 import { ControllerTile } from "./ControllerTile";
 import { useStableOrder } from "./useStableOrder";
-import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
-import { formatAddress } from "@/lib/domain/profile/formatAddress";
 
 const MIN_SEARCHABLE_PROFILE_COUNT = 7;
 

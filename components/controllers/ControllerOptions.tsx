@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from "react";
-
 import { useAppNavigation } from "@/components/navigation/routes";
 import { ConfirmationSheet } from "@/components/ui/sheet/ConfirmationSheet";
 import { OptionSheet } from "@/components/ui/sheet/OptionSheet";
+import { formatAddress } from "@/lib/domain/profile/formatAddress";
 import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import { useAppStores, useProfile, useShowToast } from "@/lib/stores/hooks";
-import { formatAddress } from "@/lib/domain/profile/formatAddress";
 
 interface ControllerOptionsProps {
   /** Undefined closes the sheet. */

@@ -1,20 +1,18 @@
 import { clsx } from "clsx";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
+import { IconButton } from "@/components/ui/controls/IconButton";
+import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { IconButton } from "@/components/ui/controls/IconButton";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { TileSurface } from "@/components/ui/TileSurface";
-import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
-import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import { formatTemperature } from "@/lib/domain/climate/temperature";
-import { useProfile, useSettings } from "@/lib/stores/hooks";
-
-import { usePropertyDescription } from "./usePropertyDescription";
 import { formatAddress } from "@/lib/domain/profile/formatAddress";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
+import { useProfile, useSettings } from "@/lib/stores/hooks";
+import { usePropertyDescription } from "./usePropertyDescription";
 
 // The window width at which two chips fit one line, and the age fits beside the address.
 const MIN_SINGLE_LINE_WIDTH = 350;

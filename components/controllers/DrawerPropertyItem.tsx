@@ -4,14 +4,12 @@ import { pick } from "es-toolkit/object/pick";
 import { lowerFirst } from "es-toolkit/string/lowerFirst";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
+import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
 import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import { useProfile } from "@/lib/stores/hooks";
-
 import { usePropertyDescription } from "./usePropertyDescription";
 
 interface DrawerPropertyItemProps {

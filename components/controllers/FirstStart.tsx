@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-
 import { useAppNavigation } from "@/components/navigation/routes";
 import { UnreadableDataNotice } from "@/components/recovery/UnreadableDataNotice";
 import { AppText } from "@/components/ui/AppText";

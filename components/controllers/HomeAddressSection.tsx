@@ -1,14 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { Pressable, View } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { findProfileWithSameKey } from "@/lib/controller/connectionTarget";
 import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import { normalizeKey } from "@/lib/domain/profile/profileForm";
-
 import { AddressFields, type ProfileForm } from "./AddressFields";
 
 interface HomeAddressSectionProps {

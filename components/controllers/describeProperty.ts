@@ -1,6 +1,5 @@
 import { uniq } from "es-toolkit/array/uniq";
 import { upperFirst } from "es-toolkit/string/upperFirst";
-
 import { getConnectionErrorText } from "@/components/property/connectionErrorText";
 import { getAreaAppearance } from "@/components/security/areaAppearance";
 import type { GlyphName } from "@/components/ui/Icon";
@@ -11,12 +10,12 @@ import {
   isResultOutdated,
   type OverviewResult,
 } from "@/lib/controller/overview/overviewResult";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import type { Area } from "@/lib/domain/security/area";
 import { getAreaLabel, getAreaPhase, sortAreasByUrgency } from "@/lib/domain/security/areaSummary";
-import { formatAge } from "@/lib/domain/text/formatAge";
-import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import type { Trouble } from "@/lib/domain/system/system";
 import { TROUBLE_TEXT } from "@/lib/domain/system/troubleText";
+import { formatAge } from "@/lib/domain/text/formatAge";
 import type { OverviewEntry } from "@/lib/stores/Overview";
 
 interface Headline {

@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from "react";
-
 import type { ConnectionTarget } from "@/lib/controller/connectionTarget";
 import { testConnection, type ConnectionTestResult } from "@/lib/controller/testConnection";
 import { useAppStores, useServices } from "@/lib/stores/hooks";

@@ -1,11 +1,9 @@
 import { noop } from "es-toolkit/function/noop";
 import { use, useCallback, useSyncExternalStore } from "react";
-
 import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import { useAppStores } from "@/lib/stores/hooks";
 import { IsVisibleContext } from "@/lib/stores/IsVisibleContext";
 import { useDeepEqual } from "@/lib/stores/useDeepEqual";
-
 import { describeProperty, type PropertyDescription } from "./describeProperty";
 
 const CLOCK_INTERVAL_MS = 5_000;

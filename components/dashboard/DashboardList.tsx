@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
-import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
 import { useColumnCount } from "@/components/ui/hooks/useIsCompactLayout";
+import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
 import type { SessionState } from "@/lib/controller/sessionState";
 import { useSessionState } from "@/lib/stores/sessionHooks";
-
 import { DashboardRowContent } from "./DashboardRowContent";
 import { createClimateRows, createFavoriteRows, type ClimateContent } from "./dashboardRows";
 import { DashboardSummary } from "./DashboardSummary";

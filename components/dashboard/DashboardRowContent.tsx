@@ -1,17 +1,15 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-
 import { ThermostatTile, ThermostatTileSkeleton } from "@/components/climate/ThermostatTile";
 import { useOutdoorTemperature } from "@/components/climate/useOutdoorTemperature";
 import { FavoriteTile } from "@/components/favorites/FavoriteTile";
 import { useOpenFavoritesEditor } from "@/components/favorites/useOpenFavoritesEditor";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { Button } from "@/components/ui/controls/Button";
+import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
 import { ListItem } from "@/components/ui/ListItem";
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
 import { getFavoriteKey } from "@/lib/domain/profile/favorites";
-
 import type { DashboardListItem } from "./dashboardRows";
 import { FavoriteCamera, type PositionListeners } from "./FavoriteCamera";
 

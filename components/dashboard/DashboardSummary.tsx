@@ -1,13 +1,11 @@
 import { clsx } from "clsx";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-
 import { DoorsSummaryTile } from "@/components/access/DoorsSummaryTile";
 import { LightsSummaryTile } from "@/components/lights/LightsSummaryTile";
 import { SecurityBanner } from "@/components/security/SecurityBanner";
 import { TroubleTiles } from "@/components/security/TroubleTiles";
 import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
-
 import { FirmwareNotice } from "./FirmwareNotice";
 
 /** The top of the Dashboard, most urgent first. */

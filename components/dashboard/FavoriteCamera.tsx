@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useRef, useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-
 import { CameraTile } from "@/components/cameras/CameraTile";
 
 /** The list calls each listener when it scrolls or its content changes size. */

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-
 import { IconButton } from "@/components/ui/controls/IconButton";
 import { ListItem } from "@/components/ui/ListItem";
 import { getFirmwareSupport } from "@/lib/domain/system/firmware";

@@ -1,5 +1,4 @@
 import { chunk } from "es-toolkit/array/chunk";
-
 import { getFavoriteKey, groupFavoritesIntoRows } from "@/lib/domain/profile/favorites";
 import type { Favorite } from "@/lib/domain/profile/profile";
 

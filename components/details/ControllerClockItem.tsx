@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-
+import { useCurrentTime } from "@/components/ui/hooks/useCurrentTime";
 import { ListItem } from "@/components/ui/ListItem";
 import { SkeletonTile } from "@/components/ui/Skeleton";
-import { useCurrentTime } from "@/components/ui/hooks/useCurrentTime";
 import { getControllerNow, getPhoneTime } from "@/lib/domain/system/controllerTime";
 import {
   describeClockOffset,

@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
-
 import { TroubleTiles } from "@/components/security/TroubleTiles";
 import { ListItem } from "@/components/ui/ListItem";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useSessionState, useIsConnected } from "@/lib/stores/sessionHooks";
-
 import { ControllerClockItem } from "./ControllerClockItem";
 
 /** The details that are true only while the controller is connected. */

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { ListItem } from "@/components/ui/ListItem";
+import { formatAddress } from "@/lib/domain/profile/formatAddress";
 import { getFirmwareSupport } from "@/lib/domain/system/firmware";
 import { useSessionState } from "@/lib/stores/sessionHooks";
-import { formatAddress } from "@/lib/domain/profile/formatAddress";
 
 const UNKNOWN_TEXT = "Known once connected";
 

@@ -1,11 +1,9 @@
 import { clsx } from "clsx";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { formatDay } from "@/lib/domain/system/controllerTimeText";
 import type { ControllerTime } from "@/lib/domain/system/system";
-
 import { useControllerNow } from "./useControllerNow";
 
 const UPDATE_INTERVAL_MS = 30_000;

@@ -1,18 +1,16 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { FlatList, RefreshControl } from "react-native";
-
+import { getGroupPosition, type GroupPosition, isFirstInGroup } from "@/components/ui/groupPosition";
 import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import { filterEvents, groupEventsByDay, type EventFilter } from "@/lib/domain/events/eventList";
 import type { LogEvent } from "@/lib/domain/events/logEvent";
 import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
-
 import { DayHeading } from "./DayHeading";
 import { EventListStatus } from "./EventListStatus";
 import { EventLogNotices } from "./EventLogNotices";
 import { EventRow } from "./EventRow";
 import { useEventPaging } from "./useEventPaging";
-import { getGroupPosition, type GroupPosition, isFirstInGroup } from "@/components/ui/groupPosition";
 
 interface EventListItem {
   event: LogEvent;

@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/controls/Button";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { SkeletonTile } from "@/components/ui/Skeleton";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
-import { formatMonthAndDay } from "@/lib/domain/system/controllerTimeText";
 import type { LogEvent } from "@/lib/domain/events/logEvent";
+import { formatMonthAndDay } from "@/lib/domain/system/controllerTimeText";
 import { useSession, useSessionState, useIsConnected } from "@/lib/stores/sessionHooks";
 
 interface EventListStatusProps {

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-
 import { Button } from "@/components/ui/controls/Button";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { useSession, useSessionState } from "@/lib/stores/sessionHooks";

@@ -1,16 +1,14 @@
 import { compact } from "es-toolkit/array/compact";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
-import { ListItem } from "@/components/ui/ListItem";
+import type { GroupPosition } from "@/components/ui/groupPosition";
 import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
-import { formatTimeOfDay } from "@/lib/domain/system/controllerTimeText";
+import { ListItem } from "@/components/ui/ListItem";
 import { EVENT_TYPE_LABELS } from "@/lib/domain/events/eventList";
 import type { LogEvent } from "@/lib/domain/events/logEvent";
-
+import { formatTimeOfDay } from "@/lib/domain/system/controllerTimeText";
 import { getEventAppearance } from "./eventAppearance";
-import type { GroupPosition } from "@/components/ui/groupPosition";
 
 interface EventRowProps {
   event: LogEvent;

@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
-
 import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
 
 const MIN_ROW_HEIGHT = 60;

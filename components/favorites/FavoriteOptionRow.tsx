@@ -1,17 +1,15 @@
 import { isEqual } from "es-toolkit/predicate/isEqual";
 import { memo, type ReactNode } from "react";
 import { Pressable } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
+import type { GroupPosition } from "@/components/ui/groupPosition";
 import { playHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItemFrame } from "@/components/ui/ListItem";
 import { insertFavorite, removeFavorite } from "@/lib/domain/profile/favorites";
-
 import type { FavoriteOption } from "./useFavoriteOptions";
 import { useUpdateFavorites } from "./useUpdateFavorites";
-import type { GroupPosition } from "@/components/ui/groupPosition";
 
 interface FavoriteOptionRowProps {
   option: FavoriteOption;

@@ -1,21 +1,19 @@
 import { useState, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
-
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
+import { SearchField } from "@/components/ui/form/SearchField";
+import { getGroupPosition, isFirstInGroup, isLastInGroup } from "@/components/ui/groupPosition";
 import { ListItem } from "@/components/ui/ListItem";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
-import { SearchField } from "@/components/ui/form/SearchField";
+import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { SkeletonTile } from "@/components/ui/Skeleton";
 import { getFavoriteKey } from "@/lib/domain/profile/favorites";
 import { matchesSearch } from "@/lib/domain/text/search";
 import { useSessionState } from "@/lib/stores/sessionHooks";
-
 import { FavoriteOptionRow } from "./FavoriteOptionRow";
 import { FAVORITE_CATEGORIES, useFavoriteOptions } from "./useFavoriteOptions";
-import { getGroupPosition, isFirstInGroup, isLastInGroup } from "@/components/ui/groupPosition";
-import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
 
 /** Everything that can be pinned, by category. */
 export function FavoritePicker(): ReactNode {

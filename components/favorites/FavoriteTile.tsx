@@ -1,5 +1,4 @@
 import { memo, useState, type ReactNode, type ComponentProps } from "react";
-
 import { DoorSheet } from "@/components/access/DoorSheet";
 import { getLockAppearance } from "@/components/access/lockAppearance";
 import { useLockStatusText } from "@/components/access/useLockStatusText";
@@ -11,14 +10,13 @@ import { playHaptic } from "@/components/ui/haptics";
 import { SummaryTile, SummaryTileSkeleton } from "@/components/ui/SummaryTile";
 import type { AccessPoint } from "@/lib/domain/access/accessPoint";
 import type { AudioZone } from "@/lib/domain/audio/audioZone";
-import type { Scene } from "@/lib/domain/system/controllerObjects";
-import type { ControllerFavorite } from "@/lib/domain/profile/favorites";
-import { getObjectName } from "@/lib/domain/system/objectNames";
 import type { Unit } from "@/lib/domain/lights/unit";
 import { formatUnitStatus } from "@/lib/domain/lights/unitRules";
+import type { ControllerFavorite } from "@/lib/domain/profile/favorites";
+import type { Scene } from "@/lib/domain/system/controllerObjects";
+import { getObjectName } from "@/lib/domain/system/objectNames";
 import { useShowToast } from "@/lib/stores/hooks";
 import { useEntity, useIsCurrent, usePendingCommand, useSessionState } from "@/lib/stores/sessionHooks";
-
 import { getAbsenceText } from "./absenceText";
 import { useOpenFavoritesEditor } from "./useOpenFavoritesEditor";
 

@@ -2,16 +2,14 @@ import { compact } from "es-toolkit/array/compact";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Sortable from "react-native-sortables";
-
 import { Icon } from "@/components/ui/Icon";
 import { ListItem } from "@/components/ui/ListItem";
 import type { OptionItemProps } from "@/components/ui/sheet/OptionItem";
 import { OptionSheet } from "@/components/ui/sheet/OptionSheet";
 import { insertFavorite, removeFavorite } from "@/lib/domain/profile/favorites";
-import { getObjectName } from "@/lib/domain/system/objectNames";
 import type { Favorite } from "@/lib/domain/profile/profile";
+import { getObjectName } from "@/lib/domain/system/objectNames";
 import { useSessionState } from "@/lib/stores/sessionHooks";
-
 import { getAbsenceText } from "./absenceText";
 import type { FavoriteOption } from "./useFavoriteOptions";
 import { useUpdateFavorites } from "./useUpdateFavorites";

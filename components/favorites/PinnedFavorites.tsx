@@ -2,7 +2,6 @@ import { keyBy } from "es-toolkit/array/keyBy";
 import { useState, type ReactNode } from "react";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable, { type SortableGridDragEndParams } from "react-native-sortables";
-
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/controls/Button";
@@ -11,7 +10,6 @@ import { ScreenScrollView, useScreenContentStyle } from "@/components/ui/screen/
 import { TILE_GAP } from "@/components/ui/theme/metrics";
 import { getFavoriteKey } from "@/lib/domain/profile/favorites";
 import type { Favorite } from "@/lib/domain/profile/profile";
-
 import { PinnedFavoriteRow } from "./PinnedFavoriteRow";
 import { useFavoriteOptions } from "./useFavoriteOptions";
 import { useUpdateFavorites } from "./useUpdateFavorites";

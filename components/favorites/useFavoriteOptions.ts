@@ -1,13 +1,12 @@
 import { useMemo } from "react";
-
 import { getUnitIcon } from "@/components/lights/unitAppearance";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import type { GlyphName } from "@/components/ui/Icon";
 import { listEntities } from "@/lib/controller/sessionState";
-import type { NamedObject } from "@/lib/domain/system/controllerObjects";
+import { getUnitKind } from "@/lib/domain/lights/unitRules";
 import { getFavoriteKey, type ControllerFavorite } from "@/lib/domain/profile/favorites";
 import type { Favorite } from "@/lib/domain/profile/profile";
-import { getUnitKind } from "@/lib/domain/lights/unitRules";
+import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import { useCameras } from "@/lib/stores/hooks";
 import { useCollection } from "@/lib/stores/sessionHooks";
 

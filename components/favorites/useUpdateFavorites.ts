@@ -1,5 +1,4 @@
 import { useCallback } from "react";
-
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import type { Favorite } from "@/lib/domain/profile/profile";
 import { useAppStores } from "@/lib/stores/hooks";

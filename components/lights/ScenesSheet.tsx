@@ -1,16 +1,16 @@
 import { memo, useState, type ReactNode } from "react";
 import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
+import { getGroupPosition, type GroupPosition } from "@/components/ui/groupPosition";
+import { useAnnouncement } from "@/components/ui/hooks/useAnnouncement";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { ListItem } from "@/components/ui/ListItem";
 import { Sheet } from "@/components/ui/sheet/Sheet";
 import { SkeletonRows } from "@/components/ui/Skeleton";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
-import { useAnnouncement } from "@/components/ui/hooks/useAnnouncement";
 import { useEntity, useEnumeratedNumbers, useIsCurrent, useLoadState } from "@/lib/stores/sessionHooks";
 import { useSceneControl } from "./useSceneControl";
-import { getGroupPosition, type GroupPosition } from "@/components/ui/groupPosition";
 
 export function ScenesSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }): ReactNode {
   const { name } = useCurrentProfile();

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
+import { SearchField } from "@/components/ui/form/SearchField";
+import type { GroupPosition } from "@/components/ui/groupPosition";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
-import { SearchField } from "@/components/ui/form/SearchField";
 import { SkeletonTile } from "@/components/ui/Skeleton";
 import type { UnitListItem } from "@/lib/domain/lights/unitList";
 import { useLoadState } from "@/lib/stores/sessionHooks";
@@ -11,7 +12,6 @@ import { UnitRow } from "./UnitRow";
 import { UnitSectionTitle } from "./UnitSectionTitle";
 import { UnitSheet } from "./UnitSheet";
 import { useUnitListItems } from "./useUnitListItems";
-import type { GroupPosition } from "@/components/ui/groupPosition";
 
 function getRowPosition(items: UnitListItem[], index: number): GroupPosition {
   const hasNextRow = typeof items[index + 1] === "number";

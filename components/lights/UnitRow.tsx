@@ -2,19 +2,19 @@ import { clsx } from "clsx";
 import { memo, useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { IconBadge } from "@/components/ui/IconBadge";
 import { IconButton } from "@/components/ui/controls/IconButton";
 import { IconSwitch } from "@/components/ui/controls/IconSwitch";
-import { ListItemFrame } from "@/components/ui/ListItem";
 import { PercentSlider } from "@/components/ui/controls/PercentSlider";
 import { ToggleSwitch } from "@/components/ui/controls/ToggleSwitch";
+import type { GroupPosition } from "@/components/ui/groupPosition";
 import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItemFrame } from "@/components/ui/ListItem";
 import type { Unit } from "@/lib/domain/lights/unit";
 import { useEntity } from "@/lib/stores/sessionHooks";
 import { getUnitIcon, getUnitTone } from "./unitAppearance";
 import { UnitStatusText } from "./UnitStatusText";
 import { useUnitControl } from "./useUnitControl";
-import type { GroupPosition } from "@/components/ui/groupPosition";
 
 interface UnitRowProps {
   unitNumber: number;

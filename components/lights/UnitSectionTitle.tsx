@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useAllOffCount } from "@/components/property/allOffAction";
 import { ListItem } from "@/components/ui/ListItem";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import type { UnitSection } from "@/lib/domain/lights/unitList";
 import { useIsCurrent } from "@/lib/stores/sessionHooks";
 import { useLightCounts } from "./useLightCounts";
 import { useLightsAllOff } from "./useLightsAllOff";
-import { useAllOffCount } from "@/components/property/allOffAction";
 
 const EMPTY_ITEM_BY_SECTION = {
   lights: {

@@ -4,8 +4,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/controls/Button";
 import { SegmentedControl } from "@/components/ui/controls/SegmentedControl";
 import type { Unit } from "@/lib/domain/lights/unit";
-import type { UnitControl } from "./useUnitControl";
 import { formatDuration } from "@/lib/domain/text/formatDuration";
+import type { UnitControl } from "./useUnitControl";
 
 const DURATIONS_SECONDS = [5, 15, 30, 60, 120, 480].map((minutes) => minutes * 60);
 

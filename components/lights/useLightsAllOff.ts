@@ -1,7 +1,7 @@
+import type { AllOffAction } from "@/components/property/allOffAction";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { listEntities } from "@/lib/controller/sessionState";
 import { listLightsOn } from "@/lib/domain/lights/unitRules";
-import type { AllOffAction } from "@/components/property/allOffAction";
 
 export function useLightsAllOff(): AllOffAction {
   const profile = useCurrentProfile();

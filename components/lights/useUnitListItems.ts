@@ -1,8 +1,8 @@
 import { useShallow } from "zustand/react/shallow";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { listEntities } from "@/lib/controller/sessionState";
-import { matchesSearch } from "@/lib/domain/text/search";
 import { buildUnitList, type UnitListItem } from "@/lib/domain/lights/unitList";
+import { matchesSearch } from "@/lib/domain/text/search";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 
 /** The result keeps its identity across status changes. An empty `query` is no search. */

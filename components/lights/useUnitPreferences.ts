@@ -2,9 +2,9 @@ import { union } from "es-toolkit/array/union";
 import { without } from "es-toolkit/array/without";
 import { useUpdateFavorites } from "@/components/favorites/useUpdateFavorites";
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
+import type { ControllableUnitKind } from "@/lib/domain/lights/unit";
 import { getFavoriteKey, insertFavorite, removeFavorite } from "@/lib/domain/profile/favorites";
 import type { ControllerProfile, Favorite } from "@/lib/domain/profile/profile";
-import type { ControllableUnitKind } from "@/lib/domain/lights/unit";
 import { useAppStores, useShowToast } from "@/lib/stores/hooks";
 import type { ProfileChanges } from "@/lib/stores/profileStore";
 

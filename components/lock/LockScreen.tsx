@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from "react";
 import { BackHandler, Keyboard } from "react-native";
 import { useStore } from "zustand";
-import { BrandScreen } from "@/components/ui/screen/BrandScreen";
 import { Button } from "@/components/ui/controls/Button";
-import { InlineNotice } from "@/components/ui/InlineNotice";
-import { useAppStores } from "@/lib/stores/hooks";
 import { useAndroidBackButton } from "@/components/ui/hooks/useAndroidBackButton";
+import { InlineNotice } from "@/components/ui/InlineNotice";
+import { BrandScreen } from "@/components/ui/screen/BrandScreen";
+import { useAppStores } from "@/lib/stores/hooks";
 
 export function LockScreen(): ReactNode {
   const { isAuthenticating, hasAuthenticationFailed, unlockApp } = useStore(useAppStores().appLock);

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { Platform, Pressable, useWindowDimensions, View, type ViewProps } from "react-native";
 import { UrgentAreaBadge } from "@/components/security/UrgentAreaBadge";
 import { AppText } from "@/components/ui/AppText";
-import { Icon, type GlyphName } from "@/components/ui/Icon";
 import { SelectionHighlight } from "@/components/ui/controls/SelectionHighlight";
+import { Icon, type GlyphName } from "@/components/ui/Icon";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import type { PropertyTabParamList } from "./routes";
 

@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from "react";
+import { useAllOffCount, type AllOffAction } from "./allOffAction";
 import { AllOffSheet } from "./AllOffSheet";
 import { PropertyFrame } from "./PropertyFrame";
-import { useAllOffCount, type AllOffAction } from "./allOffAction";
 
 /** A PropertyFrame whose header action is "All off". */
 export function AllOffFrame({

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/controls/Button";
 import { playHaptic } from "@/components/ui/haptics";
+import { useIsMountedRef } from "@/components/ui/hooks/useIsMountedRef";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Sheet } from "@/components/ui/sheet/Sheet";
@@ -11,10 +12,9 @@ import { selectIsConnected } from "@/lib/controller/sessionState";
 import { formatCount } from "@/lib/domain/text/formatCount";
 import { useShowToast } from "@/lib/stores/hooks";
 import { useSession } from "@/lib/stores/sessionHooks";
+import { useAllOffCount, type AllOffAction } from "./allOffAction";
 import { useCurrentProfile } from "./PropertyProvider";
 import { useShowPropertyToast } from "./useShowPropertyToast";
-import { useAllOffCount, type AllOffAction } from "./allOffAction";
-import { useIsMountedRef } from "@/components/ui/hooks/useIsMountedRef";
 
 const MAX_TOAST_NAME_COUNT = 3;
 

@@ -1,27 +1,25 @@
 import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-
 import { useAppNavigation } from "@/components/navigation/routes";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/controls/Button";
+import { IconButton } from "@/components/ui/controls/IconButton";
 import { FadeInView } from "@/components/ui/FadeInView";
+import { useAnnouncement } from "@/components/ui/hooks/useAnnouncement";
+import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { IconButton } from "@/components/ui/controls/IconButton";
+import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
 import { Sheet } from "@/components/ui/sheet/Sheet";
 import { MAX_FIXED_FONT_SCALE } from "@/components/ui/theme/typography";
 import { TileSurface } from "@/components/ui/TileSurface";
-import { useAnnouncement } from "@/components/ui/hooks/useAnnouncement";
-import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
 import type { ControllerErrorCode } from "@/lib/controller/ControllerError";
 import type { Connection } from "@/lib/controller/sessionState";
 import { useCameras } from "@/lib/stores/hooks";
 import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
-
 import { getConnectionErrorText, isUnreachableError } from "./connectionErrorText";
 import { useCurrentProfile } from "./PropertyProvider";
 import { RetryCountdown } from "./RetryCountdown";
-import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
 
 interface BannerProps {
   connection: Connection;

@@ -1,20 +1,18 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-
 import { useAppNavigation } from "@/components/navigation/routes";
 import { Button } from "@/components/ui/controls/Button";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
 import { ScreenScrollView } from "@/components/ui/screen/ScreenScrollView";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
+import { formatAddress } from "@/lib/domain/profile/formatAddress";
 import { useCameras } from "@/lib/stores/hooks";
 import { useSession, useSessionState } from "@/lib/stores/sessionHooks";
-
 import { getConnectionErrorText, isUnreachableError } from "./connectionErrorText";
 import { ConnectionSubtitle } from "./ConnectionSubtitle";
 import { useCurrentProfile } from "./PropertyProvider";
 import { RetryCountdown } from "./RetryCountdown";
-import { formatAddress } from "@/lib/domain/profile/formatAddress";
 
 /** Stands in for the tabs until the first login succeeds. */
 export function ConnectionProgress({ onViewCameras }: { onViewCameras(): void }): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-
 import { HeaderSubtitle } from "@/components/ui/screen/ScreenHeader";
 import { getLoadPercent, isFullyLoaded } from "@/lib/controller/loadProgress";
 import type { SessionState } from "@/lib/controller/sessionState";

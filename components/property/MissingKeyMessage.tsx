@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-
 import { useAppNavigation } from "@/components/navigation/routes";
 import { Button } from "@/components/ui/controls/Button";
 import { MessageTile } from "@/components/ui/MessageTile";

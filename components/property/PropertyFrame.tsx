@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
-
 import { ScreenFrame } from "@/components/ui/screen/ScreenFrame";
 import type { HeaderAction } from "@/components/ui/screen/ScreenHeader";
-
 import { ConnectionBanner } from "./ConnectionBanner";
 import { ConnectionSubtitle } from "./ConnectionSubtitle";
 import { useCurrentProfile } from "./PropertyProvider";

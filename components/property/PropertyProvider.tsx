@@ -1,6 +1,5 @@
 import { createContext, use, type ReactNode } from "react";
 import { useStore } from "zustand";
-
 import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import { useAppStores, useProfile } from "@/lib/stores/hooks";
 import { SessionContext } from "@/lib/stores/sessionHooks";

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import type { TextProps } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
 import { useCurrentTime } from "@/components/ui/hooks/useCurrentTime";
 import type { Connection } from "@/lib/controller/sessionState";

@@ -5,7 +5,6 @@ import {
 } from "@/lib/controller/commands/commandOutcome";
 import type { DeviceCommand } from "@/lib/controller/ControllerCommand";
 import { useSession } from "@/lib/stores/sessionHooks";
-
 import { useShowPropertyToast } from "./useShowPropertyToast";
 
 function getCommandFailureText(failure: CommandFailure, objectName: string): string {

@@ -1,6 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
-
 import type { VisibleScreen } from "@/lib/controller/loading/taskOrder";
 import { useSession } from "@/lib/stores/sessionHooks";
 

@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren, type ReactNode } from "react";
-import { BrandScreen } from "@/components/ui/screen/BrandScreen";
 import { Button } from "@/components/ui/controls/Button";
+import { BrandScreen } from "@/components/ui/screen/BrandScreen";
 
 type ErrorBoundaryProps = PropsWithChildren<{ onError(error: unknown): void }>;
 

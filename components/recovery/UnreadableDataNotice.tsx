@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/controls/Button";
-import { ConfirmationSheet } from "@/components/ui/sheet/ConfirmationSheet";
-import { IconBadge } from "@/components/ui/IconBadge";
-import { TileSurface } from "@/components/ui/TileSurface";
 import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ConfirmationSheet } from "@/components/ui/sheet/ConfirmationSheet";
+import { TileSurface } from "@/components/ui/TileSurface";
 import { useAppStores, useShowToast } from "@/lib/stores/hooks";
 import { describeUnreadableRecords } from "./describeUnreadableRecords";
 

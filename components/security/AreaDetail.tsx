@@ -1,19 +1,17 @@
 import type { ReactNode } from "react";
-
 import { AppText } from "@/components/ui/AppText";
+import { useRemainingSeconds } from "@/components/ui/hooks/useRemainingSeconds";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import type { Area } from "@/lib/domain/security/area";
 import { getAlarmModeText, getAreaPhase, getDelayText } from "@/lib/domain/security/areaSummary";
 import { getZoneSummaryText, isZoneBlockingArming } from "@/lib/domain/security/zoneSummary";
 import { useSessionState } from "@/lib/stores/sessionHooks";
-
 import {
   selectCurrentAreaZones,
   selectFamily,
   selectTrippedZoneNames,
   selectZoneCoverage,
 } from "./securitySelectors";
-import { useRemainingSeconds } from "@/components/ui/hooks/useRemainingSeconds";
 
 /** The lines below the label of an area whose status is current. */
 export function AreaDetail({ area }: { area: Area }): ReactNode {

@@ -1,7 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-
 import { MessageTile } from "@/components/ui/MessageTile";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { TileSurface } from "@/components/ui/TileSurface";

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { Button } from "@/components/ui/controls/Button";
 import { Sheet } from "@/components/ui/sheet/Sheet";
@@ -7,7 +6,6 @@ import type { Area } from "@/lib/domain/security/area";
 import { getAreaLabel, getAreaPhase, getPastAreaLabel } from "@/lib/domain/security/areaSummary";
 import { AREA_MODE_LABELS } from "@/lib/domain/security/securityLabels";
 import { useEntity, useIsCurrent, useSession, useSessionState } from "@/lib/stores/sessionHooks";
-
 import { canChangeArmedMode, type AreaIntent, type AreaRequest } from "./areaActions";
 import { DelayCountdown, DelayProgress } from "./AreaDetail";
 import { ArmForm } from "./ArmForm";

@@ -1,12 +1,11 @@
 import { memo, type ReactNode, type ComponentProps } from "react";
 import { View } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/controls/Button";
 import { FadeInView } from "@/components/ui/FadeInView";
+import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { TileSurface } from "@/components/ui/TileSurface";
-import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
 import {
   getAreaLabel,
   getAreaPhase,
@@ -14,7 +13,6 @@ import {
   isAreaUrgent,
 } from "@/lib/domain/security/areaSummary";
 import { useEntity, useIsCurrent, usePendingCommand, useSessionState } from "@/lib/stores/sessionHooks";
-
 import {
   canChangeArmedMode,
   CHANGE_MODE_ACTION,

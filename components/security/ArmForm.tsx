@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-
 import { AppText } from "@/components/ui/AppText";
-import { InlineNotice } from "@/components/ui/InlineNotice";
 import { ToggleSwitch } from "@/components/ui/controls/ToggleSwitch";
+import { InlineNotice } from "@/components/ui/InlineNotice";
 import { AREA_MODE_LABELS } from "@/lib/domain/security/securityLabels";
 import { isSecurityZone, isZoneBlockingArming } from "@/lib/domain/security/zoneSummary";
 import { joinZoneNames } from "@/lib/domain/security/zoneText";
 import { useSession, useSessionState, useIsConnected } from "@/lib/stores/sessionHooks";
-
 import { CodeForm } from "./CodeForm";
 import { ModePicker, type SelectableMode } from "./ModePicker";
 import { requestAreaMode } from "./requestAreaMode";

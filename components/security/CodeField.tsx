@@ -2,7 +2,6 @@ import { clsx } from "clsx";
 import { range } from "es-toolkit/math/range";
 import type { ReactNode } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import { extractUserCode, USER_CODE_LENGTH } from "@/lib/domain/security/userCode";

@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from "react";
-
 import { Button } from "@/components/ui/controls/Button";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { USER_CODE_LENGTH } from "@/lib/domain/security/userCode";
 import { useIsAppActive } from "@/lib/stores/hooks";
 import { useIsConnected } from "@/lib/stores/sessionHooks";
-
 import { CodeField } from "./CodeField";
 import type { AttemptResult, CodeAttempt } from "./useCodeAttempt";
 

@@ -1,7 +1,6 @@
 import { clsx } from "clsx";
 import { useState, type ReactNode } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
-
 import { AppText } from "@/components/ui/AppText";
 import { playHaptic } from "@/components/ui/haptics";
 import { Icon, type GlyphName } from "@/components/ui/Icon";

@@ -1,14 +1,12 @@
 import { memo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-
-import { SummaryTile } from "@/components/ui/SummaryTile";
 import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
+import { SummaryTile } from "@/components/ui/SummaryTile";
 import { listEntities } from "@/lib/controller/sessionState";
 import { getAreaLabel, getPastAreaLabel, sortAreasByUrgency } from "@/lib/domain/security/areaSummary";
 import { getZoneProblemText } from "@/lib/domain/security/zoneSummary";
 import { useEntity, useIsCurrent, useSessionState } from "@/lib/stores/sessionHooks";
-
 import { getMainAreaAction, type AreaRequest } from "./areaActions";
 import { getAreaAppearance } from "./areaAppearance";
 import { AreaPlaceholder } from "./AreaPlaceholder";

@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
-
 import { DoorRow } from "@/components/access/DoorRow";
 import { DoorSheet } from "@/components/access/DoorSheet";
+import { isLastInGroup } from "@/components/ui/groupPosition";
 import { useScreenContentStyle } from "@/components/ui/screen/ScreenScrollView";
 import { TILE_GAP } from "@/components/ui/theme/metrics";
 import { useSessionState } from "@/lib/stores/sessionHooks";
 import { useDeepEqual } from "@/lib/stores/useDeepEqual";
-
 import type { AreaRequest } from "./areaActions";
 import { AreaPlaceholder } from "./AreaPlaceholder";
 import { AreaSheet } from "./AreaSheet";
@@ -18,7 +17,6 @@ import { DoorsTitle, ZonesTitle } from "./SecuritySectionTitles";
 import { TroubleTiles } from "./TroubleTiles";
 import { ZoneRow } from "./ZoneRow";
 import { ZoneSheet, type ZoneRequest } from "./ZoneSheet";
-import { isLastInGroup } from "@/components/ui/groupPosition";
 
 function hasGapBelow(item: SecurityListItem): boolean {
   return !("position" in item) || isLastInGroup(item.position);

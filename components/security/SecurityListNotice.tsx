@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
-
 import { ListItem } from "@/components/ui/ListItem";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { SkeletonTile } from "@/components/ui/Skeleton";
 import { useIsConnected } from "@/lib/stores/sessionHooks";
-
 import type { SecurityNotice } from "./securityListItems";
 
 export function SecurityListNotice({ notice }: { notice: SecurityNotice }): ReactNode {

@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
-
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { getSecureCountText } from "@/lib/domain/security/zoneSummary";
 import { useSessionState } from "@/lib/stores/sessionHooks";
-
 import { selectAreaZones, selectZoneCoverage } from "./securitySelectors";
 import { useAsOfText } from "./useAsOfText";
 

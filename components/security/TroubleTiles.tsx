@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-
 import { FadeInView } from "@/components/ui/FadeInView";
+import { getGroupPosition } from "@/components/ui/groupPosition";
 import type { GlyphName } from "@/components/ui/Icon";
 import { ListItem } from "@/components/ui/ListItem";
 import type { Trouble } from "@/lib/domain/system/system";
 import { TROUBLE_TEXT } from "@/lib/domain/system/troubleText";
 import { useSessionState } from "@/lib/stores/sessionHooks";
-import { getGroupPosition } from "@/components/ui/groupPosition";
 
 const ICON_BY_TROUBLE: Record<Trouble, GlyphName> = {
   acPower: "power-plug-off",

@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-
 import { Icon } from "@/components/ui/Icon";
 import { useSessionState } from "@/lib/stores/sessionHooks";
-
 import { selectUrgentAreaText } from "./securitySelectors";
 
 /** Marks the Security tab during an alarm or an entry delay, so that every other tab shows it too. */

@@ -1,15 +1,13 @@
 import { memo, type ReactNode } from "react";
-
+import type { GroupPosition } from "@/components/ui/groupPosition";
 import { ListItem } from "@/components/ui/ListItem";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { isSecurityZone } from "@/lib/domain/security/zoneSummary";
 import { getZoneDetailText, getZoneStatusLabel } from "@/lib/domain/security/zoneText";
 import { useEntity, useIsCurrent, usePendingCommand, useSessionState } from "@/lib/stores/sessionHooks";
-
 import { selectFamily } from "./securitySelectors";
 import { getZoneIcon, getZoneIconTone, getZoneStatusTone } from "./zoneAppearance";
 import type { ZoneRequest } from "./ZoneSheet";
-import type { GroupPosition } from "@/components/ui/groupPosition";
 
 interface ZoneRowProps {
   zoneNumber: number;

@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
-
 import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { InlineNotice } from "@/components/ui/InlineNotice";
 import { Sheet } from "@/components/ui/sheet/Sheet";
 import type { Zone } from "@/lib/domain/security/zone";
 import { useEntity, useSession, useSessionState } from "@/lib/stores/sessionHooks";
-
 import { CodeForm } from "./CodeForm";
 import { describeBypassFailure } from "./securityFailureText";
 import { useCodeAttempt, type AttemptResult } from "./useCodeAttempt";

@@ -1,7 +1,6 @@
 import type { AreaModeRequest } from "@/lib/controller/commands/SecurityActions";
 import type { ControllerSession } from "@/lib/controller/ControllerSession";
 import { getAreaLabel } from "@/lib/domain/security/areaSummary";
-
 import { describeAreaFailure, isDeclined } from "./securityFailureText";
 import { selectFamily } from "./securitySelectors";
 import type { AttemptResult } from "./useCodeAttempt";

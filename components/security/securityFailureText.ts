@@ -2,11 +2,10 @@ import type { CommandFailure } from "@/lib/controller/commands/commandOutcome";
 import type { AreaModeResult } from "@/lib/controller/commands/SecurityActions";
 import type { SessionState } from "@/lib/controller/sessionState";
 import type { AreaMode } from "@/lib/domain/security/area";
-import { getObjectName } from "@/lib/domain/system/objectNames";
 import type { Zone } from "@/lib/domain/security/zone";
 import { isZoneBlockingArming } from "@/lib/domain/security/zoneSummary";
 import { joinZoneNames } from "@/lib/domain/security/zoneText";
-
+import { getObjectName } from "@/lib/domain/system/objectNames";
 import { selectAreaZones, selectFamily } from "./securitySelectors";
 
 export type SecurityFailure = CommandFailure | "codeNotAccepted";

@@ -1,13 +1,12 @@
 import { groupBy } from "es-toolkit/array/groupBy";
 import { partition } from "es-toolkit/array/partition";
-
+import { getGroupPosition, type GroupPosition } from "@/components/ui/groupPosition";
 import { listEntities, type SessionState } from "@/lib/controller/sessionState";
 import { isAreaUrgent } from "@/lib/domain/security/areaSummary";
-import { getObjectName } from "@/lib/domain/system/objectNames";
-import { matchesSearch } from "@/lib/domain/text/search";
 import { sortZonesByUrgency } from "@/lib/domain/security/zoneSummary";
 import { getZoneDetailText, getZoneStatusLabel } from "@/lib/domain/security/zoneText";
-import { getGroupPosition, type GroupPosition } from "@/components/ui/groupPosition";
+import { getObjectName } from "@/lib/domain/system/objectNames";
+import { matchesSearch } from "@/lib/domain/text/search";
 
 const MAX_EXPANDED_AREA_COUNT = 2;
 

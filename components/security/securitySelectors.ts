@@ -1,8 +1,8 @@
 import { listEntities, type SessionState } from "@/lib/controller/sessionState";
 import { getAreaLabel, isAreaUrgent } from "@/lib/domain/security/areaSummary";
-import type { SystemInformation } from "@/lib/domain/system/system";
 import type { Zone } from "@/lib/domain/security/zone";
 import type { ZoneCoverage } from "@/lib/domain/security/zoneSummary";
+import type { SystemInformation } from "@/lib/domain/system/system";
 
 export function selectAreaZones(state: SessionState, areaNumber: number): Zone[] {
   return listEntities(state.collections.zone).filter((zone) => zone.areaNumber === areaNumber);

@@ -1,9 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
-
 import { playHaptic } from "@/components/ui/haptics";
 import { useSessionState } from "@/lib/stores/sessionHooks";
-
 import { selectUrgentAreaText } from "./securitySelectors";
 
 /** Announces each alarm and entry delay to screen readers, and vibrates. The caller must be outside the tabs. */

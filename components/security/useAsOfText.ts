@@ -1,6 +1,6 @@
 import { useCurrentTime } from "@/components/ui/hooks/useCurrentTime";
-import { getAsOfText } from "@/lib/domain/text/asOfText";
 import type { EntityType } from "@/lib/domain/system/controllerObjects";
+import { getAsOfText } from "@/lib/domain/text/asOfText";
 import { useIsCurrent, useSessionState } from "@/lib/stores/sessionHooks";
 
 /** "As of 9:38 AM", or undefined while the statuses of `objectType` are current. */

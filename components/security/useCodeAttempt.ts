@@ -1,11 +1,9 @@
 import { useState } from "react";
 import { AccessibilityInfo } from "react-native";
-
-import { playHaptic } from "@/components/ui/haptics";
-
-import type { FailureText } from "./securityFailureText";
 import { useShowPropertyToast } from "@/components/property/useShowPropertyToast";
+import { playHaptic } from "@/components/ui/haptics";
 import { useIsMountedRef } from "@/components/ui/hooks/useIsMountedRef";
+import type { FailureText } from "./securityFailureText";
 
 /** Null when a newer command has replaced the attempt and reports the result itself. */
 export type AttemptResult = { successMessage: string } | { failure: FailureText } | null;

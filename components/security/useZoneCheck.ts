@@ -1,5 +1,4 @@
 import { useEffect, useState } from "react";
-
 import { useIsCurrent, useSession, useIsConnected } from "@/lib/stores/sessionHooks";
 
 export type ZoneCheck = "checking" | "succeeded" | "failed";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import type { GlyphName } from "@/components/ui/Icon";
-import { ListItem } from "@/components/ui/ListItem";
 import { ToggleSwitch } from "@/components/ui/controls/ToggleSwitch";
 import type { GroupPosition } from "@/components/ui/groupPosition";
+import type { GlyphName } from "@/components/ui/Icon";
+import { ListItem } from "@/components/ui/ListItem";
 
 interface SwitchItemProps {
   icon: GlyphName;

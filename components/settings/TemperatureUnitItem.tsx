@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { ListItem } from "@/components/ui/ListItem";
 import { SegmentedControl } from "@/components/ui/controls/SegmentedControl";
-import type { TemperatureUnit } from "@/lib/domain/climate/temperature";
 import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
+import { ListItem } from "@/components/ui/ListItem";
+import type { TemperatureUnit } from "@/lib/domain/climate/temperature";
 
 const OPTIONS = [
   { value: "F", label: "°F" },

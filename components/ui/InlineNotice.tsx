@@ -3,11 +3,11 @@ import { compact } from "es-toolkit/array/compact";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "./AppText";
+import { useAnnouncement } from "./hooks/useAnnouncement";
+import { useHasRoomForIcon } from "./hooks/useIsCompactLayout";
 import { Icon, type GlyphName } from "./Icon";
 import { useThemeColors } from "./theme/PaletteContext";
 import { TONE_COLORS } from "./theme/tones";
-import { useAnnouncement } from "@/components/ui/hooks/useAnnouncement";
-import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
 
 const ICON_BY_TONE = {
   neutral: "help-circle-outline",

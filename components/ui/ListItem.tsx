@@ -2,13 +2,13 @@ import { clsx } from "clsx";
 import type { PropsWithChildren, ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "./AppText";
+import { type GroupPosition, isFirstInGroup, isLastInGroup } from "./groupPosition";
+import { useHasRoomForIcon, useIsCompactLayout } from "./hooks/useIsCompactLayout";
 import { Icon, type GlyphName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import { getPaletteVariables, PaletteContext, usePalette } from "./theme/PaletteContext";
 import type { PaletteName } from "./theme/palettes";
 import type { Tone } from "./theme/tones";
-import { useHasRoomForIcon, useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
-import { type GroupPosition, isFirstInGroup, isLastInGroup } from "./groupPosition";
 
 interface ListItemProps {
   title: string;

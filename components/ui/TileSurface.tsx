@@ -1,8 +1,8 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, View, type ViewProps } from "react-native";
-import { getPaletteVariables, PaletteContext, usePalette } from "@/components/ui/theme/PaletteContext";
-import type { PaletteName } from "@/components/ui/theme/palettes";
+import { getPaletteVariables, PaletteContext, usePalette } from "./theme/PaletteContext";
+import type { PaletteName } from "./theme/palettes";
 
 const CLASS_BY_PADDING = { regular: "p-4", compact: "p-3", none: "" };
 

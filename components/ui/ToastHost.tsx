@@ -7,11 +7,11 @@ import { useAppStores } from "@/lib/stores/hooks";
 import type { Toast } from "@/lib/stores/toastStore";
 import { AppText } from "./AppText";
 import { playHaptic } from "./haptics";
+import { useKeyboardHeight } from "./hooks/useKeyboardHeight";
 import { Icon, type GlyphName } from "./Icon";
 import { TRANSITION_DURATION_MS } from "./theme/metrics";
 import { PaletteContext, useInversePalette } from "./theme/PaletteContext";
 import type { ColorToken } from "./theme/palettes";
-import { useKeyboardHeight } from "@/components/ui/hooks/useKeyboardHeight";
 
 export const TOAST_DURATION_MS = 5_000;
 const TAB_BAR_CLEARANCE = 76;

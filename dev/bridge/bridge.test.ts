@@ -1,10 +1,7 @@
 import { once } from "node:events";
-
 import { WebSocket } from "ws";
-
 import { DEFAULT_KEY_HEX, Installation, SMALL_FIXTURE } from "@/dev/simulator";
 import { startSimulatorServer } from "@/dev/simulator/omnilink/tcpServer";
-
 import { startBridgeServer } from "./bridgeServer";
 import { createBridgedControllerLink } from "./createBridgedControllerLink";
 

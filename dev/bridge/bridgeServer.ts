@@ -1,14 +1,11 @@
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
-
 import { type VerifyClientCallbackSync, type WebSocket, WebSocketServer } from "ws";
-
 import { relayCameraRequest } from "@/dev/cameras/cameraRelay";
 import { CAMERA_RELAY_PATH } from "@/dev/cameras/relayFetch";
 import { connectNodeSocket } from "@/dev/node/nodeSocket";
 import type { ControllerAddress } from "@/lib/domain/profile/profile";
 import type { SocketFactory } from "@/lib/omnilink/transport";
-
 import { getLoopbackHost, LOOPBACK_HOST } from "./loopbackHost";
 
 const CLOSE_CODE_NORMAL = 1000;

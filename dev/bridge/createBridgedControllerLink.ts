@@ -1,7 +1,6 @@
 import type { ControllerLinkFactory } from "@/lib/controller/ControllerLink";
 import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
 import type { SocketFactory } from "@/lib/omnilink/transport";
-
 import { createNobleCipher } from "./nobleCipher";
 
 function createWebSocketFactory(bridgeUrl: string): SocketFactory {

@@ -1,5 +1,4 @@
 import { ecb } from "@noble/ciphers/aes.js";
-
 import type { CipherFactory } from "@/lib/omnilink/transport";
 
 // A noble cipher instance encrypts only once, so each call creates its own.

@@ -1,5 +1,4 @@
 import { createHash, randomUUID } from "node:crypto";
-
 import type { CameraLogin } from "@/lib/camera/CameraSource";
 
 const REALM = "Sample camera";

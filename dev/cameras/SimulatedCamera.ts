@@ -1,7 +1,5 @@
 import { delay } from "es-toolkit/promise";
-
 import type { CameraMode } from "@/lib/domain/camera";
-
 import { LoginGuard, type LoginOptions } from "./LoginGuard";
 
 const FRAMES_BEFORE_FAULT = 3;

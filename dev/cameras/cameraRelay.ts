@@ -1,10 +1,7 @@
 import { once } from "node:events";
 import { promisify } from "node:util";
-
 import type { WebSocket } from "ws";
-
 import { getLoopbackHost } from "@/dev/bridge/loopbackHost";
-
 import type { RelayRequest, RelayResponseHead } from "./relayFetch";
 
 async function forwardRequest(webSocket: WebSocket, signal: AbortSignal): Promise<void> {

@@ -1,12 +1,9 @@
 import { once } from "node:events";
-
 import { WebSocket } from "ws";
-
 import { startBridgeServer } from "@/dev/bridge/bridgeServer";
 import { CameraFeedRegistry } from "@/lib/camera/CameraFeedRegistry";
 import { type CameraTestResult, testCameraFeed } from "@/lib/camera/testCameraFeed";
 import { createCamera, DIGEST_LOGIN, TEST_SOURCE } from "@/tests/support/cameraFeeds";
-
 import { startCameraServer } from "./cameraServer";
 import { nodeCameraTransport } from "./nodeCameraTransport";
 import { CAMERA_RELAY_PATH } from "./relayFetch";

@@ -1,7 +1,5 @@
 import { fromByteArray } from "base64-js";
-
 import type { CameraServices } from "@/services/Services";
-
 import { createMemorySnapshotStorage } from "./memorySnapshotStorage";
 
 /** Stand-ins that run anywhere. Every camera is unreachable until the caller replaces `fetchCamera`. */

@@ -1,5 +1,4 @@
 import { fromByteArray } from "base64-js";
-
 import type { SavedSnapshot, SnapshotStorage } from "@/lib/camera/SnapshotStorage";
 
 export function createMemorySnapshotStorage(): SnapshotStorage {

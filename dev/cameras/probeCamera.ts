@@ -1,14 +1,12 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
-
 import type { CameraError } from "@/lib/camera/CameraError";
 import { describeCameraError } from "@/lib/camera/cameraErrorText";
 import type { CameraFeed } from "@/lib/camera/CameraFeed";
 import { CameraFeedRegistry } from "@/lib/camera/CameraFeedRegistry";
 import { resolveCameraSource } from "@/lib/camera/cameraFormSchema";
 import { createCameraFormValues, MIN_REFRESH_SEC } from "@/lib/camera/cameraFormValues";
-
 import { nodeCameraTransport } from "./nodeCameraTransport";
 
 const USAGE = "Usage: probe:camera -- --url URL [--frame-count N] --output-directory DIRECTORY";

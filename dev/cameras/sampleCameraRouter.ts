@@ -1,7 +1,5 @@
 import { mapValues } from "es-toolkit/object";
-
 import { CAMERA_BRANDS } from "@/lib/camera/cameraBrands";
-
 import { LOGIN_SCHEMES } from "./LoginGuard";
 import { CAMERA_LOGIN } from "./sampleCameras";
 import { createSceneRenderer } from "./scenes/createSceneRenderer";

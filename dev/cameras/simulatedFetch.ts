@@ -1,5 +1,4 @@
 import type { CameraTransport } from "@/lib/camera/CameraTransport";
-
 import type { RequestHandler } from "./SimulatedCamera";
 
 /** A `fetchCamera` without sockets, so that tests can use fake timers. */

@@ -1,5 +1,4 @@
 import type { TemperatureUnit } from "@/lib/domain/climate/temperature";
-
 import { FakeAuthenticator } from "./FakeAuthenticator";
 import { FakeCrashReporter } from "./FakeCrashReporter";
 import { FakeScreenPrivacy } from "./FakeScreenPrivacy";

@@ -1,5 +1,4 @@
 import { createCipheriv, createDecipheriv } from "node:crypto";
-
 import type { CipherFactory } from "@/lib/omnilink/transport";
 
 export const createNodeCipher: CipherFactory = (key) => {

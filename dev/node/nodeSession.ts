@@ -1,14 +1,13 @@
-import type { ControllerLinkFactory } from "@/lib/controller/ControllerLink";
 import { ControllerError } from "@/lib/controller/ControllerError";
+import type { ControllerLinkFactory } from "@/lib/controller/ControllerLink";
 import { ControllerSession } from "@/lib/controller/ControllerSession";
 import { isFullyLoaded } from "@/lib/controller/loadProgress";
 import type { SessionState } from "@/lib/controller/sessionState";
 import type { ControllerAddress } from "@/lib/domain/profile/profile";
 import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
-
+import { isDashboardLoaded } from "./isDashboardLoaded";
 import { createNodeCipher } from "./nodeCipher";
 import { connectNodeSocket } from "./nodeSocket";
-import { isDashboardLoaded } from "./isDashboardLoaded";
 
 export const createNodeLink: ControllerLinkFactory = createOmniLinkFactory({
   connectSocket: connectNodeSocket,

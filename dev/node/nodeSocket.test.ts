@@ -1,7 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:net";
 import { buffer } from "node:stream/consumers";
-
 import { connectNodeSocket } from "./nodeSocket";
 
 let server;

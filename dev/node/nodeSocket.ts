@@ -1,5 +1,4 @@
 import { connect } from "node:net";
-
 import type { SocketFactory } from "@/lib/omnilink/transport";
 
 export const connectNodeSocket: SocketFactory = ({ host, port }, listener) => {

@@ -1,9 +1,9 @@
+import { createBridgedControllerLink } from "@/dev/bridge/createBridgedControllerLink";
+import { createFakeCameraServices } from "@/dev/cameras/fakeCameraServices";
+import { createRelayFetch } from "@/dev/cameras/relayFetch";
+import type { DevConfig } from "@/dev/DevConfig";
+import { createFakeDeviceServices } from "@/dev/fakes/createFakeDeviceServices";
 import type { Services } from "@/services/Services";
-import { createBridgedControllerLink } from "../bridge/createBridgedControllerLink";
-import { createFakeCameraServices } from "../cameras/fakeCameraServices";
-import { createRelayFetch } from "../cameras/relayFetch";
-import type { DevConfig } from "../DevConfig";
-import { createFakeDeviceServices } from "../fakes/createFakeDeviceServices";
 import { browserAuthenticator } from "./browserAuthenticator";
 import { BrowserStorage } from "./BrowserStorage";
 

@@ -1,10 +1,9 @@
 import { mapValues, pick } from "es-toolkit/object";
-
 import { listEntities, type SessionState } from "@/lib/controller/sessionState";
-import { convertToWallClockMs } from "@/lib/domain/system/controllerTime";
-import type { ControllerTime } from "@/lib/domain/system/system";
 import { convertToDisplayTemperature } from "@/lib/domain/climate/temperature";
 import type { Thermostat } from "@/lib/domain/climate/thermostat";
+import { convertToWallClockMs } from "@/lib/domain/system/controllerTime";
+import type { ControllerTime } from "@/lib/domain/system/system";
 
 function convertThermostatToFahrenheit(thermostat: Thermostat): Thermostat {
   const temperatures = pick(thermostat, ["currentTemp", "heatSetpoint", "coolSetpoint", "outdoorTemp"]);

@@ -1,5 +1,4 @@
 import { execFile } from "node:child_process";
-
 import { DEFAULT_KEY_HEX, Installation, MEDIUM_FIXTURE, type InstallationOptions } from "@/dev/simulator";
 import { startSimulatorServer } from "@/dev/simulator/omnilink/tcpServer";
 

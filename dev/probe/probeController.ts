@@ -1,10 +1,8 @@
 import { parseArgs } from "node:util";
-
 import { createNodeSession, measureLoading, waitForState } from "@/dev/node/nodeSession";
 import { ControllerError } from "@/lib/controller/ControllerError";
 import type { ControllerSession } from "@/lib/controller/ControllerSession";
 import { connectionSchema, getProfileFormValues } from "@/lib/domain/profile/profileForm";
-
 import { createControllerReport } from "./createControllerReport";
 
 const USAGE = "Usage: CONTROLLER_KEY=KEY npm run --silent probe:controller -- --host HOST [--port PORT]";

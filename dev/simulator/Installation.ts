@@ -1,8 +1,7 @@
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
-import type { ObjectType } from "@/lib/domain/system/controllerObjects";
 import type { EventActor, EventDetails } from "@/lib/domain/events/eventRecord";
+import type { ObjectType } from "@/lib/domain/system/controllerObjects";
 import type { Trouble } from "@/lib/domain/system/system";
-
 import { ClientConnection, type ConnectionHost, type FrontEnd } from "./ClientConnection";
 import { type InstallationFixture, InstallationState } from "./InstallationState";
 import type { ControllerRequest } from "./messages";

@@ -1,10 +1,8 @@
 import { isEqual } from "es-toolkit/predicate";
-
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
-import type { ObjectType } from "@/lib/domain/system/controllerObjects";
 import type { EventDetails, EventRecord } from "@/lib/domain/events/eventRecord";
+import type { ObjectType } from "@/lib/domain/system/controllerObjects";
 import type { ControllerTime, Trouble } from "@/lib/domain/system/system";
-
 import type { ControllerNotification } from "./messages";
 import { type Model, MODEL_BY_NAME } from "./models";
 import { isStatusObjectType, type SimulatedObjectByType, UNUSED_OBJECT_BY_TYPE } from "./objects";

@@ -1,7 +1,7 @@
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
 import type { AudioMetadataField } from "@/lib/controller/ControllerLink";
-import type { ObjectType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
 import type { EventRecord } from "@/lib/domain/events/eventRecord";
+import type { ObjectType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
 import type { Trouble } from "@/lib/domain/system/system";
 
 /** -1 is the previous item, 0 the item itself and 1 the next item. */

@@ -1,10 +1,10 @@
-import type { AlarmType, AreaMode, AreaProperties } from "@/lib/domain/security/area";
 import type { AudioZone } from "@/lib/domain/audio/audioZone";
-import type { NamedObject, ObjectType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
 import type { SensorProperties } from "@/lib/domain/climate/sensor";
 import type { Thermostat } from "@/lib/domain/climate/thermostat";
 import type { UnitProperties } from "@/lib/domain/lights/unit";
+import type { AlarmType, AreaMode, AreaProperties } from "@/lib/domain/security/area";
 import type { ZoneProperties, ZoneStatus } from "@/lib/domain/security/zone";
+import type { NamedObject, ObjectType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
 
 export const DURESS_CODE_NUMBER = 251;
 

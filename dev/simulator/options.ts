@@ -1,5 +1,4 @@
 import type { ObjectType } from "@/lib/domain/system/controllerObjects";
-
 import type { ControllerRequest } from "./messages";
 import type { ModelName } from "./models";
 

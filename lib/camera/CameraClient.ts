@@ -1,5 +1,4 @@
 import { noop } from "es-toolkit/function/noop";
-
 import { CameraError } from "./CameraError";
 import { type OpenResponse, sendCameraRequest } from "./CameraRequest";
 import { type CameraLogin, type CameraSource, getCameraLogin } from "./CameraSource";

@@ -1,8 +1,6 @@
 import { delay } from "es-toolkit/promise";
-
 import { createTextResponse, type RequestHandler } from "@/dev/cameras/SimulatedCamera";
 import { createCamera, DIGEST_LOGIN, TEST_SOURCE, watchCamera } from "@/tests/support/cameraFeeds";
-
 import { describeCameraError } from "./cameraErrorText";
 
 const QUERY_NAMES = { username: "usr", password: "pwd" };

@@ -1,9 +1,7 @@
 import { delay } from "es-toolkit/promise";
-
 import type { RequestHandler } from "@/dev/cameras/SimulatedCamera";
 import { createSyntheticJpeg } from "@/dev/cameras/syntheticJpeg";
 import { createCamera, TEST_SOURCE, watchCamera } from "@/tests/support/cameraFeeds";
-
 import { testCameraFeed } from "./testCameraFeed";
 
 const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);

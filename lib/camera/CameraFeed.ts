@@ -1,15 +1,13 @@
+import { noop } from "es-toolkit/function/noop";
 import { clamp } from "es-toolkit/math/clamp";
 import { delay } from "es-toolkit/promise/delay";
 import { createStore } from "zustand/vanilla";
-
 import type { CameraMode } from "@/lib/domain/camera";
-
 import { CameraClient } from "./CameraClient";
 import { CameraError } from "./CameraError";
 import type { CameraSource } from "./CameraSource";
 import type { CameraTransport } from "./CameraTransport";
 import type { SharedLogin } from "./SharedLogin";
-import { noop } from "es-toolkit/function/noop";
 
 /** Keeps the stream open while the user moves from one viewer to another. */
 const CLOSE_DELAY_MS = 400;

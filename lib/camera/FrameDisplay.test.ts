@@ -2,7 +2,6 @@ import { nodeCameraTransport } from "@/dev/cameras/nodeCameraTransport";
 import type { SimulatedCameraOptions } from "@/dev/cameras/SimulatedCamera";
 import { createSyntheticJpeg } from "@/dev/cameras/syntheticJpeg";
 import { createCamera, watchCamera } from "@/tests/support/cameraFeeds";
-
 import { FrameDisplay } from "./FrameDisplay";
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,5 +1,4 @@
 import { createStore } from "zustand/vanilla";
-
 import type { CameraFeed, CameraFrame } from "./CameraFeed";
 import type { CameraTransport } from "./CameraTransport";
 import { formatFrameAge } from "./frameAge";

@@ -1,6 +1,5 @@
 import { utf8ToBytes } from "@noble/hashes/utils.js";
 import { customAlphabet } from "nanoid/non-secure";
-
 import { parseChallenges } from "./authenticationChallenge";
 import { CameraError } from "./CameraError";
 import type { CameraLogin } from "./CameraSource";

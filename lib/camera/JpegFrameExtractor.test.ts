@@ -1,9 +1,7 @@
 import * as fc from "fast-check";
 import sharp from "sharp";
-
 import { createSyntheticJpeg } from "@/dev/cameras/syntheticJpeg";
 import { getPropertyOptions } from "@/tests/support/propertyOptions";
-
 import { JpegFrameExtractor, MAX_FRAME_BYTE_COUNT } from "./JpegFrameExtractor";
 
 const FRAMES = [1, 2, 3].map((seed) => createSyntheticJpeg({ seed }));

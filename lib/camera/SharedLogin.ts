@@ -1,5 +1,4 @@
 import { once } from "es-toolkit/function/once";
-
 import { CameraError } from "./CameraError";
 
 type LoginRequest<Result> = (acceptLogin: () => void) => Promise<Result>;

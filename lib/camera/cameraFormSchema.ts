@@ -1,7 +1,5 @@
 import { z } from "zod";
-
 import type { CameraMode, LoginParameterNames } from "@/lib/domain/camera";
-
 import { findCameraBrand } from "./cameraBrands";
 import {
   type CameraFormValues,

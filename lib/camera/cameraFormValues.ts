@@ -1,5 +1,4 @@
 import type { Camera, CameraMode, LoginParameterNames } from "@/lib/domain/camera";
-
 import { parsePastedUrl } from "./pastedUrl";
 
 export const MIN_REFRESH_SEC = 1;

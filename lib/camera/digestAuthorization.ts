@@ -1,7 +1,6 @@
 import { md5 } from "@noble/hashes/legacy.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, concatBytes, utf8ToBytes } from "@noble/hashes/utils.js";
-
 import type { AuthenticationChallenge } from "./authenticationChallenge";
 import type { CameraLogin } from "./CameraSource";
 import { encodePercentEscapes } from "./percentEncoding";

@@ -1,6 +1,5 @@
 import type { LoginParameterNames } from "@/lib/domain/camera";
 import { removeInvisibleCharacters } from "@/lib/domain/profile/pastedAddress";
-
 import type { CameraLogin } from "./CameraSource";
 import { decodePercentEscapes } from "./percentEncoding";
 import { extractQueryLogin, hasEmbeddedSecret } from "./queryLogin";

@@ -1,5 +1,4 @@
 import type { LoginParameterNames } from "@/lib/domain/camera";
-
 import type { CameraLogin } from "./CameraSource";
 import { decodePercentEscapes, encodePercentEscapes } from "./percentEncoding";
 

@@ -1,5 +1,4 @@
 import type { CameraMode } from "@/lib/domain/camera";
-
 import { CameraError } from "./CameraError";
 import { CAMERA_TIMEOUT_MS, type OpenResponse } from "./CameraRequest";
 import { JpegFrameExtractor } from "./JpegFrameExtractor";

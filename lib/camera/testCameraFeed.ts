@@ -1,5 +1,4 @@
 import type { CameraMode } from "@/lib/domain/camera";
-
 import type { CameraError } from "./CameraError";
 import type { CameraFeed, CameraFrame } from "./CameraFeed";
 

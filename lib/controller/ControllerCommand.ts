@@ -1,5 +1,5 @@
-import type { AreaMode } from "@/lib/domain/security/area";
 import type { FanMode, ThermostatMode } from "@/lib/domain/climate/thermostat";
+import type { AreaMode } from "@/lib/domain/security/area";
 
 interface Command<Type extends string, Value> {
   type: Type;

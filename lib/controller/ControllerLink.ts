@@ -1,13 +1,12 @@
+import type { EventRecord } from "@/lib/domain/events/eventRecord";
+import type { ControllerAddress } from "@/lib/domain/profile/profile";
 import type {
   ObjectType,
   PropertiesByType,
   StatusByType,
   StatusObjectType,
 } from "@/lib/domain/system/controllerObjects";
-import type { EventRecord } from "@/lib/domain/events/eventRecord";
-import type { ControllerAddress } from "@/lib/domain/profile/profile";
 import type { ClockTime, SystemInformation, Trouble } from "@/lib/domain/system/system";
-
 import type { ControllerCommand } from "./ControllerCommand";
 import type { ControllerError } from "./ControllerError";
 

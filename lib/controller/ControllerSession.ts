@@ -1,7 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-
 import type { ObjectReference } from "@/lib/domain/system/controllerObjects";
-
 import { ObjectCache } from "./cache/ObjectCache";
 import type { CommandOutcome } from "./commands/commandOutcome";
 import { CommandRunner } from "./commands/CommandRunner";

@@ -1,5 +1,4 @@
 import { buildProfile } from "@/lib/stores/profileStore";
-
 import { getConnectionTarget } from "./connectionTarget";
 
 const HOME_ADDRESS = { host: "127.0.0.2", port: 4369 };

@@ -1,7 +1,5 @@
 import { sum } from "es-toolkit/math/sum";
-
 import type { EntityType } from "@/lib/domain/system/controllerObjects";
-
 import type { Collections } from "./sessionState";
 
 // The number of installed objects is unknown until each enumeration ends, so

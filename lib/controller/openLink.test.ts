@@ -1,6 +1,5 @@
 import { createFakeLinkFactory, DEFAULT_KEY_HEX, Installation, SMALL_FIXTURE } from "@/dev/simulator";
 import { advanceTime, advanceUntilSettled } from "@/tests/support/createSession";
-
 import { openLink } from "./openLink";
 
 const OTHER_KEY_HEX = "f".repeat(32);

@@ -1,7 +1,6 @@
-import { getFirmwareSupport } from "@/lib/domain/system/firmware";
 import type { ControllerAddress } from "@/lib/domain/profile/profile";
+import { getFirmwareSupport } from "@/lib/domain/system/firmware";
 import type { SystemInformation } from "@/lib/domain/system/system";
-
 import type { ConnectionTarget } from "./connectionTarget";
 import { ControllerError } from "./ControllerError";
 import type { ControllerLink, ControllerLinkFactory, ControllerLinkListener } from "./ControllerLink";

@@ -1,8 +1,7 @@
-import type { EntityByType, EntityType } from "@/lib/domain/system/controllerObjects";
 import type { LogEvent } from "@/lib/domain/events/logEvent";
+import type { EntityByType, EntityType } from "@/lib/domain/system/controllerObjects";
 import type { ControllerClock } from "@/lib/domain/system/controllerTime";
 import type { SystemInformation, Trouble } from "@/lib/domain/system/system";
-
 import type { ControllerCommand } from "./ControllerCommand";
 import type { ControllerErrorCode } from "./ControllerError";
 

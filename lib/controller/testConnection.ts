@@ -1,8 +1,6 @@
 import { noop } from "es-toolkit/function/noop";
 import { isEqual } from "es-toolkit/predicate/isEqual";
-
 import type { SystemInformation } from "@/lib/domain/system/system";
-
 import type { ConnectionTarget } from "./connectionTarget";
 import { ControllerError, type ControllerErrorCode } from "./ControllerError";
 import type { ControllerLinkFactory } from "./ControllerLink";

@@ -1,4 +1,4 @@
-import type { TemperatureUnit } from "@/lib/domain/climate/temperature";
+import type { TemperatureUnit } from "./climate/temperature";
 
 export interface Settings {
   tempUnit: TemperatureUnit;

@@ -1,5 +1,4 @@
 import { hexToBytes } from "@noble/hashes/utils.js";
-
 import {
   ACKNOWLEDGE,
   createFrame,
@@ -7,7 +6,6 @@ import {
   encodeFramePacket,
   getVectorFrame,
 } from "@/tests/support/scriptedController";
-
 import vectors from "./fixtures/vectors.json";
 import { MessageType } from "./message";
 import { PacketType } from "./packet";

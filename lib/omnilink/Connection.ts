@@ -1,7 +1,6 @@
 import { ControllerError } from "@/lib/controller/ControllerError";
 import { REPLY_TIMEOUT_MS } from "@/lib/controller/ControllerLink";
 import type { ControllerAddress } from "@/lib/domain/profile/profile";
-
 import { createProtocolViolation } from "./bytes";
 import { deriveSessionKey, SESSION_ID_SIZE } from "./encryption";
 import { createConnectFailure } from "./loginErrors";

@@ -1,5 +1,4 @@
 import { hexToBytes } from "@noble/hashes/utils.js";
-
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
 import { ControllerError } from "@/lib/controller/ControllerError";
 import {
@@ -10,10 +9,9 @@ import {
   type ControllerLinkOptions,
   type EventCursor,
 } from "@/lib/controller/ControllerLink";
-import type { ObjectType, PropertiesByType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
 import type { EventRecord } from "@/lib/domain/events/eventRecord";
+import type { ObjectType, PropertiesByType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
 import type { ClockTime, SystemInformation, Trouble } from "@/lib/domain/system/system";
-
 import { requestNextMetadataField } from "./audioMetadata";
 import { createCommandQuery } from "./command";
 import { Connection } from "./Connection";

@@ -7,7 +7,6 @@ import {
   NEGATIVE_ACKNOWLEDGE,
   NEVER_ABORTED,
 } from "@/tests/support/scriptedController";
-
 import { MessageType } from "./message";
 import { PacketType } from "./packet";
 

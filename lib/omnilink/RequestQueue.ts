@@ -1,6 +1,5 @@
 import { ControllerError, hasErrorCode } from "@/lib/controller/ControllerError";
 import { REPLY_TIMEOUT_MS } from "@/lib/controller/ControllerLink";
-
 import type { Packet } from "./packet";
 
 export type OutgoingPacket = Omit<Packet, "sequenceNumber">;

@@ -5,7 +5,6 @@ import {
   exchangeRequest,
   flushPromises,
 } from "@/tests/support/scriptedController";
-
 import { MessageType } from "./message";
 
 function createFieldFrame(position, sourceNumber = 2) {

@@ -1,5 +1,4 @@
 import type { AudioMetadataField } from "@/lib/controller/ControllerLink";
-
 import { decodeText, encodeUint16, readUint16, readUint8 } from "./bytes";
 import { MessageType } from "./message";
 import { createMessage, createOptionalQuery, type Query, requireReplyField } from "./query";

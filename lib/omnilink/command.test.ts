@@ -6,7 +6,6 @@ import {
   getVectorFrame,
   NEVER_ABORTED,
 } from "@/tests/support/scriptedController";
-
 import { MessageType } from "./message";
 
 const OMNI_PRO_II = 16;

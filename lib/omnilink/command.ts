@@ -1,5 +1,4 @@
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
-
 import { encodeUint16 } from "./bytes";
 import { MessageType } from "./message";
 import type { Family } from "./models";

@@ -1,5 +1,4 @@
 import type { ControllerLinkFactory } from "@/lib/controller/ControllerLink";
-
 import { OmniLink } from "./OmniLink";
 import type { Transport } from "./transport";
 

@@ -1,11 +1,9 @@
 import { concatBytes } from "@noble/hashes/utils.js";
 import * as fc from "fast-check";
-
 import { createNodeCipher } from "@/dev/node/nodeCipher";
 import { ControllerError } from "@/lib/controller/ControllerError";
 import { getPropertyOptions } from "@/tests/support/propertyOptions";
 import { createLoggedInLink } from "@/tests/support/scriptedController";
-
 import { createEventRecordQuery } from "./eventLog";
 import { decodeMessage, encodeMessage, MAX_DATA_SIZE, MessageType } from "./message";
 import { encodePacket, PacketDecoder, PacketType } from "./packet";

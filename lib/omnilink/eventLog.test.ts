@@ -1,5 +1,4 @@
 import { END_OF_DATA, exchangeRequest, getVectorFrame } from "@/tests/support/scriptedController";
-
 import { createEventRecordQuery } from "./eventLog";
 import { MessageType } from "./message";
 import { createMessage } from "./query";

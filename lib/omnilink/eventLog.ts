@@ -1,6 +1,5 @@
 import type { EventCursor } from "@/lib/controller/ControllerLink";
 import type { EventActor, EventDetails, EventRecord } from "@/lib/domain/events/eventRecord";
-
 import { encodeUint16, readUint16, readUint8 } from "./bytes";
 import { MessageType } from "./message";
 import type { Family } from "./models";

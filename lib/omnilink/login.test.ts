@@ -1,5 +1,4 @@
 import { bytesToHex } from "@noble/hashes/utils.js";
-
 import { getFirmwareSupport } from "@/lib/domain/system/firmware";
 import {
   createFrame,
@@ -12,7 +11,6 @@ import {
   NEGATIVE_ACKNOWLEDGE,
   playHandshake,
 } from "@/tests/support/scriptedController";
-
 import vectors from "./fixtures/vectors.json";
 import { MessageType } from "./message";
 

@@ -1,6 +1,5 @@
 import { bytesToHex, hexToBytes } from "@noble/hashes/utils.js";
 import calculateCrc16 from "crc/calculators/crc16";
-
 import vectors from "./fixtures/vectors.json";
 import { decodeMessage, encodeMessage } from "./message";
 

@@ -1,5 +1,4 @@
 import calculateCrc16 from "crc/calculators/crc16";
-
 import { createProtocolViolation, readUint8 } from "./bytes";
 
 export const MessageType = {

@@ -1,7 +1,5 @@
 import { bytesToHex, hexToBytes } from "@noble/hashes/utils.js";
-
 import { createNodeCipher } from "@/dev/node/nodeCipher";
-
 import { deriveSessionKey } from "./encryption";
 import vectors from "./fixtures/vectors.json";
 import { decodeMessage } from "./message";

@@ -1,5 +1,4 @@
 import { concatBytes } from "@noble/hashes/utils.js";
-
 import { createProtocolViolation, encodeUint16, readUint16, readUint8 } from "./bytes";
 import { BLOCK_SIZE, decryptPayload, encryptPayload, getPaddedSize, SESSION_ID_SIZE } from "./encryption";
 import { readFrameSize } from "./message";

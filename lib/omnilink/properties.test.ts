@@ -1,5 +1,4 @@
 import { utf8ToBytes } from "@noble/hashes/utils.js";
-
 import {
   createFrame,
   createLoggedInLink,
@@ -9,7 +8,6 @@ import {
   getVectorFrame,
   NEGATIVE_ACKNOWLEDGE,
 } from "@/tests/support/scriptedController";
-
 import { MessageType } from "./message";
 
 function exchangeProperties(objectType, number, frame) {

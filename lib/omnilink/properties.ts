@@ -1,6 +1,5 @@
 import type { StatusUpdate } from "@/lib/controller/ControllerLink";
 import type { NamedObject, ObjectType, PropertiesByType } from "@/lib/domain/system/controllerObjects";
-
 import { createProtocolViolation, decodeText, encodeUint16, readUint16, readUint8 } from "./bytes";
 import { MessageType } from "./message";
 import type { Family } from "./models";

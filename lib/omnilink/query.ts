@@ -1,5 +1,4 @@
 import { ControllerError } from "@/lib/controller/ControllerError";
-
 import { createProtocolViolation } from "./bytes";
 import { type Message, MessageType } from "./message";
 

@@ -7,7 +7,6 @@ import {
   getVectorFrame,
   NEGATIVE_ACKNOWLEDGE,
 } from "@/tests/support/scriptedController";
-
 import { MessageType } from "./message";
 
 const { basicStatus, extendedStatus } = MessageType;

@@ -1,7 +1,6 @@
 import { ControllerError } from "@/lib/controller/ControllerError";
 import type { StatusUpdate } from "@/lib/controller/ControllerLink";
 import type { StatusByType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
-
 import { createProtocolViolation, encodeUint16, readUint8 } from "./bytes";
 import { MAX_DATA_SIZE, type Message, MessageType } from "./message";
 import type { Family } from "./models";

@@ -6,7 +6,6 @@ import {
   getCaptureFrame,
   getVectorFrame,
 } from "@/tests/support/scriptedController";
-
 import { MessageType } from "./message";
 
 test("reproduces the vector that enables notifications", async () => {

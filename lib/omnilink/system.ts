@@ -1,5 +1,4 @@
 import type { ClockTime, ControllerTime, Firmware, Trouble } from "@/lib/domain/system/system";
-
 import { readUint16, readUint8 } from "./bytes";
 import { type Message, MessageType } from "./message";
 import { getModel, type Model } from "./models";

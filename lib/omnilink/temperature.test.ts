@@ -1,5 +1,4 @@
 import { convertToCelsius, convertToDisplayTemperature } from "@/lib/domain/climate/temperature";
-
 import vectors from "./fixtures/vectors.json";
 import { decodeHumidity, decodeTemperature, encodeHumidity, encodeSetpoint } from "./temperature";
 

@@ -1,5 +1,4 @@
 import { convertToCelsius, convertToDisplayTemperature } from "@/lib/domain/climate/temperature";
-
 import { isInRange, requireInteger } from "./range";
 
 // A temperature byte counts steps of 0.5 °C from -40 °C. A humidity byte is the percentage read as °F.

@@ -5,7 +5,6 @@ import {
   getVectorFrame,
   NEVER_ABORTED,
 } from "@/tests/support/scriptedController";
-
 import { MessageType } from "./message";
 
 const validateCode = (link) => link.validateUserCode(1, "1234", NEVER_ABORTED);

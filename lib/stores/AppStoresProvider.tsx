@@ -1,9 +1,7 @@
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { useStore } from "zustand";
-
 import type { Services } from "@/services/Services";
-
 import { type AppStores, createAppStores } from "./appStores";
 
 interface AppContextValue {

@@ -1,7 +1,6 @@
 import { pickBy } from "es-toolkit/object/pickBy";
 import { isEqual } from "es-toolkit/predicate/isEqual";
 import { createStore, type StoreApi } from "zustand/vanilla";
-
 import { getConnectionTarget, type ConnectionTarget } from "@/lib/controller/connectionTarget";
 import { ControllerError, isPermanentError } from "@/lib/controller/ControllerError";
 import { checkProperty } from "@/lib/controller/overview/checkProperty";
@@ -15,7 +14,6 @@ import type { SessionState } from "@/lib/controller/sessionState";
 import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import type { SystemInformation } from "@/lib/domain/system/system";
 import type { Services } from "@/services/Services";
-
 import type { ActivityState } from "./activityStore";
 import type { ProfileState } from "./profileStore";
 import { recordConnectionResult } from "./recordConnectionResult";

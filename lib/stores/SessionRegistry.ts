@@ -1,12 +1,10 @@
 import { isEqual } from "es-toolkit/predicate/isEqual";
 import { createStore, type StoreApi } from "zustand/vanilla";
-
 import { getConnectionTarget, type ConnectionTarget } from "@/lib/controller/connectionTarget";
 import { isPermanentError } from "@/lib/controller/ControllerError";
 import { ControllerSession } from "@/lib/controller/ControllerSession";
 import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import type { Services } from "@/services/Services";
-
 import type { ActivityState } from "./activityStore";
 import type { ProfileState } from "./profileStore";
 import { recordConnectionResult } from "./recordConnectionResult";

@@ -1,6 +1,5 @@
 import { createFakeLinkFactory } from "@/dev/simulator";
 import { createSeededServices, HOUSE, startStores } from "@/tests/support/startStores";
-
 import { createAppStores } from "./appStores";
 
 beforeEach(() => jest.useFakeTimers());

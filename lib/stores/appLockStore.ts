@@ -1,8 +1,6 @@
 import { attemptAsync } from "es-toolkit/util/attemptAsync";
 import { createStore, type StoreApi } from "zustand/vanilla";
-
 import type { AuthenticationResult, DeviceAuthenticator } from "@/services/Services";
-
 import type { ActivityState } from "./activityStore";
 import type { SettingsState } from "./settingsStore";
 import type { ToastState } from "./toastStore";

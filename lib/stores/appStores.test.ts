@@ -7,7 +7,6 @@ import {
   HOUSE,
   startStores,
 } from "@/tests/support/startStores";
-
 import { createAppStores } from "./appStores";
 
 async function startWithTwoProperties() {

@@ -1,8 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
-
 import { CameraFeedRegistry } from "@/lib/camera/CameraFeedRegistry";
 import type { Services } from "@/services/Services";
-
 import { type ActivityState, createActivityStore } from "./activityStore";
 import { type AppLockState, createAppLockStore } from "./appLockStore";
 import { type CameraState, createCameraStore } from "./cameraStore";

@@ -1,9 +1,7 @@
 import { nanoid } from "nanoid/non-secure";
 import { createStore, type StoreApi } from "zustand/vanilla";
-
 import type { Camera } from "@/lib/domain/camera";
 import type { ControllerProfile } from "@/lib/domain/profile/profile";
-
 import type { Repository } from "./persistence/Repository";
 import { getCameraKey } from "./persistence/storageKeys";
 import type { ProfileState } from "./profileStore";

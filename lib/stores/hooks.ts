@@ -1,10 +1,8 @@
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-
 import type { Camera } from "@/lib/domain/camera";
 import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import type { Settings } from "@/lib/domain/settings";
-
 import { useAppStores } from "./AppStoresProvider";
 import type { ToastState } from "./toastStore";
 

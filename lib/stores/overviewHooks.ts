@@ -1,9 +1,7 @@
 import { useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-
 import { compareUrgencies, getUrgency } from "@/lib/controller/overview/overviewResult";
-
 import { useAppStores } from "./hooks";
 import type { OverviewState } from "./Overview";
 

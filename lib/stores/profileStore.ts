@@ -1,8 +1,6 @@
 import { nanoid } from "nanoid/non-secure";
 import { createStore, type StoreApi } from "zustand/vanilla";
-
 import type { ControllerProfile } from "@/lib/domain/profile/profile";
-
 import type { Repository } from "./persistence/Repository";
 import { getProfileKey } from "./persistence/storageKeys";
 

@@ -1,8 +1,6 @@
 import { noop } from "es-toolkit/function/noop";
 import type { StoreApi } from "zustand/vanilla";
-
 import type { SystemInformation } from "@/lib/domain/system/system";
-
 import type { ProfileChanges, ProfileState } from "./profileStore";
 
 /** Stores a profile's last connection state. `systemInformation` is null for a failed login. Never rejects. */

@@ -1,7 +1,6 @@
 import { noop } from "es-toolkit/function/noop";
 import { createContext, use, useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
-
 import { getControlKey } from "@/lib/controller/commands/commandEffects";
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
 import type { ControllerSession } from "@/lib/controller/ControllerSession";
@@ -12,7 +11,6 @@ import {
   selectIsConnected,
 } from "@/lib/controller/sessionState";
 import type { EntityByType, EntityType } from "@/lib/domain/system/controllerObjects";
-
 import { IsVisibleContext } from "./IsVisibleContext";
 
 export const SessionContext = createContext<ControllerSession | null>(null);

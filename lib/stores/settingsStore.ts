@@ -1,8 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-
-import type { Settings } from "@/lib/domain/settings";
 import type { TemperatureUnit } from "@/lib/domain/climate/temperature";
-
+import type { Settings } from "@/lib/domain/settings";
 import type { Repository, StoredData } from "./persistence/Repository";
 
 export interface SettingsState {

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-
 import type { Repository, StoredData, UnreadableRecord } from "./persistence/Repository";
 import { SETTINGS_KEY } from "./persistence/storageKeys";
 import type { SettingsState } from "./settingsStore";

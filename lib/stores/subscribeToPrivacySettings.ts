@@ -1,7 +1,5 @@
 import type { StoreApi } from "zustand/vanilla";
-
 import type { Services } from "@/services/Services";
-
 import type { SettingsState } from "./settingsStore";
 
 /** Passes each change of the settings to the platform. The first change is the load of the stored settings. */

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { pressButton } from "@/tests/support/gestures";
 import { openProperty } from "@/tests/support/navigation";
 import { advanceTime, renderApp } from "@/tests/support/renderApp";
 import { changeAtProperty, createHouse, openSecurity } from "@/tests/support/security";
-import { pressButton } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers());
 

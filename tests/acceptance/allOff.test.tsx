@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { createDimmer } from "@/dev/simulator/fixtures/builders";
+import { pressControl } from "@/tests/support/gestures";
 import { advanceTime } from "@/tests/support/renderApp";
 import { renderTab } from "@/tests/support/renderTab";
-import { pressControl } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { FakeAuthenticator } from "@/dev/fakes/FakeAuthenticator";
+import { openSettings } from "@/tests/support/navigation";
 import { advanceTime, renderApp, TEST_PROFILE } from "@/tests/support/renderApp";
 import { setAppState } from "@/tests/support/setAppState";
-import { openSettings } from "@/tests/support/navigation";
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -3,10 +3,10 @@ import { AccessibilityInfo } from "react-native";
 import { Installation } from "@/dev/simulator";
 import { HARBOR_OFFICE_FIXTURE } from "@/dev/simulator/samples/harborOffice";
 import { PINE_STUDIO_FIXTURE } from "@/dev/simulator/samples/pineStudio";
+import { pressButton } from "@/tests/support/gestures";
 import { openProperty, openTab } from "@/tests/support/navigation";
 import { advanceTime, renderApp } from "@/tests/support/renderApp";
 import { changeAtProperty, createArmedHouse, createHouse, openSecurity } from "@/tests/support/security";
-import { pressButton } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 10, 9, 38) }));
 

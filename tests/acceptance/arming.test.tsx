@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { Installation } from "@/dev/simulator";
 import { HARBOR_OFFICE_FIXTURE } from "@/dev/simulator/samples/harborOffice";
 import { PINE_STUDIO_FIXTURE } from "@/dev/simulator/samples/pineStudio";
+import { pressButton } from "@/tests/support/gestures";
 import { advanceTime } from "@/tests/support/renderApp";
 import {
   changeAtProperty,
@@ -13,7 +14,6 @@ import {
   typeCode,
 } from "@/tests/support/security";
 import { setAppState } from "@/tests/support/setAppState";
-import { pressButton } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-
 import { CAMERA_LOGIN } from "@/dev/cameras/sampleCameras";
 import { getSyntheticUri, loadPicture, openCameras } from "@/tests/support/cameraApp";
 import { createCamera, DIGEST_LOGIN } from "@/tests/support/cameraFeeds";

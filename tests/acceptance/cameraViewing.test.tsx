@@ -1,6 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { FlatList } from "react-native";
-
 import { createSimulatedFetch } from "@/dev/cameras/simulatedFetch";
 import { getSyntheticUri, loadPicture, openCameras, TEST_CAMERA } from "@/tests/support/cameraApp";
 import { createCamera, DIGEST_LOGIN } from "@/tests/support/cameraFeeds";

@@ -2,10 +2,10 @@ import { act, screen, within } from "@testing-library/react-native";
 import { MAXIMUM_FIXTURE } from "@/dev/simulator";
 import { convertFromFahrenheit, createThermostat } from "@/dev/simulator/fixtures/builders";
 import { encodeTemperature } from "@/dev/simulator/omnilink/wireValues";
+import { pressControl } from "@/tests/support/gestures";
 import { openTab } from "@/tests/support/navigation";
 import { advanceTime } from "@/tests/support/renderApp";
 import { renderTab } from "@/tests/support/renderTab";
-import { pressControl } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,5 +1,4 @@
 import { act, screen } from "@testing-library/react-native";
-
 import { Installation, SMALL_FIXTURE, type InstallationOptions } from "@/dev/simulator";
 import { openProperty, openDrawerItem } from "@/tests/support/navigation";
 import { advanceTime, renderApp } from "@/tests/support/renderApp";

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DEFAULT_KEY_HEX, Installation, SMALL_FIXTURE } from "@/dev/simulator";
 import { getPropertyRow, openProperty } from "@/tests/support/navigation";
+import { getButton } from "@/tests/support/queries";
 import { advanceTime, renderApp, TEST_PROFILE } from "@/tests/support/renderApp";
 import { startStores } from "@/tests/support/startStores";
-import { getButton } from "@/tests/support/queries";
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,5 +1,4 @@
 import { act, screen } from "@testing-library/react-native";
-
 import {
   Installation,
   MAXIMUM_FIXTURE,

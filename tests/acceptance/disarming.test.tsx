@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { USER_CODES, type Installation } from "@/dev/simulator";
+import { pressButton } from "@/tests/support/gestures";
 import { advanceTime } from "@/tests/support/renderApp";
 import {
   changeAtProperty,
@@ -9,7 +10,6 @@ import {
   openSecurity,
   typeCode,
 } from "@/tests/support/security";
-import { pressButton } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers());
 

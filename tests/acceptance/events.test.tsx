@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-
 import * as eventAppearance from "@/components/events/eventAppearance";
 import { Installation, SMALL_FIXTURE, type InstallationOptions } from "@/dev/simulator";
 import { createEvents } from "@/dev/simulator/fixtures/builders";

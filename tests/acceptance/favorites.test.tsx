@@ -1,12 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { View } from "react-native";
-
 import { Installation, MAXIMUM_FIXTURE, SMALL_FIXTURE } from "@/dev/simulator";
 import type { Favorite } from "@/lib/domain/profile/profile";
 import { TEST_CAMERA } from "@/tests/support/cameraApp";
+import { pressControl } from "@/tests/support/gestures";
 import { openProperty, openTab } from "@/tests/support/navigation";
 import { advanceTime, renderApp, TEST_PROFILE } from "@/tests/support/renderApp";
-import { pressControl } from "@/tests/support/gestures";
 
 const KITCHEN: Favorite = { objectType: "unit", number: 1 };
 const WATER_HEATER: Favorite = { objectType: "unit", number: 6 };

@@ -3,9 +3,9 @@ import * as unitAppearance from "@/components/lights/unitAppearance";
 import { MAXIMUM_FIXTURE } from "@/dev/simulator";
 import { createDimmer } from "@/dev/simulator/fixtures/builders";
 import { dragSlider, getNativeSlider, pressControl } from "@/tests/support/gestures";
+import { getSwitch } from "@/tests/support/queries";
 import { advanceTime } from "@/tests/support/renderApp";
 import { renderTab } from "@/tests/support/renderTab";
-import { getSwitch } from "@/tests/support/queries";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());

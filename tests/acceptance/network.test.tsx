@@ -1,12 +1,11 @@
 import { screen } from "@testing-library/react-native";
-
 import { createSimulatedFetch } from "@/dev/cameras/simulatedFetch";
 import { createFakeLinkFactory, Installation, SMALL_FIXTURE } from "@/dev/simulator";
 import { loadPicture, TEST_CAMERA } from "@/tests/support/cameraApp";
 import { createCamera, DIGEST_LOGIN } from "@/tests/support/cameraFeeds";
+import { pressControl } from "@/tests/support/gestures";
 import { getPropertyRow, openProperty, openTab, openSettings } from "@/tests/support/navigation";
 import { advanceTime, renderApp, TEST_PROFILE } from "@/tests/support/renderApp";
-import { pressControl } from "@/tests/support/gestures";
 
 const CONTROLLER_ADDRESS = `${TEST_PROFILE.host}:${TEST_PROFILE.port}`;
 

@@ -3,9 +3,9 @@ import { BackHandler } from "react-native";
 import { Installation, SMALL_FIXTURE } from "@/dev/simulator";
 import { countLogins, createProperties } from "@/tests/support/createProperties";
 import { getPropertyRow, openProperty, openDrawerItem } from "@/tests/support/navigation";
+import { getButton } from "@/tests/support/queries";
 import { advanceTime, renderApp } from "@/tests/support/renderApp";
 import { setAppState } from "@/tests/support/setAppState";
-import { getButton } from "@/tests/support/queries";
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { openSettings } from "@/tests/support/navigation";
 import { advanceTime, renderApp } from "@/tests/support/renderApp";
 import { setAppState } from "@/tests/support/setAppState";
-import { openSettings } from "@/tests/support/navigation";
 
 jest.mock("@/app/screens/SettingsScreen", () => ({
   SettingsScreen: () => {

@@ -1,5 +1,4 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
-
 import { AppText } from "@/components/ui/AppText";
 import { Installation, MAXIMUM_FIXTURE } from "@/dev/simulator";
 import { createProperties } from "@/tests/support/createProperties";

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { FakeCrashReporter } from "@/dev/fakes/FakeCrashReporter";
-import { renderApp } from "@/tests/support/renderApp";
 import { openSettings } from "@/tests/support/navigation";
 import { getSwitch } from "@/tests/support/queries";
+import { renderApp } from "@/tests/support/renderApp";
 
 beforeEach(() => jest.useFakeTimers());
 

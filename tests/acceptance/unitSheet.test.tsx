@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
+import { pressControl } from "@/tests/support/gestures";
 import { advanceTime } from "@/tests/support/renderApp";
 import { renderTab } from "@/tests/support/renderTab";
-import { pressControl } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers());
 

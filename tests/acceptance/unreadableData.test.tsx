@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { MemoryStorage } from "@/dev/fakes/MemoryStorage";
-import { renderApp, TEST_PROFILE } from "@/tests/support/renderApp";
 import { openSettings } from "@/tests/support/navigation";
+import { renderApp, TEST_PROFILE } from "@/tests/support/renderApp";
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Installation, MAXIMUM_FIXTURE, USER_CODES } from "@/dev/simulator";
 import { PINE_STUDIO_FIXTURE } from "@/dev/simulator/samples/pineStudio";
+import { pressButton } from "@/tests/support/gestures";
 import {
   changeAtProperty,
   createArmedHouse,
@@ -9,7 +10,6 @@ import {
   submitCode,
   typeCode,
 } from "@/tests/support/security";
-import { pressButton } from "@/tests/support/gestures";
 
 beforeEach(() => jest.useFakeTimers());
 

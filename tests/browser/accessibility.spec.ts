@@ -1,9 +1,9 @@
 // The screens and sheets that no other browser test passes through. `npm run screenshots` checks every state.
 import { openCamerasTab } from "./support/cameras";
 import { expectAccessible } from "./support/expectAccessible";
+import { getButton } from "./support/locators";
 import { getPropertyRow, openProperty, openTab } from "./support/navigation";
 import { test } from "./support/test";
-import { getButton } from "@/tests/browser/support/locators";
 
 async function openSampleProperty({ app, page }) {
   const { seed, installations } = await app.serveSamples();

@@ -1,12 +1,10 @@
 import type { Page } from "@playwright/test";
-
 import { CAMERA_LOGIN } from "@/dev/cameras/sampleCameras";
-
 import { openCamerasTab } from "./support/cameras";
 import { expectAccessible } from "./support/expectAccessible";
+import { getButton, getField } from "./support/locators";
 import type { PreviewApp } from "./support/PreviewApp";
 import { expect, test } from "./support/test";
-import { getButton, getField } from "@/tests/browser/support/locators";
 
 test("adds a Digest camera, watches it and saves a snapshot", async ({ app, page }) => {
   const serverUrl = await openCamerasTab(app, page, () => []);

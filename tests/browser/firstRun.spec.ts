@@ -1,9 +1,9 @@
 import { DEFAULT_KEY_HEX, Installation, SMALL_FIXTURE, USER_CODES } from "@/dev/simulator";
 import { dragSlider } from "./support/dragSlider";
 import { expectAccessible } from "./support/expectAccessible";
+import { getButton } from "./support/locators";
 import { openProperty, openTab } from "./support/navigation";
 import { expect, test } from "./support/test";
-import { getButton } from "@/tests/browser/support/locators";
 
 test("adds a controller, dims a light, arms and disarms over Omni-Link II", async ({ app, page }) => {
   const installation = new Installation(SMALL_FIXTURE);

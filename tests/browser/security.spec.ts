@@ -1,8 +1,8 @@
 import { Installation, MAXIMUM_FIXTURE, SMALL_FIXTURE, USER_CODES } from "@/dev/simulator";
 import { expectAccessible } from "./support/expectAccessible";
+import { getButton } from "./support/locators";
 import { openProperty, openTab } from "./support/navigation";
 import { expect, test } from "./support/test";
-import { getButton } from "@/tests/browser/support/locators";
 
 test("bypass, arm, alarm, disarm and unlock, and then find them in the log", async ({ app, page }) => {
   const installation = new Installation({ ...SMALL_FIXTURE, events: [] });

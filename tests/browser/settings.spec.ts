@@ -1,6 +1,6 @@
 import { expectAccessible } from "./support/expectAccessible";
+import { openSettings } from "./support/navigation";
 import { expect, test } from "./support/test";
-import { openSettings } from "@/tests/browser/support/navigation";
 
 test("the app lock, once switched on, locks the next launch", async ({ app, page }) => {
   await app.open();

@@ -1,5 +1,4 @@
 import { USER_CODES } from "@/dev/simulator";
-
 import { connectHarness, LINKS, NEVER_ABORTED } from "./linkHarness";
 
 const ARM_AWAY = { type: "setAreaMode", number: 1, value: "away", codeNumber: 1 };

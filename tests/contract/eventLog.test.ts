@@ -1,5 +1,4 @@
 import { MAXIMUM_FIXTURE, SMALL_FIXTURE } from "@/dev/simulator";
-
 import { connectHarness, LINKS, readEventLog } from "./linkHarness";
 
 const USER = { kind: "user", userNumber: 7 };

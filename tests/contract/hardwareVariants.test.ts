@@ -1,5 +1,4 @@
 import { MEDIUM_FIXTURE } from "@/dev/simulator";
-
 import { connectHarness, LINKS, readNamedObjects, requestStatusRange } from "./linkHarness";
 
 const VARIANTS = [

@@ -1,5 +1,4 @@
 import { range } from "es-toolkit/math";
-
 import { createNodeCipher } from "@/dev/node/nodeCipher";
 import { connectNodeSocket } from "@/dev/node/nodeSocket";
 import {

@@ -2,7 +2,6 @@ import { SAMPLE_PROPERTIES } from "@/dev/sampleProperties";
 import { MAXIMUM_FIXTURE, MEDIUM_FIXTURE, SMALL_FIXTURE } from "@/dev/simulator";
 import { describeProperties, describeStatus } from "@/dev/simulator/json/domainValues";
 import { isStatusObjectType, UNUSED_OBJECT_BY_TYPE } from "@/dev/simulator/objects";
-
 import { connectHarness, LINKS, readNamedObjects, requestStatusRange } from "./linkHarness";
 
 const OBJECT_TYPES = Object.keys(UNUSED_OBJECT_BY_TYPE);

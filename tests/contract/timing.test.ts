@@ -1,5 +1,4 @@
 import { CONNECT_TIMEOUT_MS, REPLY_TIMEOUT_MS } from "@/lib/controller/ControllerLink";
-
 import { connectHarness, createHarness, IN_MEMORY_LINKS, serveMemory } from "./linkHarness";
 
 const IDLE_TIMEOUT_MS = 5 * 60_000;

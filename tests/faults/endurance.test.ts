@@ -1,6 +1,5 @@
 import { setFlagsFromString } from "node:v8";
 import { runInNewContext } from "node:vm";
-
 import { createNodeCipher } from "@/dev/node/nodeCipher";
 import { waitForState } from "@/dev/node/nodeSession";
 import { DEFAULT_KEY_HEX, Installation, SMALL_FIXTURE } from "@/dev/simulator";

@@ -1,13 +1,11 @@
 import { minBy } from "es-toolkit/array";
 import { isMatch } from "es-toolkit/compat";
 import * as fc from "fast-check";
-
 import { SMALL_FIXTURE } from "@/dev/simulator";
 import { describeStatus } from "@/dev/simulator/json/domainValues";
 import { findCodeNumber } from "@/dev/simulator/rules/security";
 import { COMMAND_TIMEOUT_MS } from "@/lib/controller/commands/commandOutcome";
 import { getPropertyOptions } from "@/tests/support/propertyOptions";
-
 import { runScenario, type Property } from "./scenario";
 import { stepsArbitrary } from "./scenarioSteps";
 

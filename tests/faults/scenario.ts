@@ -1,14 +1,13 @@
 import { createNodeCipher } from "@/dev/node/nodeCipher";
 import { Installation, SMALL_FIXTURE } from "@/dev/simulator";
-import { MemoryNetwork } from "@/dev/simulator/omnilink/MemoryNetwork";
 import type { ControllerRequest } from "@/dev/simulator/messages";
+import { MemoryNetwork } from "@/dev/simulator/omnilink/MemoryNetwork";
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
 import { CONNECT_TIMEOUT_MS } from "@/lib/controller/ControllerLink";
 import type { SessionState } from "@/lib/controller/sessionState";
 import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
 import { advanceTime } from "@/tests/support/createSession";
 import { CABIN, createSeededServices, HOUSE, startStores } from "@/tests/support/startStores";
-
 import { CONTROLLER_FAULTS, DEVICE_COMMANDS, PROPERTY_CHANGES, type Steps } from "./scenarioSteps";
 
 const ROUND_TRIP_MS = 80;

@@ -1,5 +1,4 @@
 import * as fc from "fast-check";
-
 import { USER_CODES, type Installation } from "@/dev/simulator";
 import type { ReplyFault } from "@/dev/simulator/omnilink/MemoryNetwork";
 import type { DeviceCommand } from "@/lib/controller/ControllerCommand";

@@ -1,10 +1,9 @@
 import { prepareScenes } from "@/dev/cameras/sampleCameraRouter";
 import { openCamerasTab } from "@/tests/browser/support/cameras";
+import { getButton, getField } from "@/tests/browser/support/locators";
 import { openProperty, openTab } from "@/tests/browser/support/navigation";
 import { expect, test } from "@/tests/browser/support/test";
-
 import { captureScreen } from "./support/captureScreen";
-import { getButton, getField } from "@/tests/browser/support/locators";
 
 test("camera grid, full-screen view and snapshots", async ({ app, page }) => {
   await openCamerasTab(app, page);

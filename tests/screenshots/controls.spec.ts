@@ -1,10 +1,10 @@
 import { Installation, MAXIMUM_FIXTURE, SMALL_FIXTURE } from "@/dev/simulator";
 import { createThermostat } from "@/dev/simulator/fixtures/builders";
 import { MAPLE_STREET_FIXTURE } from "@/dev/simulator/samples/mapleStreet";
+import { pressButton } from "@/tests/browser/support/locators";
 import { openProperty, openTab } from "@/tests/browser/support/navigation";
 import { test } from "@/tests/browser/support/test";
 import { captureScreen } from "./support/captureScreen";
-import { pressButton } from "@/tests/browser/support/locators";
 
 const TABS = ["Lights", "Climate", "Audio"] as const;
 

@@ -9,11 +9,11 @@ import {
 import { HARBOR_OFFICE_FIXTURE } from "@/dev/simulator/samples/harborOffice";
 import { MAPLE_STREET_FIXTURE } from "@/dev/simulator/samples/mapleStreet";
 import { PINE_STUDIO_FIXTURE } from "@/dev/simulator/samples/pineStudio";
+import { pressButton } from "@/tests/browser/support/locators";
 import { openProperty, openTab } from "@/tests/browser/support/navigation";
 import type { PreviewApp } from "@/tests/browser/support/PreviewApp";
 import { test } from "@/tests/browser/support/test";
 import { captureScreen } from "./support/captureScreen";
-import { pressButton } from "@/tests/browser/support/locators";
 
 async function openSecurity(app: PreviewApp, page: Page, installation: Installation, name = "Maple Street") {
   await app.open({ profiles: [await app.serveController(installation, { name })] });

@@ -1,6 +1,6 @@
+import { openSettings } from "@/tests/browser/support/navigation";
 import { expect, test } from "@/tests/browser/support/test";
 import { captureScreen } from "./support/captureScreen";
-import { openSettings } from "@/tests/browser/support/navigation";
 
 test("settings and setup help", async ({ app, page }) => {
   await app.open();

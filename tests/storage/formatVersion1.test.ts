@@ -1,8 +1,7 @@
 import { MemoryStorage } from "@/dev/fakes/MemoryStorage";
-
 // Phones hold this format. Never edit the fixture; add another for a new version.
-import fixture from "../fixtures/storageVersion1.json";
-import { createSeededServices, getUserData, startStores } from "../support/startStores";
+import fixture from "@/tests/fixtures/storageVersion1.json";
+import { createSeededServices, getUserData, startStores } from "@/tests/support/startStores";
 
 test("opens every field of format version 1", async () => {
   const stores = await startStores({

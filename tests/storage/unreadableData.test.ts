@@ -6,7 +6,7 @@ import {
   getUserData,
   HOUSE,
   startStores,
-} from "../support/startStores";
+} from "@/tests/support/startStores";
 
 const NEWER_RECORD = JSON.stringify({ version: 2, sites: [] });
 const INVALID_RECORD = JSON.stringify({ version: 1, sortIndex: 1, secretKey: null, data: { id: "house" } });

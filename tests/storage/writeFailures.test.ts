@@ -6,7 +6,7 @@ import {
   getUserData,
   HOUSE,
   startStores,
-} from "../support/startStores";
+} from "@/tests/support/startStores";
 
 const NEW_KEY = "c3".repeat(16);
 

@@ -1,15 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-
 import type { SimulatedCamera } from "@/dev/cameras/SimulatedCamera";
 import { createSimulatedFetch } from "@/dev/cameras/simulatedFetch";
 import { createSyntheticJpeg } from "@/dev/cameras/syntheticJpeg";
 import { Installation, SMALL_FIXTURE } from "@/dev/simulator";
 import type { Camera } from "@/lib/domain/camera";
-
 import { TEST_SOURCE } from "./cameraFeeds";
+import { pressButton } from "./gestures";
 import { openProperty, openTab } from "./navigation";
 import { renderApp, TEST_PROFILE } from "./renderApp";
-import { pressButton } from "./gestures";
 
 export const TEST_CAMERA: Camera = {
   ...TEST_SOURCE,

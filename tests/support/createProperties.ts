@@ -1,10 +1,10 @@
+import type { ProfileSeed } from "@/dev/fakes/seedStorage";
 import {
   createFakeLinkFactory,
   Installation,
   SMALL_FIXTURE,
   type InstallationOptions,
 } from "@/dev/simulator";
-import type { ProfileSeed } from "@/dev/fakes/seedStorage";
 
 type PropertyOptions = Partial<InstallationOptions> & { name?: string; profile?: Partial<ProfileSeed> };
 

@@ -1,8 +1,8 @@
 import { screen, type UserEventInstance } from "@testing-library/react-native";
 import { escapeRegExp } from "es-toolkit/string";
 import type { PropertyTabParamList } from "@/components/navigation/routes";
-import { advanceTime, TEST_PROFILE } from "./renderApp";
 import { getButton } from "./queries";
+import { advanceTime, TEST_PROFILE } from "./renderApp";
 
 /** The property's row in the controller list, or in the drawer while that is open. */
 export function getPropertyRow(name = TEST_PROFILE.name) {

@@ -1,5 +1,4 @@
 import { concatBytes, hexToBytes } from "@noble/hashes/utils.js";
-
 import { createNodeCipher } from "@/dev/node/nodeCipher";
 import { createOmniLinkFactory } from "@/lib/omnilink/createOmniLinkFactory";
 import vectors from "@/lib/omnilink/fixtures/vectors.json";

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, type UserEventInstance } from "@testing-library/react-native";
 import { Installation, SMALL_FIXTURE, USER_CODES, type InstallationOptions } from "@/dev/simulator";
+import { pressButton } from "./gestures";
 import { openProperty, openTab } from "./navigation";
 import { advanceTime, renderApp } from "./renderApp";
-import { pressButton } from "./gestures";
 
 export function createHouse(options: Partial<InstallationOptions> = {}) {
   return new Installation(SMALL_FIXTURE, options);

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { AudioZoneList } from "@/components/audio/AudioZoneList";
+import type { AllOffAction } from "@/components/property/allOffAction";
 import { AllOffFrame } from "@/components/property/AllOffFrame";
 import { useVisibleScreen } from "@/components/property/useVisibleScreen";
 import { listEntities } from "@/lib/controller/sessionState";
-import type { AllOffAction } from "@/components/property/allOffAction";
 
 const ALL_OFF_ACTION: AllOffAction = {
   noun: "audio zone",

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
-
 import { CameraGrid } from "@/components/cameras/CameraGrid";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { PropertyFrame } from "@/components/property/PropertyFrame";
+import { useCurrentProfile } from "@/components/property/PropertyProvider";
 import { Button } from "@/components/ui/controls/Button";
 import { ListItem } from "@/components/ui/ListItem";
 import { MessageTile } from "@/components/ui/MessageTile";
 import { ScreenScrollView } from "@/components/ui/screen/ScreenScrollView";
 import { useCameras } from "@/lib/stores/hooks";
-import { useCurrentProfile } from "@/components/property/PropertyProvider";
 
 export function CamerasScreen(): ReactNode {
   const navigation = useAppNavigation();

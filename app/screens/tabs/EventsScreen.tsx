@@ -1,14 +1,13 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-
 import { EventList } from "@/components/events/EventList";
 import { PropertyFrame } from "@/components/property/PropertyFrame";
 import { useVisibleScreen } from "@/components/property/useVisibleScreen";
-import { SearchField } from "@/components/ui/form/SearchField";
 import { SegmentedControl } from "@/components/ui/controls/SegmentedControl";
+import { SearchField } from "@/components/ui/form/SearchField";
+import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
 import { useHeaderSearch } from "@/components/ui/screen/useHeaderSearch";
 import { EVENT_TYPE_LABELS, type EventFilter } from "@/lib/domain/events/eventList";
-import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
 
 const FILTER_OPTIONS: { value: EventFilter; label: string }[] = [
   { value: "all", label: "All" },

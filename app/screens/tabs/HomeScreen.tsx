@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-
 import { DashboardList } from "@/components/dashboard/DashboardList";
 import { PropertyFrame } from "@/components/property/PropertyFrame";
 import { useVisibleScreen } from "@/components/property/useVisibleScreen";

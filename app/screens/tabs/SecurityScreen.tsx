@@ -3,9 +3,9 @@ import { PropertyFrame } from "@/components/property/PropertyFrame";
 import { useVisibleScreen } from "@/components/property/useVisibleScreen";
 import { SecurityList } from "@/components/security/SecurityList";
 import { SearchField } from "@/components/ui/form/SearchField";
+import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
 import { useHeaderSearch } from "@/components/ui/screen/useHeaderSearch";
 import { useSessionState } from "@/lib/stores/sessionHooks";
-import { ScreenToolbar } from "@/components/ui/screen/ScreenToolbar";
 
 const MIN_SEARCHABLE_ROW_COUNT = 12;
 

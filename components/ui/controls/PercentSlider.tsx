@@ -2,10 +2,10 @@ import Slider from "@react-native-community/slider";
 import { clamp } from "es-toolkit/math/clamp";
 import { startTransition, useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { Adjustable } from "./Adjustable";
 import { playHaptic } from "@/components/ui/haptics";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
 import type { ColorToken } from "@/components/ui/theme/palettes";
+import { Adjustable } from "./Adjustable";
 
 const SCREEN_READER_STEP = 10;
 

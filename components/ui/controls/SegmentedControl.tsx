@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { playHaptic } from "@/components/ui/haptics";
-import { SelectionHighlight } from "./SelectionHighlight";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
+import { SelectionHighlight } from "./SelectionHighlight";
 
 interface SegmentedControlProps<Value extends string> {
   /** Read by screen readers. */

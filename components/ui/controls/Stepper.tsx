@@ -1,12 +1,12 @@
 import { clsx } from "clsx";
+import { clamp } from "es-toolkit/math/clamp";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Adjustable } from "./Adjustable";
 import { AppText } from "@/components/ui/AppText";
 import { playHaptic } from "@/components/ui/haptics";
-import { IconButton } from "./IconButton";
 import type { ColorToken } from "@/components/ui/theme/palettes";
-import { clamp } from "es-toolkit/math/clamp";
+import { Adjustable } from "./Adjustable";
+import { IconButton } from "./IconButton";
 
 interface StepperProps {
   /** Shown above the control. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/controls/IconButton";
+import { Icon } from "@/components/ui/Icon";
 import { MAX_FIXED_FONT_SCALE } from "@/components/ui/theme/typography";
 import { ThemedTextInput } from "./ThemedTextInput";
 

@@ -2,8 +2,8 @@ import { clsx } from "clsx";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/controls/IconButton";
-import { ThemedTextInput, type ThemedTextInputProps } from "./ThemedTextInput";
 import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
+import { ThemedTextInput, type ThemedTextInputProps } from "./ThemedTextInput";
 
 export interface TextFieldProps extends ThemedTextInputProps, FieldFrameProps {
   /** Masks the text and adds a button that reveals it. */

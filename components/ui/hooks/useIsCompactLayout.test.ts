@@ -1,6 +1,5 @@
 import { renderHook } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
-
 import { useIsCompactLayout } from "./useIsCompactLayout";
 
 test.each([

@@ -1,5 +1,4 @@
 import { clamp } from "es-toolkit/math/clamp";
-
 import { useCurrentTime } from "./useCurrentTime";
 
 const TICK_INTERVAL_MS = 500;

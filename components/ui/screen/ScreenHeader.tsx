@@ -3,9 +3,9 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
 import { Icon, type GlyphName } from "@/components/ui/Icon";
 import { MAX_FIXED_FONT_SCALE } from "@/components/ui/theme/typography";
-import { useIsCompactLayout } from "@/components/ui/hooks/useIsCompactLayout";
 
 export interface HeaderAction {
   label: string;

@@ -2,10 +2,10 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
 import { Icon, type GlyphName } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import type { Tone } from "@/components/ui/theme/tones";
-import { useHasRoomForIcon } from "@/components/ui/hooks/useIsCompactLayout";
 
 export interface OptionItemProps {
   label: string;

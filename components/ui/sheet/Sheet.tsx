@@ -1,9 +1,9 @@
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { use, useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from "react";
 import { Keyboard } from "react-native";
+import { useAndroidBackButton } from "@/components/ui/hooks/useAndroidBackButton";
 import { SheetRegistryContext } from "./SheetHost";
 import type { SheetContent } from "./SheetPanel";
-import { useAndroidBackButton } from "@/components/ui/hooks/useAndroidBackButton";
 
 /**
  * A bottom sheet, drawn by the nearest SheetHost. `children` mounts anew on each opening and keeps its

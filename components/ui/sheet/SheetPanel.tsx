@@ -4,9 +4,9 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/AppText";
+import { useKeyboardHeight } from "@/components/ui/hooks/useKeyboardHeight";
 import { TRANSITION_DURATION_MS } from "@/components/ui/theme/metrics";
 import { useThemeColors } from "@/components/ui/theme/PaletteContext";
-import { useKeyboardHeight } from "@/components/ui/hooks/useKeyboardHeight";
 
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
 const CONTENT_PADDING = 20;

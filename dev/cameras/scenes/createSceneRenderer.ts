@@ -1,7 +1,6 @@
 import { format } from "date-fns/format";
 import { once } from "es-toolkit/function";
 import sharp from "sharp";
-
 import { type Scene, SCENE_HEIGHT, SCENE_WIDTH, SHARED_DEFINITIONS } from "./drawing";
 
 const VIGNETTE = `<radialGradient id="vignette" r=".75"><stop offset=".55" stop-opacity="0"/>

@@ -1,3 +1,6 @@
+import type { InstallationsByAddress } from "@/dev/simulator/Installation";
+import type { ControllerRequest } from "@/dev/simulator/messages";
+import { type Model, MODEL_BY_NAME, type ModelName } from "@/dev/simulator/models";
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
 import { ControllerError } from "@/lib/controller/ControllerError";
 import {
@@ -8,16 +11,12 @@ import {
   type ControllerLinkOptions,
   type EventCursor,
 } from "@/lib/controller/ControllerLink";
-import type { ObjectType, PropertiesByType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
 import type { EventRecord } from "@/lib/domain/events/eventRecord";
+import type { ObjectType, PropertiesByType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
 import type { ClockTime, SystemInformation, Trouble } from "@/lib/domain/system/system";
 import { createCommandQuery } from "@/lib/omnilink/command";
 import { getMaxRecordCount } from "@/lib/omnilink/status";
 import { createCodeValidationQuery } from "@/lib/omnilink/userCode";
-
-import type { InstallationsByAddress } from "../Installation";
-import type { ControllerRequest } from "../messages";
-import { type Model, MODEL_BY_NAME, type ModelName } from "../models";
 import type { JsonReply } from "./jsonFrontEnd";
 import { JsonSession } from "./JsonSession";
 

@@ -1,12 +1,11 @@
+import type { Installation } from "@/dev/simulator/Installation";
+import type { ControllerRequest } from "@/dev/simulator/messages";
 import { ControllerError } from "@/lib/controller/ControllerError";
 import {
   type ControllerLinkListener,
   REPLY_TIMEOUT_MS,
   type StatusUpdate,
 } from "@/lib/controller/ControllerLink";
-
-import type { Installation } from "../Installation";
-import type { ControllerRequest } from "../messages";
 import { connectJsonClient, type JsonNotification, type JsonReply, type JsonSocket } from "./jsonFrontEnd";
 
 interface PendingRequest {

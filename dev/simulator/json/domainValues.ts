@@ -1,18 +1,5 @@
 import { omit, pick } from "es-toolkit/object";
-
-import type { AreaStatus, ArmState } from "@/lib/domain/security/area";
-import type {
-  ObjectType,
-  PropertiesByType,
-  StatusByType,
-  StatusObjectType,
-} from "@/lib/domain/system/controllerObjects";
-import type { SensorStatus } from "@/lib/domain/climate/sensor";
-import { convertToCelsius, convertToDisplayTemperature } from "@/lib/domain/climate/temperature";
-import type { ThermostatStatus } from "@/lib/domain/climate/thermostat";
-import type { UnitStatus } from "@/lib/domain/lights/unit";
-
-import type { InstallationState } from "../InstallationState";
+import type { InstallationState } from "@/dev/simulator/InstallationState";
 import {
   ALARM_TYPES,
   getRemainingSeconds,
@@ -21,8 +8,19 @@ import {
   type SimulatedSensor,
   type SimulatedThermostat,
   type SimulatedUnit,
-} from "../objects";
-import { getThermostatActivities, UNIT_LEVEL_OFFSET } from "../rules/devices";
+} from "@/dev/simulator/objects";
+import { getThermostatActivities, UNIT_LEVEL_OFFSET } from "@/dev/simulator/rules/devices";
+import type { SensorStatus } from "@/lib/domain/climate/sensor";
+import { convertToCelsius, convertToDisplayTemperature } from "@/lib/domain/climate/temperature";
+import type { ThermostatStatus } from "@/lib/domain/climate/thermostat";
+import type { UnitStatus } from "@/lib/domain/lights/unit";
+import type { AreaStatus, ArmState } from "@/lib/domain/security/area";
+import type {
+  ObjectType,
+  PropertiesByType,
+  StatusByType,
+  StatusObjectType,
+} from "@/lib/domain/system/controllerObjects";
 
 interface StatusContext {
   isLumina: boolean;

@@ -1,3 +1,8 @@
+import type { Installation } from "@/dev/simulator/Installation";
+import { convertToControllerTime, type InstallationState } from "@/dev/simulator/InstallationState";
+import type { ControllerNotification, ControllerReply, ControllerRequest } from "@/dev/simulator/messages";
+import { isStatusObjectType } from "@/dev/simulator/objects";
+import { parseFirmwareVersion } from "@/dev/simulator/options";
 import type {
   ObjectType,
   PropertiesByType,
@@ -5,12 +10,6 @@ import type {
   StatusObjectType,
 } from "@/lib/domain/system/controllerObjects";
 import type { ClockTime, SystemInformation } from "@/lib/domain/system/system";
-
-import type { Installation } from "../Installation";
-import { convertToControllerTime, type InstallationState } from "../InstallationState";
-import type { ControllerNotification, ControllerReply, ControllerRequest } from "../messages";
-import { isStatusObjectType } from "../objects";
-import { parseFirmwareVersion } from "../options";
 import { describeProperties, describeStatus } from "./domainValues";
 
 type Status = StatusByType[StatusObjectType];

@@ -1,10 +1,8 @@
 import { delay } from "es-toolkit/promise";
-
+import type { Installation, InstallationsByAddress } from "@/dev/simulator/Installation";
 import { readUint16 } from "@/lib/omnilink/bytes";
 import { NOTIFICATION_SEQUENCE_NUMBER } from "@/lib/omnilink/packet";
 import type { SocketFactory, SocketListener, TcpSocket } from "@/lib/omnilink/transport";
-
-import type { Installation, InstallationsByAddress } from "../Installation";
 import { OmniLinkFrontEnd } from "./OmniLinkFrontEnd";
 import { createPacketTransport } from "./streamWrites";
 

@@ -1,10 +1,8 @@
 import { bytesToHex, hexToBytes } from "@noble/hashes/utils.js";
-
 import { createNobleCipher } from "@/dev/bridge/nobleCipher";
 import vectors from "@/lib/omnilink/fixtures/vectors.json";
 import { decodeMessage, encodeMessage } from "@/lib/omnilink/message";
 import { encodePacket } from "@/lib/omnilink/packet";
-
 import { Installation, SMALL_FIXTURE } from "..";
 import { decodeRequest } from "./decodeRequest";
 import { encodeNotification, encodeReply } from "./encodeMessages";

@@ -1,7 +1,9 @@
 import { bytesToHex, hexToBytes } from "@noble/hashes/utils.js";
 import { randomInt } from "es-toolkit/math";
-
 import { createNobleCipher } from "@/dev/bridge/nobleCipher";
+import type { ClientConnection } from "@/dev/simulator/ClientConnection";
+import type { Installation } from "@/dev/simulator/Installation";
+import type { ControllerReply, ControllerRequest } from "@/dev/simulator/messages";
 import { deriveSessionKey, SESSION_ID_SIZE } from "@/lib/omnilink/encryption";
 import { decodeMessage, encodeMessage, type Message } from "@/lib/omnilink/message";
 import {
@@ -13,10 +15,6 @@ import {
   PacketType,
 } from "@/lib/omnilink/packet";
 import type { BlockCipher } from "@/lib/omnilink/transport";
-
-import type { ClientConnection } from "../ClientConnection";
-import type { Installation } from "../Installation";
-import type { ControllerReply, ControllerRequest } from "../messages";
 import { decodeRequest } from "./decodeRequest";
 import { encodeNotification, encodeReply } from "./encodeMessages";
 

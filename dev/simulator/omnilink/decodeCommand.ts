@@ -1,7 +1,6 @@
+import { MODES_BY_FAMILY } from "@/dev/simulator/rules/security";
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
 import type { SystemInformation } from "@/lib/domain/system/system";
-
-import { MODES_BY_FAMILY } from "../rules/security";
 import { decodeHumidity, decodeTemperature, FAN_MODES, THERMOSTAT_MODES } from "./wireValues";
 
 const FIRST_AREA_MODE_COMMAND = 48;

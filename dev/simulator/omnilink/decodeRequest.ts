@@ -1,12 +1,10 @@
 import { findKey } from "es-toolkit/object";
-
+import type { InstallationState } from "@/dev/simulator/InstallationState";
+import type { ControllerRequest, Direction } from "@/dev/simulator/messages";
+import { isStatusObjectType } from "@/dev/simulator/objects";
 import type { ObjectType } from "@/lib/domain/system/controllerObjects";
 import { readUint16, readUint8 } from "@/lib/omnilink/bytes";
 import { MAX_DATA_SIZE, type Message, MessageType } from "@/lib/omnilink/message";
-
-import type { InstallationState } from "../InstallationState";
-import type { ControllerRequest, Direction } from "../messages";
-import { isStatusObjectType } from "../objects";
 import { decodeCommand, requireItem } from "./decodeCommand";
 import { encodeStatusRecord } from "./encodeObjects";
 import { NAME_TYPE_NUMBERS, OBJECT_TYPE_NUMBERS, OtherMessageType, STATUS_TYPE_NUMBERS } from "./wireValues";

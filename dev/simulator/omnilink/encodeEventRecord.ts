@@ -1,8 +1,7 @@
+import type { InstallationState } from "@/dev/simulator/InstallationState";
+import { ALARM_TYPES, DURESS_CODE_NUMBER } from "@/dev/simulator/objects";
 import type { EventActor, EventDetails, EventRecord } from "@/lib/domain/events/eventRecord";
 import { encodeUint16 } from "@/lib/omnilink/bytes";
-
-import type { InstallationState } from "../InstallationState";
-import { ALARM_TYPES, DURESS_CODE_NUMBER } from "../objects";
 import { encodeAreaMode } from "./encodeObjects";
 import { UNDEFINED_VALUE } from "./wireValues";
 

@@ -1,15 +1,13 @@
 import { getISODay } from "date-fns/getISODay";
 import { range, sum } from "es-toolkit/math";
-
+import { convertToControllerTime, type InstallationState } from "@/dev/simulator/InstallationState";
+import type { ControllerNotification, ControllerReply, SessionReply } from "@/dev/simulator/messages";
+import { ALARM_TYPES } from "@/dev/simulator/objects";
+import { parseFirmwareVersion } from "@/dev/simulator/options";
 import type { StatusObjectType } from "@/lib/domain/system/controllerObjects";
 import type { Trouble } from "@/lib/domain/system/system";
 import { encodeUint16 } from "@/lib/omnilink/bytes";
 import { type Message, MessageType } from "@/lib/omnilink/message";
-
-import { convertToControllerTime, type InstallationState } from "../InstallationState";
-import type { ControllerNotification, ControllerReply, SessionReply } from "../messages";
-import { ALARM_TYPES } from "../objects";
-import { parseFirmwareVersion } from "../options";
 import { encodeEventRecord } from "./encodeEventRecord";
 import { encodeName, encodeProperties, encodeStatusRecord } from "./encodeObjects";
 import {

@@ -1,8 +1,4 @@
-import type { ObjectType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
-import type { ZoneCategory } from "@/lib/domain/security/zone";
-import { encodeUint16 } from "@/lib/omnilink/bytes";
-
-import type { InstallationState } from "../InstallationState";
+import type { InstallationState } from "@/dev/simulator/InstallationState";
 import {
   ALARM_TYPES,
   getRemainingSeconds,
@@ -11,9 +7,12 @@ import {
   type SimulatedSensor,
   type SimulatedThermostat,
   type SimulatedZone,
-} from "../objects";
-import { getThermostatActivities } from "../rules/devices";
-import { MODES_BY_FAMILY } from "../rules/security";
+} from "@/dev/simulator/objects";
+import { getThermostatActivities } from "@/dev/simulator/rules/devices";
+import { MODES_BY_FAMILY } from "@/dev/simulator/rules/security";
+import type { ZoneCategory } from "@/lib/domain/security/zone";
+import type { ObjectType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
+import { encodeUint16 } from "@/lib/omnilink/bytes";
 import {
   encodeBits,
   encodeHumidity,

@@ -1,8 +1,6 @@
 import { concatBytes } from "@noble/hashes/utils.js";
-
+import type { Installation } from "@/dev/simulator/Installation";
 import type { TcpSocket } from "@/lib/omnilink/transport";
-
-import type { Installation } from "../Installation";
 import type { PacketTransport } from "./OmniLinkFrontEnd";
 
 /** Splits or joins packets into writes on `socket`, as the option `streamWrites` says. */

@@ -1,7 +1,6 @@
 import { once } from "node:events";
 import { type AddressInfo, createServer, type Socket } from "node:net";
-
-import type { Installation } from "../Installation";
+import type { Installation } from "@/dev/simulator/Installation";
 import { OmniLinkFrontEnd } from "./OmniLinkFrontEnd";
 import { createPacketTransport } from "./streamWrites";
 

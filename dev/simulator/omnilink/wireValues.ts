@@ -1,5 +1,5 @@
-import type { ObjectType } from "@/lib/domain/system/controllerObjects";
 import type { FanMode, ThermostatMode } from "@/lib/domain/climate/thermostat";
+import type { ObjectType } from "@/lib/domain/system/controllerObjects";
 
 // The simulator shares no record layout or value table with the client, so that each checks the other.
 

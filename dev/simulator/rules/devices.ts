@@ -1,9 +1,8 @@
+import type { InstallationState } from "@/dev/simulator/InstallationState";
+import type { SimulatedThermostat } from "@/dev/simulator/objects";
+import { TARGET_TYPE_BY_COMMAND_TYPE } from "@/lib/controller/commands/commandEffects";
 import type { DeviceCommand } from "@/lib/controller/ControllerCommand";
 import type { ThermostatActivity } from "@/lib/domain/climate/thermostat";
-
-import type { InstallationState } from "../InstallationState";
-import type { SimulatedThermostat } from "../objects";
-import { TARGET_TYPE_BY_COMMAND_TYPE } from "@/lib/controller/commands/commandEffects";
 
 export const UNIT_LEVEL_OFFSET = 100;
 

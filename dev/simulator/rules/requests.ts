@@ -1,9 +1,7 @@
 import { range } from "es-toolkit/math";
-
+import type { InstallationState } from "@/dev/simulator/InstallationState";
+import type { ControllerReply, ControllerRequest } from "@/dev/simulator/messages";
 import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
-
-import type { InstallationState } from "../InstallationState";
-import type { ControllerReply, ControllerRequest } from "../messages";
 import { executeDeviceCommand } from "./devices";
 import { executeSecurityCommand, findCodeNumber, isZoneNotReady } from "./security";
 

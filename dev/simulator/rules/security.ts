@@ -1,9 +1,8 @@
+import type { InstallationState } from "@/dev/simulator/InstallationState";
+import { DURESS_CODE_NUMBER, type SimulatedAlarmType, type SimulatedZone } from "@/dev/simulator/objects";
 import type { SecurityCommand } from "@/lib/controller/ControllerCommand";
-import type { AreaMode } from "@/lib/domain/security/area";
 import type { EventActor, EventDetails } from "@/lib/domain/events/eventRecord";
-
-import type { InstallationState } from "../InstallationState";
-import { DURESS_CODE_NUMBER, type SimulatedAlarmType, type SimulatedZone } from "../objects";
+import type { AreaMode } from "@/lib/domain/security/area";
 
 /** In wire order: the index is the mode number. */
 export const MODES_BY_FAMILY: Record<"omni" | "lumina", (AreaMode | null)[]> = {

@@ -6,8 +6,8 @@ import {
   createZones,
   USER_CODES,
   USERS,
-} from "../fixtures/builders";
-import type { InstallationFixture } from "../InstallationState";
+} from "@/dev/simulator/fixtures/builders";
+import type { InstallationFixture } from "@/dev/simulator/InstallationState";
 
 /** Two disarmed areas, one zone that is not ready, and firmware that gets the upgrade notice. */
 export const HARBOR_OFFICE_FIXTURE: InstallationFixture = {

@@ -7,8 +7,8 @@ import {
   createZones,
   USER_CODES,
   USERS,
-} from "../fixtures/builders";
-import type { InstallationFixture } from "../InstallationState";
+} from "@/dev/simulator/fixtures/builders";
+import type { InstallationFixture } from "@/dev/simulator/InstallationState";
 
 /** A water alarm during a power outage. */
 export const LAKE_CABIN_FIXTURE: InstallationFixture = {

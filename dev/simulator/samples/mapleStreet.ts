@@ -7,8 +7,8 @@ import {
   createZones,
   USER_CODES,
   USERS,
-} from "../fixtures/builders";
-import type { FixtureEvent, InstallationFixture } from "../InstallationState";
+} from "@/dev/simulator/fixtures/builders";
+import type { FixtureEvent, InstallationFixture } from "@/dev/simulator/InstallationState";
 
 type TimedEvent = FixtureEvent & { minutesAgo: number };
 

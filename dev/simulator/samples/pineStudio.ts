@@ -1,5 +1,11 @@
-import { createDimmer, createUserActor, createZones, USER_CODES, USERS } from "../fixtures/builders";
-import type { InstallationFixture } from "../InstallationState";
+import {
+  createDimmer,
+  createUserActor,
+  createZones,
+  USER_CODES,
+  USERS,
+} from "@/dev/simulator/fixtures/builders";
+import type { InstallationFixture } from "@/dev/simulator/InstallationState";
 
 /** A Lumina without thermostats, audio or doors. */
 export const PINE_STUDIO_FIXTURE: InstallationFixture = {

@@ -1,9 +1,7 @@
 import { throttle } from "es-toolkit/function/throttle";
-
+import type { StatusUpdate } from "@/lib/controller/ControllerLink";
+import type { Collections } from "@/lib/controller/sessionState";
 import type { ObjectType } from "@/lib/domain/system/controllerObjects";
-
-import type { StatusUpdate } from "../ControllerLink";
-import type { Collections } from "../sessionState";
 import type { StatusOf } from "./entityRules";
 import { ObjectTable } from "./ObjectTable";
 

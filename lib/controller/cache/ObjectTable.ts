@@ -1,9 +1,7 @@
 import { isEqual } from "es-toolkit/predicate/isEqual";
-
+import { createEmptyCollection, type Collection } from "@/lib/controller/sessionState";
 import type { ObjectType, PropertiesByType } from "@/lib/domain/system/controllerObjects";
 import { getObjectName } from "@/lib/domain/system/objectNames";
-
-import { createEmptyCollection, type Collection } from "../sessionState";
 import { ENTITY_RULES, type EntityOf, type EntityRules, type StatusOf } from "./entityRules";
 
 export const MAX_OBJECT_NUMBER = 511;

@@ -1,3 +1,5 @@
+import type { ExtendedThermostatFields } from "@/lib/domain/climate/thermostat";
+import type { Unit, UnitProperties, UnitStatus } from "@/lib/domain/lights/unit";
 import type {
   EntityByType,
   NamedObject,
@@ -5,8 +7,6 @@ import type {
   PropertiesByType,
   StatusByType,
 } from "@/lib/domain/system/controllerObjects";
-import type { ExtendedThermostatFields } from "@/lib/domain/climate/thermostat";
-import type { Unit, UnitProperties, UnitStatus } from "@/lib/domain/lights/unit";
 
 export type StatusOf<Type extends ObjectType> = Type extends keyof StatusByType ? StatusByType[Type] : never;
 export type EntityOf<Type extends ObjectType> = Type extends keyof EntityByType

@@ -1,4 +1,4 @@
-import { ControllerError } from "../ControllerError";
+import { ControllerError } from "@/lib/controller/ControllerError";
 import { convertErrorToFailure, type CommandFailure } from "./commandOutcome";
 
 /** Work with a deadline. The first result counts; after it, unwritten requests are dropped. */

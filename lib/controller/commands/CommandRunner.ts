@@ -1,8 +1,7 @@
 import { omit } from "es-toolkit/object/omit";
-
-import type { ControllerCommand } from "../ControllerCommand";
-import type { LoadContext } from "../loading/LoadContext";
-import type { Loader } from "../loading/Loader";
+import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
+import type { LoadContext } from "@/lib/controller/loading/LoadContext";
+import type { Loader } from "@/lib/controller/loading/Loader";
 import { Attempt } from "./Attempt";
 import { getControlKey, TARGET_TYPE_BY_COMMAND_TYPE } from "./commandEffects";
 import { COMMAND_TIMEOUT_MS, type CommandFailure, type CommandOutcome } from "./commandOutcome";

@@ -1,7 +1,6 @@
+import type { LoadContext } from "@/lib/controller/loading/LoadContext";
+import type { Loader } from "@/lib/controller/loading/Loader";
 import type { AreaMode, AreaStatus } from "@/lib/domain/security/area";
-
-import type { LoadContext } from "../loading/LoadContext";
-import type { Loader } from "../loading/Loader";
 import { COMMAND_TIMEOUT_MS, type CommandOutcome } from "./commandOutcome";
 import type { CommandRunner } from "./CommandRunner";
 

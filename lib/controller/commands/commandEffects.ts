@@ -1,7 +1,6 @@
+import type { ObjectTables } from "@/lib/controller/cache/ObjectCache";
+import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
 import type { StatusObjectType } from "@/lib/domain/system/controllerObjects";
-
-import type { ObjectTables } from "../cache/ObjectCache";
-import type { ControllerCommand } from "../ControllerCommand";
 
 export const TARGET_TYPE_BY_COMMAND_TYPE: Record<ControllerCommand["type"], StatusObjectType | "scene"> = {
   setAreaMode: "area",

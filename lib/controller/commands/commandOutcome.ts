@@ -1,4 +1,4 @@
-import type { ControllerError } from "../ControllerError";
+import type { ControllerError } from "@/lib/controller/ControllerError";
 
 export const COMMAND_TIMEOUT_MS = 5_000;
 

@@ -1,11 +1,10 @@
+import type { DeviceCommand } from "@/lib/controller/ControllerCommand";
 import {
   advanceTime,
   advanceUntilSettled,
   createLoadedSession,
   ROUND_TRIP_MS,
 } from "@/tests/support/createSession";
-
-import type { DeviceCommand } from "../ControllerCommand";
 import { sendBatch } from "./sendBatch";
 
 const DIM_KITCHEN: DeviceCommand = { type: "setUnitLevel", number: 1, value: 40 };

@@ -1,11 +1,9 @@
 import { delay } from "es-toolkit/promise/delay";
-
+import type { ObjectTables } from "@/lib/controller/cache/ObjectCache";
+import type { ControllerCommand } from "@/lib/controller/ControllerCommand";
+import { ignoreRefusal } from "@/lib/controller/ControllerError";
+import type { LoadContext } from "@/lib/controller/loading/LoadContext";
 import type { StatusObjectType } from "@/lib/domain/system/controllerObjects";
-
-import type { ObjectTables } from "../cache/ObjectCache";
-import type { ControllerCommand } from "../ControllerCommand";
-import { ignoreRefusal } from "../ControllerError";
-import type { LoadContext } from "../loading/LoadContext";
 import type { Attempt } from "./Attempt";
 import { isCommandApplied, storeAcknowledgedCommand, TARGET_TYPE_BY_COMMAND_TYPE } from "./commandEffects";
 import type { CommandOutcome } from "./commandOutcome";

@@ -1,12 +1,11 @@
 import { MEDIUM_FIXTURE, USER_CODES } from "@/dev/simulator";
+import type { ControllerSession } from "@/lib/controller/ControllerSession";
 import {
   advanceTime,
   advanceUntil,
   advanceUntilSettled,
   createLoadedSession,
 } from "@/tests/support/createSession";
-
-import type { ControllerSession } from "../ControllerSession";
 import type { AreaModeRequest } from "./SecurityActions";
 
 const ARM_AWAY: AreaModeRequest = {

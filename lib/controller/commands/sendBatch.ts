@@ -1,4 +1,4 @@
-import type { DeviceCommand } from "../ControllerCommand";
+import type { DeviceCommand } from "@/lib/controller/ControllerCommand";
 import { isCommandFailure, type CommandOutcome } from "./commandOutcome";
 
 /**

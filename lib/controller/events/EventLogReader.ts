@@ -1,16 +1,14 @@
 import { isEqual } from "es-toolkit/predicate/isEqual";
 import type { StoreApi } from "zustand/vanilla";
-
-import { getControllerNow, getPhoneTime, inferYear } from "@/lib/domain/system/controllerTime";
+import { hasErrorCode } from "@/lib/controller/ControllerError";
+import type { EventCursor } from "@/lib/controller/ControllerLink";
+import type { LoadContext } from "@/lib/controller/loading/LoadContext";
+import type { LoadTask } from "@/lib/controller/loading/LoadScheduler";
+import type { EventLog, SessionState } from "@/lib/controller/sessionState";
 import type { EventRecord } from "@/lib/domain/events/eventRecord";
 import type { LogEvent } from "@/lib/domain/events/logEvent";
+import { getControllerNow, getPhoneTime, inferYear } from "@/lib/domain/system/controllerTime";
 import type { ControllerTime } from "@/lib/domain/system/system";
-
-import { hasErrorCode } from "../ControllerError";
-import type { EventCursor } from "../ControllerLink";
-import type { LoadContext } from "../loading/LoadContext";
-import type { LoadTask } from "../loading/LoadScheduler";
-import type { EventLog, SessionState } from "../sessionState";
 import { describeRecord } from "./describeRecord";
 import { readClock } from "./readClock";
 

@@ -1,12 +1,11 @@
-import type { ObjectReference, ObjectType } from "@/lib/domain/system/controllerObjects";
+import { hasErrorCode } from "@/lib/controller/ControllerError";
+import type { LoadContext } from "@/lib/controller/loading/LoadContext";
+import type { LoadTask } from "@/lib/controller/loading/LoadScheduler";
+import { identifyObject } from "@/lib/controller/loading/propertiesTasks";
 import { describeEvent, listNamedObjects, type EventDescription } from "@/lib/domain/events/describeEvent";
 import type { EventDetails } from "@/lib/domain/events/eventRecord";
+import type { ObjectReference, ObjectType } from "@/lib/domain/system/controllerObjects";
 import { getObjectName } from "@/lib/domain/system/objectNames";
-
-import { hasErrorCode } from "../ControllerError";
-import type { LoadContext } from "../loading/LoadContext";
-import type { LoadTask } from "../loading/LoadScheduler";
-import { identifyObject } from "../loading/propertiesTasks";
 
 async function* identifyUnlessRefused(
   context: LoadContext,

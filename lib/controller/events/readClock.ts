@@ -1,6 +1,6 @@
-import { hasErrorCode } from "../ControllerError";
-import type { LoadContext } from "../loading/LoadContext";
-import type { LoadTask } from "../loading/LoadScheduler";
+import { hasErrorCode } from "@/lib/controller/ControllerError";
+import type { LoadContext } from "@/lib/controller/loading/LoadContext";
+import type { LoadTask } from "@/lib/controller/loading/LoadScheduler";
 
 export async function* readClock({ link, store }: LoadContext): LoadTask {
   yield;

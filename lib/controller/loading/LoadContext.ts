@@ -1,8 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
-
-import type { ObjectCache } from "../cache/ObjectCache";
-import type { ControllerLink } from "../ControllerLink";
-import type { SessionState } from "../sessionState";
+import type { ObjectCache } from "@/lib/controller/cache/ObjectCache";
+import type { ControllerLink } from "@/lib/controller/ControllerLink";
+import type { SessionState } from "@/lib/controller/sessionState";
 
 /** One connection, and the session data that its tasks and commands write to. */
 export interface LoadContext {

@@ -1,4 +1,4 @@
-import { ControllerError, hasErrorCode } from "../ControllerError";
+import { ControllerError, hasErrorCode } from "@/lib/controller/ControllerError";
 
 const HEARTBEAT_INTERVAL_MS = 5_000;
 

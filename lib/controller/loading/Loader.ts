@@ -1,8 +1,7 @@
+import type { StatusUpdate } from "@/lib/controller/ControllerLink";
+import type { EventLogReader } from "@/lib/controller/events/EventLogReader";
+import { readClock } from "@/lib/controller/events/readClock";
 import type { EntityType, ObjectReference, StatusObjectType } from "@/lib/domain/system/controllerObjects";
-
-import type { StatusUpdate } from "../ControllerLink";
-import { readClock } from "../events/readClock";
-import type { EventLogReader } from "../events/EventLogReader";
 import type { LoadContext } from "./LoadContext";
 import { LoadScheduler, runToCompletion, type LoadTask } from "./LoadScheduler";
 import { readNowPlaying } from "./nowPlayingTask";

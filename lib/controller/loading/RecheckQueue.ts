@@ -1,6 +1,5 @@
+import type { ControllerLink } from "@/lib/controller/ControllerLink";
 import type { StatusObjectType } from "@/lib/domain/system/controllerObjects";
-
-import type { ControllerLink } from "../ControllerLink";
 import type { LoadTask } from "./LoadScheduler";
 import { readStatuses } from "./statusTasks";
 

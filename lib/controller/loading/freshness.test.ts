@@ -1,7 +1,6 @@
 import { MAXIMUM_FIXTURE } from "@/dev/simulator";
+import { ObjectCache } from "@/lib/controller/cache/ObjectCache";
 import { advanceTime, advanceUntil, createLoadedSession, createSession } from "@/tests/support/createSession";
-
-import { ObjectCache } from "../cache/ObjectCache";
 
 /** The Lights tab then needs two minutes for the names of its units. */
 async function openLightsOfSlowController() {

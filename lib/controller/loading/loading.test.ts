@@ -1,9 +1,8 @@
-import { MEDIUM_FIXTURE, SMALL_FIXTURE, type InstallationFixture } from "@/dev/simulator";
-import { advanceTime, advanceUntil, createLoadedSession, createSession } from "@/tests/support/createSession";
-
-import { getLoadPercent, isFullyLoaded } from "../loadProgress";
-import { listEntities } from "../sessionState";
 import { isDashboardLoaded } from "@/dev/node/isDashboardLoaded";
+import { MEDIUM_FIXTURE, SMALL_FIXTURE, type InstallationFixture } from "@/dev/simulator";
+import { getLoadPercent, isFullyLoaded } from "@/lib/controller/loadProgress";
+import { listEntities } from "@/lib/controller/sessionState";
+import { advanceTime, advanceUntil, createLoadedSession, createSession } from "@/tests/support/createSession";
 
 function createFixture(objects: InstallationFixture["objects"]): InstallationFixture {
   return { ...SMALL_FIXTURE, objects: { ...SMALL_FIXTURE.objects, ...objects } };

@@ -1,6 +1,5 @@
 import { uniq } from "es-toolkit/array/uniq";
-
-import type { AudioMetadataField, ControllerLink } from "../ControllerLink";
+import type { AudioMetadataField, ControllerLink } from "@/lib/controller/ControllerLink";
 import type { LoadContext } from "./LoadContext";
 import type { LoadTask } from "./LoadScheduler";
 

@@ -1,6 +1,5 @@
+import { MAX_OBJECT_NUMBER, type ObjectTable } from "@/lib/controller/cache/ObjectTable";
 import type { ObjectType } from "@/lib/domain/system/controllerObjects";
-
-import { MAX_OBJECT_NUMBER, type ObjectTable } from "../cache/ObjectTable";
 import type { LoadContext } from "./LoadContext";
 import type { LoadTask } from "./LoadScheduler";
 

@@ -1,6 +1,5 @@
+import { hasErrorCode } from "@/lib/controller/ControllerError";
 import type { EntityType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
-
-import { hasErrorCode } from "../ControllerError";
 import type { LoadContext } from "./LoadContext";
 import type { LoadTask } from "./LoadScheduler";
 import { enumerateNamedObjects, identifyObject, identifyReportedObjects } from "./propertiesTasks";

@@ -1,4 +1,6 @@
+import { isDashboardLoaded } from "@/dev/node/isDashboardLoaded";
 import { MAXIMUM_FIXTURE, MEDIUM_FIXTURE } from "@/dev/simulator";
+import { isFullyLoaded } from "@/lib/controller/loadProgress";
 import {
   advanceTime,
   advanceUntil,
@@ -6,9 +8,6 @@ import {
   createLoadedSession,
   createSession,
 } from "@/tests/support/createSession";
-
-import { isFullyLoaded } from "../loadProgress";
-import { isDashboardLoaded } from "@/dev/node/isDashboardLoaded";
 
 test.each([
   "requestStatus",

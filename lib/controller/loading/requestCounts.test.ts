@@ -1,9 +1,8 @@
-import { MAXIMUM_FIXTURE, MEDIUM_FIXTURE } from "@/dev/simulator";
-import { advanceTime, advanceUntil, createLoadedSession, createSession } from "@/tests/support/createSession";
-
-import { isFullyLoaded } from "../loadProgress";
-import type { Collections } from "../sessionState";
 import { isDashboardLoaded } from "@/dev/node/isDashboardLoaded";
+import { MAXIMUM_FIXTURE, MEDIUM_FIXTURE } from "@/dev/simulator";
+import { isFullyLoaded } from "@/lib/controller/loadProgress";
+import type { Collections } from "@/lib/controller/sessionState";
+import { advanceTime, advanceUntil, createLoadedSession, createSession } from "@/tests/support/createSession";
 
 type Milestone = (collections: Collections) => boolean;
 

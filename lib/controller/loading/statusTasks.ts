@@ -1,9 +1,7 @@
 import { range } from "es-toolkit/math/range";
-
+import { hasErrorCode } from "@/lib/controller/ControllerError";
+import type { ControllerLink } from "@/lib/controller/ControllerLink";
 import type { StatusObjectType } from "@/lib/domain/system/controllerObjects";
-
-import { hasErrorCode } from "../ControllerError";
-import type { ControllerLink } from "../ControllerLink";
 import type { LoadContext } from "./LoadContext";
 import type { LoadTask } from "./LoadScheduler";
 

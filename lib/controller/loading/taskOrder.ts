@@ -1,6 +1,5 @@
 import { partition } from "es-toolkit/array/partition";
 import { uniq } from "es-toolkit/array/uniq";
-
 import type { EntityType, StatusObjectType } from "@/lib/domain/system/controllerObjects";
 
 export type VisibleScreen =

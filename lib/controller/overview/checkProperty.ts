@@ -1,17 +1,19 @@
 import { noop } from "es-toolkit/function/noop";
 import { range } from "es-toolkit/math/range";
-
+import { ObjectCache } from "@/lib/controller/cache/ObjectCache";
+import type { ConnectionTarget } from "@/lib/controller/connectionTarget";
+import { ignoreRefusal } from "@/lib/controller/ControllerError";
+import type {
+  ControllerLink,
+  ControllerLinkFactory,
+  ControllerLinkListener,
+} from "@/lib/controller/ControllerLink";
+import { runToCompletion } from "@/lib/controller/loading/LoadScheduler";
+import { loadEnabledAreas } from "@/lib/controller/loading/refreshTasks";
+import { readStatuses } from "@/lib/controller/loading/statusTasks";
+import { openLink, type LoginSchedulers } from "@/lib/controller/openLink";
+import { listEntities } from "@/lib/controller/sessionState";
 import type { SystemInformation } from "@/lib/domain/system/system";
-
-import { ObjectCache } from "../cache/ObjectCache";
-import type { ConnectionTarget } from "../connectionTarget";
-import { ignoreRefusal } from "../ControllerError";
-import type { ControllerLink, ControllerLinkFactory, ControllerLinkListener } from "../ControllerLink";
-import { runToCompletion } from "../loading/LoadScheduler";
-import { loadEnabledAreas } from "../loading/refreshTasks";
-import { readStatuses } from "../loading/statusTasks";
-import { openLink, type LoginSchedulers } from "../openLink";
-import { listEntities } from "../sessionState";
 import { findTemperature, type PropertyStatus } from "./overviewResult";
 
 /** Reads as many thermostats as one reply holds. */

@@ -1,9 +1,8 @@
 import { delay } from "es-toolkit/promise/delay";
 import pLimit from "p-limit";
-
-import { ControllerError } from "../ControllerError";
-import { CONNECT_TIMEOUT_MS } from "../ControllerLink";
-import type { LoginScheduler } from "../openLink";
+import { ControllerError } from "@/lib/controller/ControllerError";
+import { CONNECT_TIMEOUT_MS } from "@/lib/controller/ControllerLink";
+import type { LoginScheduler } from "@/lib/controller/openLink";
 
 /**
  * Runs at most `concurrency` logins at a time. A connect occupies an Android thread until its

@@ -1,10 +1,9 @@
+import type { ControllerErrorCode } from "@/lib/controller/ControllerError";
+import { listEntities, type SessionState } from "@/lib/controller/sessionState";
+import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import type { Area } from "@/lib/domain/security/area";
 import { getAreaPhase } from "@/lib/domain/security/areaSummary";
-import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import type { Trouble } from "@/lib/domain/system/system";
-
-import type { ControllerErrorCode } from "../ControllerError";
-import { listEntities, type SessionState } from "../sessionState";
 
 const MAX_CURRENT_AGE_MS = 120_000;
 

@@ -1,6 +1,5 @@
 import { union } from "es-toolkit/array/union";
 import { range } from "es-toolkit/math/range";
-
 import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import { getObjectName } from "@/lib/domain/system/objectNames";
 

@@ -1,12 +1,10 @@
 import { range } from "es-toolkit/math";
-
 import {
   decodeHumidity,
   decodeTemperature,
   encodeHumidity,
   encodeSetpoint,
 } from "@/lib/omnilink/temperature";
-
 import {
   describeBlockedStep,
   getInitialSetpoint,

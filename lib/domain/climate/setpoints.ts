@@ -1,5 +1,4 @@
 import { clamp } from "es-toolkit/math/clamp";
-
 import { convertToCelsius, convertToDisplayTemperature, type TemperatureUnit } from "./temperature";
 
 /** The limits of a lower and an upper setpoint. Every value in this module is a displayed value. */

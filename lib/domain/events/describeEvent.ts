@@ -1,6 +1,6 @@
+import { ALARM_LABELS, AREA_MODE_LABELS } from "@/lib/domain/security/securityLabels";
 import type { ObjectReference, ObjectType } from "@/lib/domain/system/controllerObjects";
 import type { EventActor, EventDetails } from "./eventRecord";
-import { ALARM_LABELS, AREA_MODE_LABELS } from "@/lib/domain/security/securityLabels";
 
 export type EventType = "security" | "access" | "arm" | "other";
 

@@ -1,7 +1,7 @@
 import { getDayIndex } from "@/lib/domain/system/controllerTime";
+import { matchesSearch } from "@/lib/domain/text/search";
 import type { EventType } from "./describeEvent";
 import type { LogEvent } from "./logEvent";
-import { matchesSearch } from "@/lib/domain/text/search";
 
 export type EventFilter = "all" | Exclude<EventType, "other">;
 

@@ -1,5 +1,5 @@
-import type { EventDescription } from "./describeEvent";
 import type { ControllerTime } from "@/lib/domain/system/system";
+import type { EventDescription } from "./describeEvent";
 
 /** A record of the event log with its description and year. */
 export interface LogEvent extends EventDescription {

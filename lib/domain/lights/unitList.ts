@@ -1,5 +1,4 @@
 import { groupBy } from "es-toolkit/array/groupBy";
-
 import type { Unit, UnitKind } from "./unit";
 import { getUnitKind, type UnitPreferences } from "./unitRules";
 

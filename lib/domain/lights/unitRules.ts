@@ -1,6 +1,6 @@
 import type { ControllerProfile } from "@/lib/domain/profile/profile";
-import type { ControllableUnitKind, Unit, UnitKind } from "./unit";
 import { formatDuration } from "@/lib/domain/text/formatDuration";
+import type { ControllableUnitKind, Unit, UnitKind } from "./unit";
 
 export type UnitPreferences = Pick<ControllerProfile, "hiddenUnitNumbers" | "unitKindOverrides">;
 

@@ -1,5 +1,4 @@
 import { buildProfile } from "@/lib/stores/profileStore";
-
 import { createProfileFormSchema, getProfileChanges, getProfileFormValues } from "./profileForm";
 
 const KEY_HEX = "00112233445566778899aabbccddeeff";

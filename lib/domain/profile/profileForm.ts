@@ -1,5 +1,4 @@
 import { z } from "zod";
-
 import { parsePastedAddress, parsePort, removeInvisibleCharacters } from "./pastedAddress";
 import type { ControllerAddress, ControllerProfile } from "./profile";
 

@@ -1,8 +1,8 @@
-import type { Area, AreaStatus } from "./area";
-import { ALARM_LABELS, AREA_MODE_LABELS } from "./securityLabels";
+import { sortBy } from "es-toolkit/array/sortBy";
 import type { SystemInformation } from "@/lib/domain/system/system";
 import { formatCount } from "@/lib/domain/text/formatCount";
-import { sortBy } from "es-toolkit/array/sortBy";
+import type { Area, AreaStatus } from "./area";
+import { ALARM_LABELS, AREA_MODE_LABELS } from "./securityLabels";
 
 /** What an area is doing, most urgent first. */
 const AREA_PHASES = [

@@ -1,6 +1,6 @@
-import type { Zone } from "./zone";
-import { formatCount } from "@/lib/domain/text/formatCount";
 import { sortBy } from "es-toolkit/array/sortBy";
+import { formatCount } from "@/lib/domain/text/formatCount";
+import type { Zone } from "./zone";
 
 /** An automation zone is listed, but never counted and never an obstacle to arming. */
 export function isSecurityZone(zone: Zone): boolean {

@@ -1,9 +1,9 @@
 import type { AccessPoint, AccessPointStatus } from "@/lib/domain/access/accessPoint";
-import type { Area, AreaProperties, AreaStatus } from "@/lib/domain/security/area";
 import type { AudioZone, AudioZoneStatus } from "@/lib/domain/audio/audioZone";
 import type { Sensor, SensorProperties, SensorStatus } from "@/lib/domain/climate/sensor";
 import type { Thermostat, ThermostatProperties, ThermostatStatus } from "@/lib/domain/climate/thermostat";
 import type { Unit, UnitProperties, UnitStatus } from "@/lib/domain/lights/unit";
+import type { Area, AreaProperties, AreaStatus } from "@/lib/domain/security/area";
 import type { Zone, ZoneProperties, ZoneStatus } from "@/lib/domain/security/zone";
 
 export interface NamedObject {

@@ -1,7 +1,6 @@
-import { range } from "es-toolkit/math/range";
-
-import type { ClockTime, ControllerTime } from "./system";
 import { millisecondsInDay } from "date-fns/constants";
+import { range } from "es-toolkit/math/range";
+import type { ClockTime, ControllerTime } from "./system";
 
 const LEAP_YEAR_INTERVAL = 4;
 

@@ -1,5 +1,4 @@
 import { execFileSync } from "node:child_process";
-
 import { describeClockOffset, formatDay } from "./controllerTimeText";
 
 const NOW = { year: 2027, month: 1, day: 10, hour: 0, minute: 5 };
@@ -19,7 +18,7 @@ test("gives only the month and day while the controller's date is unknown", () =
 
 test("O19: a time in the phone's daylight saving gap is shown unchanged", () => {
   // A process takes its time zone at start-up. New York skips from 2:00 to 3:00 on this date.
-  const script = `console.log(require("@/lib/domain/lib/domain/controllerTimeText").formatTimeOfDay({ year: 2027, month: 3, day: 14, hour: 2, minute: 30 }))`;
+  const script = `console.log(require("./lib/domain/system/controllerTimeText").formatTimeOfDay({ year: 2027, month: 3, day: 14, hour: 2, minute: 30 }))`;
 
   const output = execFileSync(process.execPath, [require.resolve("tsx/cli"), "--eval", script], {
     env: { ...process.env, TZ: "America/New_York" },

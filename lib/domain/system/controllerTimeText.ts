@@ -1,7 +1,7 @@
-import { convertToWallClockMs, getDayIndex } from "./controllerTime";
-import type { ControllerTime } from "./system";
 import { millisecondsInMinute, minutesInDay } from "date-fns/constants";
 import { formatDuration } from "@/lib/domain/text/formatDuration";
+import { convertToWallClockMs, getDayIndex } from "./controllerTime";
+import type { ControllerTime } from "./system";
 
 // Both clocks are compared in whole minutes, which can differ by this much at the same instant.
 const CLOCK_ROUNDING_MINUTES = 1;

@@ -1,5 +1,5 @@
-import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import type { SensorProperties, SensorStatus } from "@/lib/domain/climate/sensor";
+import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import { readUint16, readUint8 } from "@/lib/omnilink/bytes";
 import { decodeHumidity, decodeTemperature } from "@/lib/omnilink/temperature";
 

@@ -1,4 +1,3 @@
-import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import type {
   BasicThermostatStatus,
   ExtendedThermostatFields,
@@ -7,6 +6,7 @@ import type {
   ThermostatStatus,
   ThermostatType,
 } from "@/lib/domain/climate/thermostat";
+import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import { decodeBitFlags, readUint16, readUint8 } from "@/lib/omnilink/bytes";
 import { decodeHumidity, decodeTemperature } from "@/lib/omnilink/temperature";
 

@@ -1,5 +1,5 @@
-import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import type { UnitKind, UnitProperties, UnitStatus } from "@/lib/domain/lights/unit";
+import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import { readUint16, readUint8 } from "@/lib/omnilink/bytes";
 import { isInRange } from "@/lib/omnilink/range";
 

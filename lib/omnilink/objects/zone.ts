@@ -1,5 +1,5 @@
-import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import type { ZoneCategory, ZoneCondition, ZoneProperties, ZoneStatus } from "@/lib/domain/security/zone";
+import type { NamedObject } from "@/lib/domain/system/controllerObjects";
 import { readUint16, readUint8 } from "@/lib/omnilink/bytes";
 
 const CATEGORY_BY_ZONE_TYPE: Partial<Record<number, ZoneCategory>> = {

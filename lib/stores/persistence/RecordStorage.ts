@@ -1,9 +1,7 @@
 import { attempt } from "es-toolkit/util/attempt";
 import { nanoid } from "nanoid/non-secure";
 import type { ZodType } from "zod";
-
 import type { KeyValueStorage, ListableStorage } from "@/services/Services";
-
 import { envelopeSchema, FORMAT_VERSION, versionSchema } from "./recordSchemas";
 import { getOwnerRecordKey, getSecretKey } from "./storageKeys";
 

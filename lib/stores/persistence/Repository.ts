@@ -3,12 +3,10 @@ import { sortBy } from "es-toolkit/array/sortBy";
 import { attemptAsync } from "es-toolkit/util/attemptAsync";
 import pLimit from "p-limit";
 import type { ZodType } from "zod";
-
 import type { Camera } from "@/lib/domain/camera";
 import type { ControllerProfile } from "@/lib/domain/profile/profile";
 import type { Settings } from "@/lib/domain/settings";
 import type { Services } from "@/services/Services";
-
 import { cameraSchema, profileSchema, settingsSchema } from "./recordSchemas";
 import { type ReadFailure, RecordStorage, type StoredRecord } from "./RecordStorage";
 import {

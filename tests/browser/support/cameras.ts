@@ -1,10 +1,8 @@
 import type { Page } from "@playwright/test";
-
 import { prepareScenes } from "@/dev/cameras/sampleCameraRouter";
 import type { Camera } from "@/lib/domain/camera";
-
-import type { PreviewApp } from "./PreviewApp";
 import { getButton } from "./locators";
+import type { PreviewApp } from "./PreviewApp";
 
 /** Opens the Cameras tab of Maple Street, with the sample cameras that `selectCameras` returns. */
 export async function openCamerasTab(
