@@ -48,12 +48,12 @@ export function SetupHelpScreen(): ReactNode {
           <HelpStep
             number={1}
             title="Forward the port"
-            text="In your router's settings, find Port forwarding. Send TCP port 4369, or the port on your keypad, to the controller's IP address."
+            text="In your router’s settings, find Port forwarding. Send TCP port 4369, or the port on your keypad, to the controller’s IP address."
           />
           <HelpStep
             number={2}
             title="Use your public address"
-            text="Enter the router's public IP address in Porchlight's Address field. If that address changes, set up dynamic DNS on the router and enter that name."
+            text="Enter the router’s public IP address in Porchlight’s Address field. If that address changes, set up dynamic DNS on the router and enter that name."
           />
           <HelpStep
             number={3}
@@ -72,7 +72,7 @@ export function SetupHelpScreen(): ReactNode {
             icon="bell-off-outline"
             tone="warning"
             title="No alerts while closed"
-            subtitle="Porchlight connects only while it is on screen, so it can't tell you about an alarm. Keep your monitoring service or phone dialer."
+            subtitle="Porchlight connects only while it is on screen, so it can’t tell you about an alarm. Keep your monitoring service or phone dialer."
             position="first"
           />
           <ListItem

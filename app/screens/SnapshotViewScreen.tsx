@@ -20,13 +20,13 @@ export function SnapshotViewScreen({ route, navigation }: RootScreenProps<"Snaps
   function shareSnapshot(): void {
     snapshotStorage
       .shareSnapshot(snapshot)
-      .catch(() => showToast("error", "The snapshot couldn't be shared."));
+      .catch(() => showToast("error", "The snapshot couldn’t be shared."));
   }
 
   function deleteSnapshot(): void {
     snapshotStorage.deleteSnapshot(snapshot).then(
       () => navigation.goBack(),
-      () => showToast("error", "The snapshot wasn't deleted. Try again."),
+      () => showToast("error", "The snapshot wasn’t deleted. Try again."),
     );
   }
 

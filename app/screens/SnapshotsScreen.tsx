@@ -24,8 +24,8 @@ export function SnapshotsScreen({ route }: RootScreenProps<"Snapshots">): ReactN
             <MessageTile
               icon="image-broken-variant"
               tone="error"
-              title="Couldn't load the snapshots"
-              message="This phone's storage did not answer."
+              title="Couldn’t load the snapshots"
+              message="This phone’s storage did not answer."
             >
               <Button label="Try again" onPress={reload} />
             </MessageTile>

@@ -19,7 +19,7 @@ const MODE_OPTIONS = [
 
 const CHANNEL_FIELD_BY_KIND = {
   number: { label: "Channel", inputMode: "numeric", hint: "1, unless the camera is behind a recorder." },
-  shortName: { label: "Short name", inputMode: "text", hint: "From the camera's settings in Blue Iris." },
+  shortName: { label: "Short name", inputMode: "text", hint: "From the camera’s settings in Blue Iris." },
 } as const;
 
 export function BrandFields({ form }: { form: CameraFormMethods }): ReactNode {
@@ -90,7 +90,7 @@ export function BrandFields({ form }: { form: CameraFormMethods }): ReactNode {
       <OptionSheet
         isOpen={isSheetOpen}
         title="Camera brand"
-        subtitle="Not listed? Paste the camera's URL instead."
+        subtitle="Not listed? Paste the camera’s URL instead."
         options={CAMERA_BRANDS.map((option) => ({
           label: option.name,
           isSelected: option === brand,

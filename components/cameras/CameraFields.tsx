@@ -51,7 +51,7 @@ export function CameraFields({
           name="url"
           label="Stream URL"
           placeholder="http://192.168.1.20/video.mjpg"
-          hint="The camera's MJPEG or snapshot URL."
+          hint="The camera’s MJPEG or snapshot URL."
         />
       ) : (
         <BrandFields form={form} />

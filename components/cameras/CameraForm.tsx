@@ -47,7 +47,7 @@ export function CameraForm({ controllerId, camera }: { controllerId: string; cam
       if (camera === undefined) await cameras.getState().createCamera({ ...details, controllerId });
       else await cameras.getState().updateCamera(camera.id, details);
     } catch {
-      return showToast("error", "The camera wasn't saved. Try again.");
+      return showToast("error", "The camera wasn’t saved. Try again.");
     }
     cameraFeeds.getFeed(details).retry();
     leaveForm();
@@ -57,7 +57,7 @@ export function CameraForm({ controllerId, camera }: { controllerId: string; cam
     try {
       await cameras.getState().deleteCamera(id);
     } catch {
-      return showToast("error", "The camera wasn't deleted. Try again.");
+      return showToast("error", "The camera wasn’t deleted. Try again.");
     }
     leaveForm();
   }

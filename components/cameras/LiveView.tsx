@@ -51,7 +51,7 @@ export function LiveView({ camera }: { camera: Camera }): ReactNode {
       setSavedAt(Date.now());
       AccessibilityInfo.announceForAccessibility(SAVED_TEXT);
     } catch {
-      showToast("error", "The snapshot wasn't saved. Check the free space on this phone.");
+      showToast("error", "The snapshot wasn’t saved. Check the free space on this phone.");
     }
   }
 

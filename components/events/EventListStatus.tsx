@@ -67,7 +67,7 @@ function RefusalMessage(): ReactNode {
     <MessageTile
       icon="alert-circle-outline"
       tone="error"
-      title="Couldn't load the events"
+      title="Couldn’t load the events"
       message="The controller refused the request."
     >
       <Button label="Try again" onPress={() => session.refreshEvents()} />

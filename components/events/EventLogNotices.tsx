@@ -18,7 +18,7 @@ export function EventLogNotices(): ReactNode {
       {isRefused && (
         <InlineNotice
           tone="error"
-          title="Couldn't load all events"
+          title="Couldn’t load all events"
           message="The controller refused the request."
           trailing={
             <Button label="Try again" variant="tonal" isCompact onPress={() => session.refreshEvents()} />

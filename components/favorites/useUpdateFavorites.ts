@@ -17,7 +17,7 @@ export function useUpdateFavorites(): UpdateFavorites {
           .updateProfile(profileId, ({ favorites }) => ({ favorites: getUpdated(favorites) }));
         return true;
       } catch {
-        toast.getState().showToast("error", "Couldn't save your favorites. Try again.");
+        toast.getState().showToast("error", "Couldn’t save your favorites. Try again.");
         return false;
       }
     },

@@ -31,7 +31,7 @@ function SceneList(): ReactNode {
   return (
     <>
       {!isCurrent && (
-        <InlineNotice tone="warning" icon="lan-disconnect" message="Scenes can't run while offline." />
+        <InlineNotice tone="warning" icon="lan-disconnect" message="Scenes can’t run while offline." />
       )}
       {loadState !== "loading" && sceneNumbers.length === 0 && (
         <InlineNotice

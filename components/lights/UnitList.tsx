@@ -84,7 +84,7 @@ function UnitListStatus({ query, itemCount }: { query: string; itemCount: number
         <MessageTile
           icon="lightbulb-alert"
           tone="error"
-          title="Couldn't load the lights"
+          title="Couldn’t load the lights"
           message="The controller refused to list its lights and loads. Porchlight keeps trying."
         />
       );

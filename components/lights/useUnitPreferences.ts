@@ -28,7 +28,7 @@ export function useUnitPreferences(unitNumber: number): UnitPreferenceControls {
     profiles
       .getState()
       .updateProfile(profile.id, getChanges)
-      .catch(() => showToast("error", "Couldn't save that change. Try again."));
+      .catch(() => showToast("error", "Couldn’t save that change. Try again."));
   }
 
   return {

@@ -18,7 +18,7 @@ export function LockScreen(): ReactNode {
   return (
     <BrandScreen title="Porchlight is locked" message="Use your face, fingerprint or device PIN.">
       {hasAuthenticationFailed && (
-        <InlineNotice isAnnounced tone="error" message="Couldn't confirm it's you. Try again." />
+        <InlineNotice isAnnounced tone="error" message="Couldn’t confirm it’s you. Try again." />
       )}
       <Button label="Unlock" icon="lock-open-variant-outline" isBusy={isAuthenticating} onPress={unlockApp} />
     </BrandScreen>

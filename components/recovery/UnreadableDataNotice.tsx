@@ -24,7 +24,7 @@ export function UnreadableDataNotice({ className }: { className?: string }): Rea
   const newer = describeUnreadableRecords(unreadableRecords, "newerVersion");
   const damaged = describeUnreadableRecords(unreadableRecords, "damaged");
   const messages = [
-    unavailable && `This phone didn't let Porchlight read ${unavailable}. Nothing was deleted.`,
+    unavailable && `This phone didn’t let Porchlight read ${unavailable}. Nothing was deleted.`,
     newer && `Update Porchlight to open ${newer}, saved by a newer version.`,
     damaged && `The saved data of ${damaged} is damaged.`,
   ];
@@ -32,7 +32,7 @@ export function UnreadableDataNotice({ className }: { className?: string }): Rea
   async function retryLoad(): Promise<void> {
     await loadStoredData();
     if (storedData.getState().unreadableRecords.some(({ failure }) => failure === "unavailable")) {
-      showToast("error", "Still can't read it. Restart your phone and try again.");
+      showToast("error", "Still can’t read it. Restart your phone and try again.");
     }
   }
 
@@ -41,7 +41,7 @@ export function UnreadableDataNotice({ className }: { className?: string }): Rea
       <View accessible role="alert" className="flex-row gap-3">
         {hasRoomForIcon && <IconBadge icon="database-alert-outline" tone="warning" />}
         <View className="flex-1 gap-0.5">
-          <AppText weight="semibold">{"Some saved data didn't open"}</AppText>
+          <AppText weight="semibold">Some saved data didn’t open</AppText>
           <AppText variant="caption" color="muted">
             {messages.filter(Boolean).join(" ")}
           </AppText>
@@ -58,7 +58,7 @@ export function UnreadableDataNotice({ className }: { className?: string }): Rea
         confirmLabel="Remove"
         isDestructive
         onConfirm={() =>
-          discardDamagedRecords().catch(() => showToast("error", "Couldn't remove it. Try again."))
+          discardDamagedRecords().catch(() => showToast("error", "Couldn’t remove it. Try again."))
         }
         onClose={() => setIsConfirming(false)}
       />

@@ -16,7 +16,7 @@ export function SecurityListNotice({ notice }: { notice: SecurityNotice }): Reac
         <MessageTile
           icon="alert-circle-outline"
           tone="error"
-          title="Couldn't load the zones"
+          title="Couldn’t load the zones"
           message="The controller refused to list them. Check the keypad for open doors and windows."
         />
       );

@@ -10,11 +10,11 @@ interface SettingsActions {
 export function useSettingsActions(): SettingsActions {
   const { settings, appLock } = useAppStores();
   const showToast = useShowToast();
-  const showSaveError = (): void => showToast("error", "Couldn't save that setting. Try again.");
+  const showSaveError = (): void => showToast("error", "Couldn’t save that setting. Try again.");
 
   async function changeAppLock(isEnabled: boolean): Promise<void> {
     const result = await appLock.getState().setAppLock(isEnabled);
-    if (result === "failed") showToast("error", "Couldn't confirm it's you. Try again.");
+    if (result === "failed") showToast("error", "Couldn’t confirm it’s you. Try again.");
     if (result === "noScreenLock" && isEnabled) showToast("error", "Set a screen lock on this phone first.");
   }
 

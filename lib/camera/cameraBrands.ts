@@ -13,7 +13,7 @@ export interface CameraBrand {
   hints?: Partial<Record<CameraMode, string>>;
 }
 
-const SUBSTREAM_HINTS = { mjpeg: "In the camera's settings, set the substream to MJPEG." };
+const SUBSTREAM_HINTS = { mjpeg: "In the camera’s settings, set the substream to MJPEG." };
 
 const DAHUA_PRESET: Omit<CameraBrand, "name"> = {
   paths: {
@@ -79,7 +79,7 @@ export const CAMERA_BRANDS: CameraBrand[] = [
     },
     defaultMode: "snapshot",
     channelKind: "number",
-    hints: { mjpeg: "In the camera's settings, set the substream to MJPEG and turn on CGI." },
+    hints: { mjpeg: "In the camera’s settings, set the substream to MJPEG and turn on CGI." },
   },
   {
     name: "Instar",
@@ -112,7 +112,7 @@ export const CAMERA_BRANDS: CameraBrand[] = [
     defaultMode: "snapshot",
     channelKind: "number",
     loginParameterNames: { username: "user", password: "password" },
-    hints: { snapshot: "In the camera's settings, turn on HTTP." },
+    hints: { snapshot: "In the camera’s settings, turn on HTTP." },
   },
   {
     name: "Vivotek",

@@ -7,19 +7,19 @@ export interface CameraErrorText {
 }
 
 const CAUSE_BY_CODE: Record<CameraErrorCode, string> = {
-  unreachable: "Can't reach the camera. Check its address and power.",
+  unreachable: "Can’t reach the camera. Check its address and power.",
   stalled: "The camera stopped sending pictures.",
   interrupted: "The connection to the camera dropped.",
   cameraBusy: "The camera is busy. Another viewer may be using it.",
   loginFailed: "Check the username and password.",
-  loginUnsupported: "The camera asks for a kind of login that isn't supported. Set it to Digest or Basic.",
+  loginUnsupported: "The camera asks for a kind of login that isn’t supported. Set it to Digest or Basic.",
   certificateRejected:
-    "This phone doesn't trust the camera's certificate. Install a trusted one, or turn off HTTPS on the camera.",
+    "This phone doesn’t trust the camera’s certificate. Install a trusted one, or turn off HTTPS on the camera.",
   redirectRefused: "The camera points to another address. Enter that address instead.",
   requestRefused: "The camera has no picture at this address.",
   notAnImage: "The camera did not send a picture. Check the login and the address.",
-  formatUnsupported: "This video format isn't supported. Use the camera's MJPEG or JPEG address.",
-  frameTooLarge: "The picture is larger than 16 MB. Lower the camera's resolution.",
+  formatUnsupported: "This video format isn’t supported. Use the camera’s MJPEG or JPEG address.",
+  frameTooLarge: "The picture is larger than 16 MB. Lower the camera’s resolution.",
 };
 
 export function describeCameraError(code: CameraErrorCode, source: CameraSource): CameraErrorText {

@@ -95,7 +95,7 @@ test.each([
   "/snap.jpg?user=viewer&pwd=secret&token=secret",
 ])("rejects the URL path %s, whose password would be stored", (path) => {
   expect(parseForm({ url: `http://cam.test${path}` }).error.issues).toMatchObject([
-    { path: ["url"], message: expect.stringContaining("can't be stored safely") },
+    { path: ["url"], message: expect.stringContaining("can’t be stored safely") },
   ]);
 });
 
@@ -109,7 +109,7 @@ test.each([
 });
 
 test.each([
-  [{ url: "" }, "url", "Enter the camera's address"],
+  [{ url: "" }, "url", "Enter the camera’s address"],
   [{ url: "rtsp://viewer:secret@cam.test:554/live" }, "url", "RTSP streams aren't supported"],
   [{ url: "ftp://cam.test/a.jpg" }, "url", "must start with http"],
   [{ url: "cam.test:70000/a.jpg" }, "url", "port must be"],

@@ -59,7 +59,7 @@ function resolveBrandUrl(values: CameraFormValues): CameraLocation | FieldProble
   const brand = findCameraBrand(values.brandName);
   const pathTemplate = brand?.paths[values.brandMode];
   if (brand === undefined || pathTemplate === undefined) {
-    return { field: "brandName", problem: "Choose the camera's brand." };
+    return { field: "brandName", problem: "Choose the camera’s brand." };
   }
   const pasted = parsePastedUrl(values.address);
   if ("problem" in pasted) return { field: "address", problem: pasted.problem };
@@ -69,7 +69,7 @@ function resolveBrandUrl(values: CameraFormValues): CameraLocation | FieldProble
     return { field: "channel", problem: "Enter a channel from 1 to 999." };
   }
   if (brand.channelKind === "shortName" && (channel === "" || channel.length > MAX_NAME_LENGTH)) {
-    return { field: "channel", problem: "Enter the camera's short name from Blue Iris." };
+    return { field: "channel", problem: "Enter the camera’s short name from Blue Iris." };
   }
 
   const path = pathTemplate

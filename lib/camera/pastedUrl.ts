@@ -22,9 +22,9 @@ export interface PastedUrl {
 export function parsePastedUrl(input: string): PastedUrl | { problem: string } {
   if (input.length > MAX_URL_LENGTH) return { problem: "This address is too long." };
   const text = cleanPastedText(input);
-  if (text === "") return { problem: "Enter the camera's address." };
+  if (text === "") return { problem: "Enter the camera’s address." };
   if (/^rtsps?:\//i.test(text)) {
-    return { problem: "RTSP streams aren't supported. Use the MJPEG or snapshot URL, or choose the brand." };
+    return { problem: "RTSP streams aren’t supported. Use the MJPEG or snapshot URL, or choose the brand." };
   }
   const scheme = HTTP_SCHEME_PATTERN.exec(text)?.[1];
   if (scheme === undefined && /^[a-z][a-z\d+.-]*:\/\//i.test(text)) {
@@ -47,7 +47,7 @@ export function parsePastedUrl(input: string): PastedUrl | { problem: string } {
   const url = new URL(href);
   if (hasEmbeddedSecret(url)) {
     return {
-      problem: "The password in this URL can't be stored safely. Remove it and enter the login below.",
+      problem: "The password in this URL can’t be stored safely. Remove it and enter the login below.",
     };
   }
   return {

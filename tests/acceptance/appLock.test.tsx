@@ -48,7 +48,7 @@ test("Unlock opens the app after a cancelled prompt", async () => {
 test("a failed prompt says so and stays locked", async () => {
   await renderWithLock("failed");
 
-  expect(screen.getByText("Couldn't confirm it's you. Try again.")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn’t confirm it’s you. Try again.")).toBeOnTheScreen();
   expect(queryLockScreen()).toBeOnTheScreen();
 });
 

@@ -82,7 +82,7 @@ test("C9: Test names a rejected certificate", async () => {
   const { pressButton } = await openNewCameraForm(camera, "https://127.0.0.1/snap.jpg");
   await pressButton("Test");
 
-  expect(screen.getByText(/doesn't trust the camera's certificate/)).toBeOnTheScreen();
+  expect(screen.getByText(/doesn’t trust the camera’s certificate/)).toBeOnTheScreen();
 });
 
 test("changing the login clears the result of Test", async () => {
@@ -99,7 +99,7 @@ test("Test of an RTSP URL names the cause and sends nothing", async () => {
   const { pressButton } = await openNewCameraForm(camera, "rtsp://127.0.0.1/live");
   await pressButton("Test");
 
-  expect(screen.getByText(/RTSP streams aren't supported/)).toBeOnTheScreen();
+  expect(screen.getByText(/RTSP streams aren’t supported/)).toBeOnTheScreen();
   expect(camera.requestCount).toBe(0);
 });
 
@@ -108,7 +108,7 @@ test("a failed save keeps the form and its text", async () => {
   jest.spyOn(services.keyValueStorage, "setItem").mockRejectedValue(new Error("disk full"));
   await pressButton("Save");
 
-  expect(screen.getByText("The camera wasn't saved. Try again.")).toBeOnTheScreen();
+  expect(screen.getByText("The camera wasn’t saved. Try again.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Porch");
 });
 

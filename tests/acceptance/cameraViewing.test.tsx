@@ -139,7 +139,7 @@ describe("snapshots", () => {
     jest.spyOn(storage, "saveSnapshot").mockRejectedValue(new Error("disk full"));
     await pressButton("Save snapshot");
 
-    expect(screen.getByText(/snapshot wasn't saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/snapshot wasn’t saved/)).toBeOnTheScreen();
   });
 
   test("a list that cannot be read is not shown as empty", async () => {
@@ -147,7 +147,7 @@ describe("snapshots", () => {
     jest.spyOn(storage, "listSnapshots").mockRejectedValue(new Error("read failed"));
     await pressButton("Saved snapshots");
 
-    expect(screen.getByText("Couldn't load the snapshots")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn’t load the snapshots")).toBeOnTheScreen();
   });
 
   test("Share hands the snapshot to the share sheet", async () => {

@@ -174,7 +174,7 @@ describe("editor", () => {
 
     await press("checkbox", "Kitchen, Light");
 
-    expect(screen.getByText("Couldn't save your favorites. Try again.")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn’t save your favorites. Try again.")).toBeOnTheScreen();
     expect(screen.getByRole("checkbox", { name: "Kitchen, Light" })).not.toBeChecked();
   });
 });

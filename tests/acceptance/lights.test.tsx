@@ -139,7 +139,7 @@ describe("empty and refused states", () => {
 
   test("refused units are an error, not an empty list", async () => {
     await renderTab("Lights", { options: { refusedObjectTypes: ["unit"] } });
-    expect(screen.getByText("Couldn't load the lights")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn’t load the lights")).toBeOnTheScreen();
   });
 
   test.each([

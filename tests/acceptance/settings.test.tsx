@@ -38,7 +38,7 @@ test("a failed save is shown and leaves the setting unchanged", async () => {
 
   await user.press(getSwitch("Keep screen awake"));
 
-  expect(screen.getByText("Couldn't save that setting. Try again.")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn’t save that setting. Try again.")).toBeOnTheScreen();
   expect(getSwitch("Keep screen awake")).toBeChecked();
 });
 
@@ -70,7 +70,7 @@ test("the first prompt comes when the app lock is switched on", async () => {
 
 test.each([
   ["noScreenLock", "Set a screen lock on this phone first."],
-  ["failed", "Couldn't confirm it's you. Try again."],
+  ["failed", "Couldn’t confirm it’s you. Try again."],
 ])("the app lock stays off after the result %s", async (result, message) => {
   const { user, services } = await renderSettings();
   services.authenticator.result = result;

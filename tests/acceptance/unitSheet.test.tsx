@@ -53,7 +53,7 @@ test("a failed save shows a toast and keeps the type", async () => {
 
   await pressControl(user, "radio", "Load");
 
-  expect(screen.getByText("Couldn't save that change. Try again.")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn’t save that change. Try again.")).toBeOnTheScreen();
   expect(screen.getByRole("radio", { name: "Dimmer" })).toBeChecked();
 });
 

@@ -5,7 +5,7 @@ import { renderApp, TEST_PROFILE } from "@/tests/support/renderApp";
 
 beforeEach(() => jest.useFakeTimers());
 
-const NOTICE_TITLE = "Some saved data didn't open";
+const NOTICE_TITLE = "Some saved data didn’t open";
 const renderWithRecords = (records) =>
   renderApp({ services: { keyValueStorage: new MemoryStorage(records) } });
 

@@ -134,7 +134,7 @@ test("offline, the zones are disabled and their count is withheld", async () => 
 test("refused zones are an error, not an empty list", async () => {
   await openSecurity(createHouse({ refusedObjectTypes: ["zone"] }));
 
-  expect(screen.getByText("Couldn't load the zones")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn’t load the zones")).toBeOnTheScreen();
 });
 
 test("a search for a status finds the one open zone among 176", async () => {

@@ -60,7 +60,7 @@ test("a dragged row returns when its order cannot be saved", async ({ app, page 
 
   await dragFirstRowToEnd(page);
 
-  await expect(page.getByText("Couldn't save your favorites. Try again.")).toBeVisible();
+  await expect(page.getByText("Couldn’t save your favorites. Try again.")).toBeVisible();
   await expect.poll(() => isAbove(page, "Kitchen", "Garage")).toBe(true);
 });
 

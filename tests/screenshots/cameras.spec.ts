@@ -104,7 +104,7 @@ test("adding a camera", async ({ app, page }) => {
 
 for (const [state, snapshotListFault, role, name] of [
   ["loading", "stall", "progressbar", "Loading snapshots"],
-  ["error", "reject", "heading", "Couldn't load the snapshots"],
+  ["error", "reject", "heading", "Couldn’t load the snapshots"],
 ] as const) {
   test(`snapshots: ${state}`, async ({ app, page }) => {
     const { seed } = await app.serveSamples();

@@ -64,7 +64,7 @@ test("controls: refused", async ({ app, page }) => {
     refusedObjectTypes: ["unit", "thermostat", "audioZone"],
   });
   await captureTabs(page, "refused", {
-    Lights: "Couldn't load the lights",
+    Lights: "Couldn’t load the lights",
     Climate: "does not list any thermostats",
     Audio: "does not list any audio zones",
   });

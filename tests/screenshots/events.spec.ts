@@ -54,6 +54,6 @@ test("an empty log and a clock that is not set", async ({ app, page }) => {
 
 test("a refused log", async ({ app, page }) => {
   await openEvents(app, page, new Installation(SMALL_FIXTURE, { refusedRequestTypes: ["eventLogPage"] }));
-  await page.getByText("Couldn't load the events").waitFor();
+  await page.getByText("Couldn’t load the events").waitFor();
   await captureScreen(page, "events-error");
 });

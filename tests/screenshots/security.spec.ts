@@ -138,6 +138,6 @@ test("no zones", async ({ app, page }) => {
 
 test("refused", async ({ app, page }) => {
   await openSecurity(app, page, new Installation(SMALL_FIXTURE, { refusedObjectTypes: ["area", "zone"] }));
-  await page.getByText("Couldn't load the zones").waitFor();
+  await page.getByText("Couldn’t load the zones").waitFor();
   await captureScreen(page, "security-error");
 });

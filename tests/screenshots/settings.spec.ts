@@ -26,7 +26,7 @@ test("unreadable data", async ({ app, page }) => {
     localStorage.setItem("test/data/profile.newer", '{"version":2}');
   });
   await page.reload();
-  await page.getByText("Some saved data didn't open").waitFor();
+  await page.getByText("Some saved data didn’t open").waitFor();
   await captureScreen(page, "controllers-unreadable");
 
   await page.getByRole("button", { name: "Remove damaged data" }).click();

@@ -22,7 +22,7 @@ export function CamerasScreen(): ReactNode {
           <MessageTile
             icon="cctv"
             title="No cameras yet"
-            message="Choose your camera's brand and type its address, or paste its URL."
+            message="Choose your camera’s brand and type its address, or paste its URL."
           >
             <Button label="Add camera" icon="plus" onPress={addCamera} />
           </MessageTile>

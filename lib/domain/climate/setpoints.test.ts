@@ -53,10 +53,10 @@ test.each([
 });
 
 test.each([
-  ["Heat can't be set below 40°.", FAHRENHEIT, "lower", 40, -1],
-  ["Cool can't be set above 35°.", CELSIUS, "upper", 35, 1],
+  ["Heat can’t be set below 40°.", FAHRENHEIT, "lower", 40, -1],
+  ["Cool can’t be set above 35°.", CELSIUS, "upper", 35, 1],
   ["Cool must stay at least 2° above Heat. Lower Heat first.", FAHRENHEIT, "upper", 52, -1],
-  ["Dehumidify can't be set above 80%.", HUMIDITY_SCALE, "upper", 80, 1],
+  ["Dehumidify can’t be set above 80%.", HUMIDITY_SCALE, "upper", 80, 1],
 ])("a blocked step says: %s", (expectedText, scale, side, value, direction) => {
   expect(describeBlockedStep({ scale, side, otherValue: 50 }, value, direction)).toBe(expectedText);
 });

@@ -95,7 +95,7 @@ export function describeSetpointGap({ scale, side, isOtherChanging }: Setpoint):
 export function describeBlockedStep(setpoint: Setpoint, value: number, direction: 1 | -1): string {
   const { minimum, maximum, names, symbol } = setpoint.scale;
   const name = names[setpoint.side];
-  if (direction === 1 && value >= maximum) return `${name} can't be set above ${maximum}${symbol}.`;
-  if (direction === -1 && value <= minimum) return `${name} can't be set below ${minimum}${symbol}.`;
+  if (direction === 1 && value >= maximum) return `${name} can’t be set above ${maximum}${symbol}.`;
+  if (direction === -1 && value <= minimum) return `${name} can’t be set below ${minimum}${symbol}.`;
   return describeSetpointGap(setpoint);
 }
