@@ -110,7 +110,7 @@ test.each([
 
 test.each([
   [{ url: "" }, "url", "Enter the camera’s address"],
-  [{ url: "rtsp://viewer:secret@cam.test:554/live" }, "url", "RTSP streams aren't supported"],
+  [{ url: "rtsp://viewer:secret@cam.test:554/live" }, "url", "RTSP streams aren’t supported"],
   [{ url: "ftp://cam.test/a.jpg" }, "url", "must start with http"],
   [{ url: "cam.test:70000/a.jpg" }, "url", "port must be"],
   [{ url: "127.0.1/a.jpg" }, "url", "IP address or host name"],
