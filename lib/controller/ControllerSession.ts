@@ -15,6 +15,7 @@ import type { DeviceCommand } from "./ControllerCommand";
 import { ControllerError } from "./ControllerError";
 import { EventLogReader } from "./events/EventLogReader";
 import { FailingRequests } from "./FailingRequests";
+import type { LoadContext } from "./loading/LoadContext";
 import { Loader } from "./loading/Loader";
 import type { VisibleScreen } from "./loading/taskOrder";
 import type { OpenedLink } from "./openLink";
@@ -118,8 +119,17 @@ export class ControllerSession {
   }
 
   private handleOpen({ link, systemInformation }: OpenedLink): void {
-    const context = { link: this.failingRequests.guardLink(link), cache: this.cache, store: this.store };
-    const loader = new Loader(context, {
+    const context: LoadContext = {
+      link: this.failingRequests.guardLink(link),
+      cache: this.cache,
+      store: {
+        getState: this.store.getState,
+        setState: (update) => {
+          if (this.active?.loader === loader) this.store.setState(update);
+        },
+      },
+    };
+    const loader: Loader = new Loader(context, {
       visibleScreen: this.visibleScreen,
       getFavorites: () => this.favorites,
       eventLogReader: this.eventLogReader,
@@ -134,10 +144,9 @@ export class ControllerSession {
   }
 
   private handleClose(): void {
-    const { active } = this;
+    this.active?.loader.stop();
+    this.active?.runner.stop();
     this.active = null;
-    active?.loader.stop();
-    active?.runner.stop();
     this.eventLogReader.cancelRequests();
     this.cache.markDisconnected(this.lastStatusAt);
     this.store.setState({

@@ -126,3 +126,23 @@ test("disconnect during the login cancels it", async () => {
 
   expect([getState().connection.status, installation.openSessionCount]).toEqual(["closed", 0]);
 });
+
+test("nothing becomes current when the connection ends between a reply and its processing", async () => {
+  const { session, getState } = await createLoadedSession({ latencyMs: 0 });
+  const failingCounts = [];
+
+  // Without latency every step is a microtask, so each count ends the connection at another step of a reconnect.
+  for (let microtaskCount = 0; microtaskCount < 400; microtaskCount += 1) {
+    session.disconnect();
+    session.connect();
+    for (let index = 0; index < microtaskCount; index += 1) await Promise.resolve();
+    session.disconnect();
+    await advanceTime(100);
+
+    const { collections, troubles } = getState();
+    const hasCurrentData = troubles !== null || Object.values(collections).some(({ isCurrent }) => isCurrent);
+    if (hasCurrentData) failingCounts.push(microtaskCount);
+  }
+
+  expect(failingCounts).toEqual([]);
+});

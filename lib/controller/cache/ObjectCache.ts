@@ -15,6 +15,7 @@ export class ObjectCache {
   readonly tables: ObjectTables;
   private readonly statusListeners = new Set<(update: StatusUpdate) => void>();
   private readonly schedulePublish = throttle(() => this.publish(), PUBLISH_INTERVAL_MS);
+  private isConnected = false;
 
   constructor(private readonly onPublish: (collections: Collections) => void) {
     const createTable = <Type extends ObjectType>(objectType: Type): ObjectTable<Type> =>
@@ -48,11 +49,18 @@ export class ObjectCache {
 
   /** A table that shows statuses from an earlier connection becomes current only after its refresh. */
   markConnected(): void {
+    this.isConnected = true;
     Object.values(this.tables).forEach((table) => table.setFlags({ isCurrent: !table.hasVisibleStatus }));
     this.publish();
   }
 
+  /** Does nothing once the connection has ended, which can happen between a reply and its task's next step. */
+  markCurrent(objectType: ObjectType): void {
+    if (this.isConnected) this.tables[objectType].setFlags({ isCurrent: true });
+  }
+
   markDisconnected(lastContactAt: number | null): void {
+    this.isConnected = false;
     Object.values(this.tables).forEach((table) => table.markOutdated(lastContactAt));
     this.schedulePublish.cancel();
     this.publish();

@@ -1,4 +1,3 @@
-import type { StoreApi } from "zustand/vanilla";
 import type { ObjectCache } from "@/lib/controller/cache/ObjectCache";
 import type { ControllerLink } from "@/lib/controller/ControllerLink";
 import type { SessionState } from "@/lib/controller/sessionState";
@@ -7,5 +6,9 @@ import type { SessionState } from "@/lib/controller/sessionState";
 export interface LoadContext {
   link: ControllerLink;
   cache: ObjectCache;
-  store: StoreApi<SessionState>;
+  store: {
+    getState(): SessionState;
+    /** Does nothing once the connection has ended, which can happen between a reply and its task's next step. */
+    setState(update: Partial<SessionState> | ((state: SessionState) => Partial<SessionState>)): void;
+  };
 }

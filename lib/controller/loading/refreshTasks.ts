@@ -80,7 +80,7 @@ export async function* refreshObjects(context: LoadContext, objectType: StatusOb
   if (table.flags.isSummaryKnown && objectType === "zone") yield* readZoneSummary(context);
   else if (table.flags.isSummaryKnown && objectType === "unit") yield* readUnitSummary(context);
   else yield* readKnownStatuses(context, objectType);
-  table.setFlags({ isCurrent: true });
+  context.cache.markCurrent(objectType);
   context.cache.publish();
 }
 
@@ -94,7 +94,8 @@ export async function* recheckAreas(context: LoadContext): LoadTask {
 /** Reads every zone that can prevent arming, whatever is loaded so far. */
 export async function* checkZones(context: LoadContext): LoadTask {
   yield* readZoneSummary(context);
-  context.cache.tables.zone.setFlags({ isCurrent: true, isSummaryKnown: true });
+  context.cache.tables.zone.setFlags({ isSummaryKnown: true });
+  context.cache.markCurrent("zone");
   context.cache.publish();
 }
 
